@@ -1,0 +1,92 @@
+// Assigns disorders and resources to a patient without doubling them, on one device or across several.
+
+import { isAssignmentActive } from '@/domain/assignments/status';
+import { buildHistoryEvent } from '@/domain/history';
+import { deriveId } from '@/domain/ids';
+import {
+    buildCreate,
+    buildCreateIfAbsent,
+    buildUpdate,
+    type IChange,
+    type IChangeContext,
+    type IRecordReader,
+} from '@/domain/records';
+import type { TRecord } from '@/domain/tables';
+
+export interface IDisorderLink {
+    patientId: string;
+    disorderId: string;
+}
+
+export interface IAssignmentInput {
+    patientId: string;
+    resourceId: string;
+    dueDate: string | null;
+    availableFrom?: string;
+    enrollmentId?: string;
+}
+
+function listMatchingAssignments(input: IAssignmentInput, records: IRecordReader): TRecord<'assignments'>[] {
+    return records
+        .listByRoot('assignments', input.patientId, { includeDeleted: true })
+        .filter(({ resourceId, dueDate }) => resourceId === input.resourceId && dueDate === input.dueDate);
+}
+
+/** Returns the first unused id of a sequence that every device derives identically from `input`. */
+function deriveAssignmentId({ patientId, resourceId, dueDate }: IAssignmentInput, records: IRecordReader): string {
+    for (let index = 0; ; index += 1) {
+        const id = deriveId('assignments', patientId, resourceId, dueDate, index);
+        if (!records.getRecord('assignments', id)) {
+            return id;
+        }
+    }
+}
+
+export function hasActiveDisorder({ patientId, disorderId }: IDisorderLink, records: IRecordReader): boolean {
+    return records
+        .listByRoot('patientDisorders', patientId)
+        .some((link) => link.disorderId === disorderId && link.status === 'active');
+}
+
+export function hasOpenAssignment(input: IAssignmentInput, records: IRecordReader): boolean {
+    return listMatchingAssignments(input, records).some(
+        (assignment) => !assignment.deleted && isAssignmentActive(assignment),
+    );
+}
+
+/** Creates the link, or reactivates a resolved or removed one. Returns no change when it is already active. */
+export function buildDisorderAssignment(link: IDisorderLink, context: IChangeContext): IChange[] {
+    const { patientId, disorderId } = link;
+    const { records, now } = context;
+    if (hasActiveDisorder(link, records)) {
+        return [];
+    }
+    const fields = { patientId, disorderId, assignedAt: now.toISOString(), status: 'active' as const };
+    const existingLink = records
+        .listByRoot('patientDisorders', patientId, { includeDeleted: true })
+        .find((candidate) => candidate.disorderId === disorderId);
+    const linkChange = existingLink
+        ? buildUpdate('patientDisorders', existingLink, { ...fields, deleted: false })
+        : buildCreate('patientDisorders', deriveId('patientDisorders', patientId, disorderId), fields);
+    const detail = { action: 'disorder_assigned' as const, title: records.getRecord('disorders', disorderId)?.name };
+    return [
+        linkChange,
+        buildHistoryEvent({ patientId, sourceId: linkChange.id, detail, isUnique: !existingLink }, context),
+    ];
+}
+
+/** Returns no change when the patient has an open assignment of the resource with the same due date. */
+export function buildResourceAssignment(input: IAssignmentInput, { records, now }: IChangeContext): IChange[] {
+    if (hasOpenAssignment(input, records)) {
+        return [];
+    }
+    const id = deriveAssignmentId(input, records);
+    return [buildCreateIfAbsent('assignments', id, { ...input, assignedAt: now.toISOString() })];
+}
+
+/** Withdraws the open ones among `assignments`. Completed assignments stay, with their results. */
+export function buildWithdrawals(assignments: TRecord<'assignments'>[]): IChange[] {
+    return assignments
+        .filter(isAssignmentActive)
+        .map((assignment) => buildUpdate('assignments', assignment, { deleted: true }));
+}

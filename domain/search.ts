@@ -1,0 +1,26 @@
+// Text matching that ignores case, accents, apostrophes and word order.
+
+const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+const APOSTROPHES = /['’‘ʼʻ`´]/g;
+const SEPARATORS = /[\s,;/()‐–—-]+/g;
+
+/** Letters whose mark is part of the glyph, so Unicode decomposition leaves them unchanged. */
+const BASE_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
+const UNDECOMPOSABLE_LETTERS = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
+
+export function normalizeSearchText(text: string): string {
+    return text
+        .replace(APOSTROPHES, '')
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(COMBINING_ACCENTS, '')
+        .replace(UNDECOMPOSABLE_LETTERS, (letter) => BASE_LETTERS[letter])
+        .replace(SEPARATORS, ' ')
+        .trim();
+}
+
+/** Returns a predicate over the output of `normalizeSearchText`. An empty `query` matches everything. */
+export function createSearchMatcher(query: string): (normalizedText: string) => boolean {
+    const words = normalizeSearchText(query).split(' ');
+    return (normalizedText) => words.every((word) => normalizedText.includes(word));
+}
