@@ -1,0 +1,36 @@
+// The endpoints of the signed-in clinician's account.
+
+import type { AxiosInstance } from 'axios';
+
+import type { IClinician, IDeviceSession } from '@/domain/api/account';
+
+export type TAccountChanges = Partial<Pick<IClinician, 'displayName' | 'pinHash'>>;
+
+export async function fetchAccount(http: AxiosInstance): Promise<IClinician> {
+    const response = await http.get<IClinician>('/account');
+    return response.data;
+}
+
+export async function patchAccount(http: AxiosInstance, changes: TAccountChanges): Promise<IClinician> {
+    const response = await http.patch<IClinician>('/account', changes);
+    return response.data;
+}
+
+export async function requestAccountDeletion(http: AxiosInstance): Promise<IClinician> {
+    const response = await http.post<IClinician>('/account/deletion');
+    return response.data;
+}
+
+export async function cancelAccountDeletion(http: AxiosInstance): Promise<IClinician> {
+    const response = await http.delete<IClinician>('/account/deletion');
+    return response.data;
+}
+
+export async function fetchDeviceSessions(http: AxiosInstance): Promise<IDeviceSession[]> {
+    const response = await http.get<{ sessions: IDeviceSession[] }>('/account/sessions');
+    return response.data.sessions;
+}
+
+export async function revokeDeviceSession(http: AxiosInstance, sessionId: string): Promise<void> {
+    await http.delete(`/account/sessions/${sessionId}`);
+}
