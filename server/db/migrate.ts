@@ -1,0 +1,38 @@
+// Brings a database up to date at start. An advisory lock lets several instances start at the same time.
+
+import { fileURLToPath } from 'node:url';
+
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+
+import { forceRowSecurity, prepareQueryRole } from '@/server/db/rowSecurity';
+
+/** The build copies this directory next to the server bundle. */
+export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('migrations', import.meta.url).href);
+
+/** Runs `work` while no other instance changes the schema. Closing the connection releases the lock. */
+export async function withMigrationLock<TResult>(
+    connection: pg.ClientConfig,
+    work: (client: pg.Client) => Promise<TResult>,
+): Promise<TResult> {
+    const client = new pg.Client(connection);
+    // A lost connection also rejects the pending query, which reports it.
+    client.on('error', () => undefined);
+    await client.connect();
+    try {
+        await client.query(`select pg_advisory_lock(hashtext('kenwell.migrations'))`);
+        return await work(client);
+    } finally {
+        await client.end();
+    }
+}
+
+/** Applies pending migrations, and returns the role that the server's queries must run under. */
+export function migrateDatabase(connection: pg.ClientConfig): Promise<{ queryRole: string }> {
+    return withMigrationLock(connection, async (client) => {
+        await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_DIRECTORY });
+        await forceRowSecurity(client);
+        return { queryRole: await prepareQueryRole(client) };
+    });
+}
