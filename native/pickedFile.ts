@@ -1,0 +1,24 @@
+// A picked file on a phone: the copy that the picker made in the app's cache directory.
+
+import type { DocumentPickerAsset } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+
+import type { IPickedFile } from '@/services/files/types';
+
+export function createPickedFile({ name, uri, mimeType }: DocumentPickerAsset): IPickedFile {
+    const copy = new File(uri);
+    return {
+        name,
+        // An Android file provider may report no size, so the copy is measured.
+        sizeBytes: copy.size,
+        mimeType: mimeType ?? null,
+        uri,
+        blob: null,
+        readBytes: () => copy.bytes(),
+        release: () => {
+            if (copy.exists) {
+                copy.delete();
+            }
+        },
+    };
+}
