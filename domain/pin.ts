@@ -7,7 +7,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 export const PIN_LENGTH = 4;
 
 /** Hermes has no JIT compiler, so this count is bounded by the time that a phone takes to check a PIN. */
-const ITERATION_COUNT = 5_000;
+const ITERATION_COUNT = 4_000;
 const PIN_HASH_FORMAT = /^pbkdf2-sha256\$([1-9]\d{0,5})\$([^$]+)\$[0-9a-f]{64}$/;
 
 /** `salt` is a new random string without `$`, such as a UUID. */

@@ -36,3 +36,35 @@ export interface INetworkMonitor {
     isOnline(): boolean;
     subscribe(listener: (isOnline: boolean) => void): TUnsubscribe;
 }
+
+export interface IAppStateMonitor {
+    subscribe(listener: (isForeground: boolean) => void): TUnsubscribe;
+}
+
+export interface ICipherKeyStore {
+    /** Generates the key of `keyId` on first use. */
+    openCipher(keyId: string): Promise<ICipher>;
+    removeKey(keyId: string): Promise<void>;
+}
+
+/** Lets one instance of the app at a time use the device's storage. */
+export interface IInstanceLock {
+    /** Resolves to false when another instance holds the lock. `onLost` runs when another instance takes it. */
+    tryAcquire(onLost: () => Promise<void>): Promise<boolean>;
+    /** Acquires the lock, even if another instance holds it. */
+    takeOver(onLost: () => Promise<void>): Promise<void>;
+}
+
+export interface IPlatform {
+    apiBaseUrl: string;
+    /** Identifies this device in the list of signed-in devices. */
+    deviceName: string;
+    storage: IKeyValueStorage<Uint8Array>;
+    secureStorage: ISecureStorage;
+    cipherKeys: ICipherKeyStore;
+    clock: IClock;
+    network: INetworkMonitor;
+    appState: IAppStateMonitor;
+    instanceLock: IInstanceLock;
+    createId: () => string;
+}
