@@ -1,0 +1,18 @@
+// Date and number formatters by language. They are cached, since constructing an Intl formatter is slow.
+
+import type { TLanguage } from '@/domain/languages';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { I18N_BY_LANGUAGE } from '@/locales/i18n';
+import { getLocale } from '@/native/locale';
+import { createFormatters, type IFormatters } from '@/services/formatting/formatters';
+
+const formattersByLanguage: Partial<Record<TLanguage, IFormatters>> = {};
+
+export function getFormatters(language: TLanguage): IFormatters {
+    formattersByLanguage[language] ??= createFormatters(getLocale(language), I18N_BY_LANGUAGE[language].t);
+    return formattersByLanguage[language];
+}
+
+export function useFormatters(): IFormatters {
+    return getFormatters(useLanguage());
+}
