@@ -3,6 +3,7 @@
 import type { AxiosInstance } from 'axios';
 
 import type { IClinician, IDeviceSession } from '@/domain/api/account';
+import { formatBearerHeader } from '@/services/api/httpClient';
 
 export type TAccountChanges = Partial<Pick<IClinician, 'displayName' | 'pinHash'>>;
 
@@ -11,8 +12,10 @@ export async function fetchAccount(http: AxiosInstance): Promise<IClinician> {
     return response.data;
 }
 
-export async function patchAccount(http: AxiosInstance, changes: TAccountChanges): Promise<IClinician> {
-    const response = await http.patch<IClinician>('/account', changes);
+/** `token` replaces the current session's token for this request. */
+export async function patchAccount(http: AxiosInstance, changes: TAccountChanges, token?: string): Promise<IClinician> {
+    const headers = token === undefined ? {} : { Authorization: formatBearerHeader(token) };
+    const response = await http.patch<IClinician>('/account', changes, { headers });
     return response.data;
 }
 

@@ -12,7 +12,7 @@ export interface IClinicianService {
     start(): Promise<void> | void;
     /** Resolves once the service will send no further request and write nothing more. */
     stop(): Promise<void> | void;
-    /** Called on a new instance that was never started. */
+    /** Called after `stop`, on a new instance that was never started. */
     removeLocalData?(scope: TRemovalScope): Promise<void>;
 }
 

@@ -1,0 +1,15 @@
+// The services that exist while a clinician is signed in. `providers/createClinicianServices.ts` builds them.
+
+import type { ILocalStore } from '@/services/records/localStore';
+import type { IQueryCacheStorage } from '@/services/session/queryCacheStorage';
+import type { IClinicianService } from '@/services/session/types';
+import type { ISyncEngine } from '@/services/sync/syncEngine';
+
+export interface IClinicianServices {
+    clinicianId: string;
+    store: ILocalStore;
+    syncEngine: ISyncEngine;
+    queryCacheStorage: IQueryCacheStorage;
+    /** Started in this order, and stopped in reverse. */
+    lifecycles: IClinicianService[];
+}

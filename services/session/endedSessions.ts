@@ -1,0 +1,57 @@
+// Sessions that have ended on this device, kept while the server still has something to learn or to tell:
+// a sign-out that has not reached it, or the removal of an account whose queued edits are still here.
+
+import type { AxiosInstance } from 'axios';
+
+import type { TAuthErrorCode } from '@/domain/api/errors';
+import { getAuthErrorCode } from '@/services/api/apiError';
+import { revokeToken } from '@/services/api/authApi';
+import type { ISecureStorage } from '@/services/platform/types';
+import { createSecureValue } from '@/services/session/secureValue';
+
+export interface IEndedSession {
+    clinicianId: string;
+    token: string;
+}
+
+export interface IEndedSessionList {
+    list(): Promise<IEndedSession[]>;
+    add(endedSession: IEndedSession): Promise<void>;
+    remove(token: string): Promise<void>;
+}
+
+/** Keeps the stored value under the 2,048 bytes that some versions of iOS accept. */
+const MAX_ENDED_SESSION_COUNT = 12;
+
+export function createEndedSessionList(secureStorage: ISecureStorage): IEndedSessionList {
+    const storedList = createSecureValue<IEndedSession[]>(secureStorage, 'endedSessions');
+
+    async function list(): Promise<IEndedSession[]> {
+        return (await storedList.read()) ?? [];
+    }
+
+    async function listOthers(token: string): Promise<IEndedSession[]> {
+        return (await list()).filter((endedSession) => endedSession.token !== token);
+    }
+
+    return {
+        list,
+        async add(endedSession) {
+            const others = await listOthers(endedSession.token);
+            await storedList.write([...others, endedSession].slice(-MAX_ENDED_SESSION_COUNT));
+        },
+        async remove(token) {
+            await storedList.write(await listOthers(token));
+        },
+    };
+}
+
+/** Resolves to `revoked`, to the code that the server refused `token` with, or to null when it gave no answer. */
+export async function tryRevokeToken(http: AxiosInstance, token: string): Promise<TAuthErrorCode | 'revoked' | null> {
+    try {
+        await revokeToken(http, token);
+        return 'revoked';
+    } catch (error) {
+        return getAuthErrorCode(error);
+    }
+}
