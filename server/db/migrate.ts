@@ -1,15 +1,13 @@
 // Brings a database up to date at start. An advisory lock lets several instances start at the same time.
 
-import { fileURLToPath } from 'node:url';
-
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 
 import { forceRowSecurity, prepareQueryRole } from '@/server/db/rowSecurity';
 
-/** The build copies this directory next to the server bundle. */
-export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('migrations', import.meta.url).href);
+/** Relative to the working directory, which npm sets to the project's root. */
+export const MIGRATIONS_DIRECTORY = 'server/db/migrations';
 
 /** Runs `work` while no other instance changes the schema. Closing the connection releases the lock. */
 export async function withMigrationLock<TResult>(
@@ -19,7 +17,9 @@ export async function withMigrationLock<TResult>(
     const client = new pg.Client(connection);
     // A lost connection also rejects the pending query, which reports it.
     client.on('error', () => undefined);
-    await client.connect();
+    await client.connect().catch((error: unknown) => {
+        throw new Error('Cannot connect to the database in DATABASE_URL.', { cause: error });
+    });
     try {
         await client.query(`select pg_advisory_lock(hashtext('kenwell.migrations'))`);
         return await work(client);

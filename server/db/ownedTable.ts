@@ -5,6 +5,7 @@ import {
     boolean,
     foreignKey,
     index,
+    integer,
     jsonb,
     primaryKey,
     uuid,
@@ -42,8 +43,10 @@ export const syncedColumns = {
     stamp: bigint('stamp', { mode: 'number' }).notNull(),
     updatedAt: instant('updated_at').notNull(),
     deleted: boolean('deleted').notNull(),
-    /** The merge metadata of each edited field, by field name. */
-    fieldVersions: jsonb('field_versions').$type<Record<string, unknown>>().notNull(),
+    /** The edits that wrote the current values. */
+    fieldVersions: jsonb('field_versions').$type<unknown[]>().notNull(),
+    /** The size of the record as JSON, which bounds a page of a pull. */
+    byteCount: integer('byte_count').notNull(),
 };
 
 /**

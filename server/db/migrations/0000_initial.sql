@@ -6,6 +6,7 @@ CREATE TABLE "clinic_settings" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"crisis_contact" text NOT NULL,
 	CONSTRAINT "clinic_settings_pk" PRIMARY KEY("owner_id","id")
 );
@@ -19,6 +20,7 @@ CREATE TABLE "conflicts" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"table" text NOT NULL,
 	"record_id" uuid NOT NULL,
 	"fields" jsonb NOT NULL,
@@ -35,6 +37,7 @@ CREATE TABLE "patient_erasures" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"patient_id" uuid NOT NULL,
 	CONSTRAINT "patient_erasures_pk" PRIMARY KEY("owner_id","id")
 );
@@ -71,7 +74,6 @@ ALTER TABLE "sessions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "sign_in_codes" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"email_hash" text NOT NULL,
-	"network_hash" text NOT NULL,
 	"code_hash" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	"attempt_count" integer DEFAULT 0 NOT NULL
@@ -85,6 +87,7 @@ CREATE TABLE "activity_results" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"assignment_id" uuid NOT NULL,
 	"score_pct" integer NOT NULL,
 	"points" integer NOT NULL,
@@ -108,6 +111,7 @@ CREATE TABLE "assignment_progress" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"assignment_id" uuid NOT NULL,
 	"state" jsonb NOT NULL,
 	CONSTRAINT "assignment_progress_pk" PRIMARY KEY("owner_id","id")
@@ -122,6 +126,7 @@ CREATE TABLE "assignments" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"patient_id" uuid NOT NULL,
 	"resource_id" uuid NOT NULL,
 	"assigned_at" timestamp (3) with time zone NOT NULL,
@@ -142,6 +147,7 @@ CREATE TABLE "teach_back_points" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"patient_id" uuid NOT NULL,
 	"visit_id" uuid NOT NULL,
 	"resource_id" uuid NOT NULL,
@@ -165,6 +171,7 @@ CREATE TABLE "visits" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"patient_id" uuid NOT NULL,
 	"started_at" timestamp (3) with time zone NOT NULL,
 	"ended_at" timestamp (3) with time zone,
@@ -183,6 +190,7 @@ CREATE TABLE "disorders" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"name" text NOT NULL,
 	"category" text NOT NULL,
 	"symptom_tags" jsonb NOT NULL,
@@ -205,6 +213,7 @@ CREATE TABLE "exercise_steps" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"resource_id" uuid NOT NULL,
 	"order" integer NOT NULL,
 	"text" text NOT NULL,
@@ -221,6 +230,7 @@ CREATE TABLE "questions" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"resource_id" uuid NOT NULL,
 	"order" integer NOT NULL,
 	"prompt" text NOT NULL,
@@ -241,6 +251,7 @@ CREATE TABLE "resources" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"disorder_id" uuid NOT NULL,
 	"type" text NOT NULL,
 	"title" text NOT NULL,
@@ -283,6 +294,7 @@ CREATE TABLE "assessments" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"patient_id" uuid NOT NULL,
 	"date" date NOT NULL,
 	"title" text NOT NULL,
@@ -307,6 +319,7 @@ CREATE TABLE "measures" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"name" text NOT NULL,
 	"unit" text NOT NULL,
 	"min_value" double precision NOT NULL,
@@ -325,6 +338,7 @@ CREATE TABLE "risk_flag_actions" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"risk_flag_id" uuid NOT NULL,
 	"note" text NOT NULL,
 	"recorded_at" timestamp (3) with time zone NOT NULL,
@@ -340,6 +354,7 @@ CREATE TABLE "risk_flags" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"patient_id" uuid NOT NULL,
 	"instrument_id" text NOT NULL,
 	"item_index" integer NOT NULL,
@@ -358,6 +373,7 @@ CREATE TABLE "appointments" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"patient_id" uuid NOT NULL,
 	"starts_at" timestamp (3) with time zone NOT NULL,
 	"duration_min" integer NOT NULL,
@@ -376,6 +392,7 @@ CREATE TABLE "history_events" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"patient_id" uuid NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,
 	"kind" text NOT NULL,
@@ -395,6 +412,7 @@ CREATE TABLE "patient_disorders" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"patient_id" uuid NOT NULL,
 	"disorder_id" uuid NOT NULL,
 	"assigned_at" timestamp (3) with time zone NOT NULL,
@@ -411,6 +429,7 @@ CREATE TABLE "patients" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"first_name" text NOT NULL,
 	"last_name" text NOT NULL,
 	"dob" date NOT NULL,
@@ -436,6 +455,7 @@ CREATE TABLE "treatment_plans" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"patient_id" uuid NOT NULL,
 	"goals" text NOT NULL,
 	"interventions" text NOT NULL,
@@ -468,6 +488,7 @@ CREATE TABLE "enrollments" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"patient_id" uuid NOT NULL,
 	"programme_id" uuid NOT NULL,
 	"name" text NOT NULL,
@@ -485,6 +506,7 @@ CREATE TABLE "programmes" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"deleted" boolean NOT NULL,
 	"field_versions" jsonb NOT NULL,
+	"byte_count" integer NOT NULL,
 	"name" text NOT NULL,
 	"disorder_id" uuid,
 	"items" jsonb NOT NULL,
@@ -492,6 +514,21 @@ CREATE TABLE "programmes" (
 );
 --> statement-breakpoint
 ALTER TABLE "programmes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "applied_edits" (
+	"owner_id" uuid NOT NULL,
+	"edit_id" text NOT NULL,
+	CONSTRAINT "applied_edits_pk" PRIMARY KEY("owner_id","edit_id")
+);
+--> statement-breakpoint
+ALTER TABLE "applied_edits" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "stamp_ranges" (
+	"owner_id" uuid NOT NULL,
+	"first_stamp" bigint NOT NULL,
+	"last_stamp" bigint NOT NULL,
+	CONSTRAINT "stamp_ranges_pk" PRIMARY KEY("owner_id","last_stamp")
+);
+--> statement-breakpoint
+ALTER TABLE "stamp_ranges" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "clinic_settings" ADD CONSTRAINT "clinic_settings_owner_id_clinicians_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."clinicians"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conflicts" ADD CONSTRAINT "conflicts_owner_id_clinicians_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."clinicians"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "patient_erasures" ADD CONSTRAINT "patient_erasures_owner_id_clinicians_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."clinicians"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -542,6 +579,8 @@ ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_patient_id_fk" FOREIGN KEY
 ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_programme_id_fk" FOREIGN KEY ("owner_id","programme_id") REFERENCES "public"."programmes"("owner_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "programmes" ADD CONSTRAINT "programmes_owner_id_clinicians_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."clinicians"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "programmes" ADD CONSTRAINT "programmes_disorder_id_fk" FOREIGN KEY ("owner_id","disorder_id") REFERENCES "public"."disorders"("owner_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applied_edits" ADD CONSTRAINT "applied_edits_owner_id_clinicians_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."clinicians"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stamp_ranges" ADD CONSTRAINT "stamp_ranges_owner_id_clinicians_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."clinicians"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "clinic_settings_stamp_index" ON "clinic_settings" USING btree ("owner_id","stamp");--> statement-breakpoint
 CREATE INDEX "clinic_settings_root_id_index" ON "clinic_settings" USING btree ("owner_id","root_id");--> statement-breakpoint
 CREATE INDEX "conflicts_stamp_index" ON "conflicts" USING btree ("owner_id","stamp");--> statement-breakpoint
@@ -641,4 +680,6 @@ CREATE POLICY "owner_only" ON "patient_disorders" AS PERMISSIVE FOR ALL TO publi
 CREATE POLICY "owner_only" ON "patients" AS PERMISSIVE FOR ALL TO public USING (owner_id = (select nullif(current_setting('kenwell.owner_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner_only" ON "treatment_plans" AS PERMISSIVE FOR ALL TO public USING (owner_id = (select nullif(current_setting('kenwell.owner_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "owner_only" ON "enrollments" AS PERMISSIVE FOR ALL TO public USING (owner_id = (select nullif(current_setting('kenwell.owner_id', true), '')::uuid));--> statement-breakpoint
-CREATE POLICY "owner_only" ON "programmes" AS PERMISSIVE FOR ALL TO public USING (owner_id = (select nullif(current_setting('kenwell.owner_id', true), '')::uuid));
+CREATE POLICY "owner_only" ON "programmes" AS PERMISSIVE FOR ALL TO public USING (owner_id = (select nullif(current_setting('kenwell.owner_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "owner_only" ON "applied_edits" AS PERMISSIVE FOR ALL TO public USING (owner_id = (select nullif(current_setting('kenwell.owner_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "owner_only" ON "stamp_ranges" AS PERMISSIVE FOR ALL TO public USING (owner_id = (select nullif(current_setting('kenwell.owner_id', true), '')::uuid));

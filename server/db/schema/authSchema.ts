@@ -48,8 +48,6 @@ export const signInCodes = pgTable(
     {
         id: uuid('id').primaryKey(),
         emailHash: text('email_hash').notNull(),
-        /** The network that requested the code. */
-        networkHash: text('network_hash').notNull(),
         codeHash: text('code_hash').notNull(),
         expiresAt: instant('expires_at').notNull(),
         attemptCount: integer('attempt_count').notNull().default(0),
