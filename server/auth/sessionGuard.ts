@@ -1,0 +1,31 @@
+// The middleware in front of every route that needs a signed-in clinician.
+
+import type { Request, RequestHandler } from 'express';
+
+import { authenticateToken, type ISession } from '@/server/auth/sessions';
+import type { IServerContext } from '@/server/context';
+import { createRateLimiter } from '@/server/http/rateLimiter';
+
+const BEARER_HEADER = /^Bearer +(\S+)$/i;
+
+const sessionsByRequest = new WeakMap<Request, ISession>();
+
+export function createSessionGuard(context: IServerContext): RequestHandler {
+    const requestLimiter = createRateLimiter(context.database.pool, 'requestsPerClinician');
+
+    return async (request, _response, next) => {
+        const token = BEARER_HEADER.exec(request.get('Authorization') ?? '')?.[1];
+        const session = await authenticateToken(context, token);
+        await requestLimiter.consume(session.ownerId);
+        sessionsByRequest.set(request, session);
+        next();
+    };
+}
+
+export function getSession(request: Request): ISession {
+    const session = sessionsByRequest.get(request);
+    if (session === undefined) {
+        throw new Error('getSession was called on a route that is mounted before the session guard.');
+    }
+    return session;
+}

@@ -1,0 +1,12 @@
+// The routers that are mounted behind the session guard. Each declares its routes by their full paths.
+
+import type { Router } from 'express';
+
+import { createAccountRouter } from '@/server/account/accountRouter';
+import { createSessionRouter } from '@/server/auth/sessionRouter';
+import type { IServerContext } from '@/server/context';
+
+export const CLINICIAN_ROUTER_FACTORIES: ((context: IServerContext) => Router)[] = [
+    createSessionRouter,
+    createAccountRouter,
+];

@@ -1,0 +1,18 @@
+// Row-level security admits one owner at a time, so a job handles accounts one by one.
+
+import type { IServerContext } from '@/server/context';
+
+/** Runs `work` for each of `owners`. A failure is logged and left to the job's next run, and stops no other owner. */
+export async function runForOwners(
+    { logger }: IServerContext,
+    owners: { id: string }[],
+    work: (ownerId: string) => Promise<void>,
+): Promise<void> {
+    for (const { id } of owners) {
+        try {
+            await work(id);
+        } catch (error) {
+            logger.error({ err: error, clinicianId: id }, 'job failed for one account');
+        }
+    }
+}
