@@ -1,0 +1,145 @@
+// Reads birth dates in their usual spellings. A date that could mean two things is reported, never guessed.
+
+import { convertSerialToDate, isYearNumber } from '@/domain/transfer/parsing/excelDates';
+import type { TDateOrder } from '@/domain/transfer/types';
+
+const MONTH_NAMES = [
+    'january jan enero ene',
+    'february feb febrero',
+    'march mar marzo',
+    'april apr abril abr',
+    'may mayo',
+    'june jun junio',
+    'july jul julio',
+    'august aug agosto ago',
+    'september sep sept septiembre setiembre set',
+    'october oct octubre',
+    'november nov noviembre',
+    'december dec diciembre dic',
+];
+const MONTHS_BY_NAME = new Map(
+    MONTH_NAMES.flatMap((names, index) => names.split(' ').map((name) => [name, String(index + 1)] as const)),
+);
+/** Ordinal suffixes, prepositions and weekdays. */
+const FILLER_WORDS = new Set(
+    `st nd rd th o ro of the de del monday tuesday wednesday thursday friday saturday sunday mon tue wed thu fri sat sun
+    lunes martes miércoles miercoles jueves viernes sábado sabado domingo 年 月 日 년 월 일`.split(/\s+/),
+);
+const TIME_OF_DAY = /[t\s]\d{1,2}:\d{2}.*$/;
+const TOKEN = /\d+|[^\d\s,./\\'’‐‑–—−\u200e\u200f-]+/g;
+const EXCEL_SERIAL = /^[1-9]\d{4}(?:[.,]\d+)?$/;
+const MAX_DATE_TEXT_LENGTH = 80;
+
+export type TBirthDateFailure = 'unreadable_date' | 'incomplete_date' | 'ambiguous_century' | 'ambiguous_date_order';
+
+export type TBirthDateResult = { date: string } | { failure: TBirthDateFailure };
+
+interface IDateReading {
+    /** The order that this reading assumes. Null where the spelling itself shows it. */
+    order: TDateOrder | null;
+    year: string;
+    month: string;
+    day: string;
+}
+
+function tokenize(text: string): string[] {
+    const dateText = text.slice(0, MAX_DATE_TEXT_LENGTH).normalize('NFKC').toLowerCase().replace(TIME_OF_DAY, '');
+    return (dateText.match(TOKEN) ?? []).filter((token) => !FILLER_WORDS.has(token));
+}
+
+function isRealDate({ year, month, day }: IDateReading): boolean {
+    if (!/^(?:19|20)?\d\d$/.test(year) || !/^\d\d?$/.test(month) || !/^\d\d?$/.test(day)) {
+        return false;
+    }
+    const date = new Date(Date.UTC(Number(year.padStart(4, '20')), Number(month) - 1, Number(day)));
+    return date.getUTCMonth() === Number(month) - 1 && date.getUTCDate() === Number(day);
+}
+
+function listThreePartReadings([first, second, third]: string[]): IDateReading[] {
+    const leadingMonth = MONTHS_BY_NAME.get(first);
+    const middleMonth = MONTHS_BY_NAME.get(second);
+    if (first.length === 4 && !leadingMonth) {
+        return [{ order: null, year: first, month: middleMonth ?? second, day: third }];
+    }
+    if (leadingMonth) {
+        return [{ order: null, year: third, month: leadingMonth, day: second }];
+    }
+    if (middleMonth) {
+        return [{ order: null, year: third, month: middleMonth, day: first }];
+    }
+    return [
+        { order: 'dayFirst', year: third, month: second, day: first },
+        { order: 'monthFirst', year: third, month: first, day: second },
+        { order: 'yearFirst', year: first, month: second, day: third },
+    ];
+}
+
+/** Lists every real date that `text` can stand for. */
+function listReadings(text: string): IDateReading[] {
+    const tokens = tokenize(EXCEL_SERIAL.test(text) ? convertSerialToDate(parseInt(text, 10)) : text);
+    if (tokens.length === 1 && /^\d{8}$/.test(tokens[0])) {
+        const [digits] = tokens;
+        const splits = [
+            [digits.slice(0, 4), digits.slice(4, 6), digits.slice(6)],
+            [digits.slice(0, 2), digits.slice(2, 4), digits.slice(4)],
+        ];
+        return splits.flatMap(listThreePartReadings).filter(isRealDate);
+    }
+    return tokens.length === 3 ? listThreePartReadings(tokens).filter(isRealDate) : [];
+}
+
+/** A two-digit year is rarely written first, so that reading counts only in a column that proves it. */
+function narrowReadings(readings: IDateReading[], order: TDateOrder | null): IDateReading[] {
+    const inOrder = readings.filter((reading) => reading.order === order);
+    const usual = readings.filter((reading) => reading.order !== 'yearFirst');
+    return [inOrder, usual].find((candidates) => candidates.length > 0) ?? readings;
+}
+
+function isAmbiguous(readings: IDateReading[]): boolean {
+    return readings.some(({ month }) => Number(month) !== Number(readings[0].month));
+}
+
+/** True for a year alone, or a month and a year. */
+function isIncompleteDate(text: string): boolean {
+    const tokens = tokenize(text);
+    return tokens.length < 3 && tokens.some((token) => isYearNumber(Number(token)) || MONTHS_BY_NAME.has(token));
+}
+
+/**
+ * Returns the order that the unambiguous dates of a column agree on. Returns null where the order matters and they do
+ * not settle it, because there are none or because they contradict each other.
+ */
+export function detectDateOrder(evidence: TDateOrderEvidence[]): TDateOrder | null {
+    const orders = [...new Set(evidence)].filter((item) => item !== null && item !== 'ambiguous');
+    if (orders.length === 1) {
+        return orders[0];
+    }
+    return evidence.includes('ambiguous') ? null : 'dayFirst';
+}
+
+/** Null for text that reads the same in any order. */
+export type TDateOrderEvidence = TDateOrder | 'ambiguous' | null;
+
+export function getDateOrderEvidence(text: string): TDateOrderEvidence {
+    const readings = narrowReadings(listReadings(text), null);
+    if (isAmbiguous(readings)) {
+        return 'ambiguous';
+    }
+    return readings.length === 1 ? readings[0].order : null;
+}
+
+export function parseBirthDate(text: string, order: TDateOrder | null, today: string): TBirthDateResult {
+    const readings = narrowReadings(listReadings(text), order);
+    if (readings.length === 0) {
+        return { failure: isIncompleteDate(text) ? 'incomplete_date' : 'unreadable_date' };
+    }
+    if (isAmbiguous(readings)) {
+        return { failure: 'ambiguous_date_order' };
+    }
+    const [{ year, month, day }] = readings;
+    const date = `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+    if (year.length === 4) {
+        return { date };
+    }
+    return `20${date}` > today ? { date: `19${date}` } : { failure: 'ambiguous_century' };
+}

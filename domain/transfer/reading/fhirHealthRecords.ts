@@ -1,0 +1,94 @@
+// Collects each Patient's active allergies, conditions and medications.
+
+import {
+    createReferenceResolver,
+    getConceptCode,
+    getConceptText,
+    type IFhirResource,
+    type TReferenceResolver,
+} from '@/domain/transfer/reading/fhirResources';
+import {
+    clinicalResourceSchema,
+    type TFhirClinicalResource,
+    type TFhirConcept,
+} from '@/domain/transfer/reading/fhirSchema';
+import { mapInSlices } from '@/domain/transfer/timeSlicing';
+
+export type THealthRecordField = 'allergies' | 'conditions' | 'medications';
+
+export interface IHealthRecordItem {
+    field: THealthRecordField;
+    text: string;
+}
+
+const FIELDS_BY_RESOURCE_TYPE = new Map<string, THealthRecordField>([
+    ['AllergyIntolerance', 'allergies'],
+    ['Condition', 'conditions'],
+    ['MedicationRequest', 'medications'],
+    ['MedicationStatement', 'medications'],
+]);
+const ACTIVE_STATUSES = ['active', 'recurrence', 'relapse'];
+const VOID_VERIFICATION_STATUSES = ['refuted', 'entered-in-error'];
+
+function listStatusCodes(concept: TFhirConcept): string[] {
+    const codes = [concept?.text, ...(concept?.coding.flatMap(({ code, display }) => [code, display]) ?? [])];
+    return codes.flatMap((code) => code?.toLowerCase() ?? []);
+}
+
+/** Without a clinical status, an allergy or condition is active unless it has abated. */
+function isActive(field: THealthRecordField, resource: TFhirClinicalResource, json: object): boolean {
+    if (field === 'medications') {
+        return resource.status?.toLowerCase() === 'active' && !resource.doNotPerform;
+    }
+    if (listStatusCodes(resource.verificationStatus).some((code) => VOID_VERIFICATION_STATUSES.includes(code))) {
+        return false;
+    }
+    if (getConceptCode(resource.clinicalStatus) ?? resource.clinicalStatus?.text) {
+        return listStatusCodes(resource.clinicalStatus).some((code) => ACTIVE_STATUSES.includes(code));
+    }
+    return !Object.entries(json).some(([key, value]) => key.startsWith('abatement') && value);
+}
+
+function getItemText(
+    resource: TFhirClinicalResource,
+    source: IFhirResource,
+    resolve: TReferenceResolver,
+): string | undefined {
+    const medication = resolve(resource.medicationReference?.reference, source);
+    const concepts = [
+        resource.code,
+        resource.medicationCodeableConcept,
+        medication && clinicalResourceSchema.parse(medication.json).code,
+        ...resource.reaction.map(({ substance }) => substance),
+    ];
+    return concepts.map(getConceptText).find(Boolean) ?? resource.medicationReference?.display;
+}
+
+/** Returns the items of each Patient in `resources` that has any. */
+export async function collectHealthRecords(
+    resources: IFhirResource[],
+): Promise<Map<IFhirResource, IHealthRecordItem[]>> {
+    const resolve = createReferenceResolver(resources);
+    const itemsByPatient = new Map<IFhirResource, IHealthRecordItem[]>();
+
+    function addItem(source: IFhirResource, container?: IFhirResource): void {
+        const field = FIELDS_BY_RESOURCE_TYPE.get(source.resourceType);
+        if (!field) {
+            return;
+        }
+        const resource = clinicalResourceSchema.parse(source.json);
+        const patient = resolve((resource.subject ?? resource.patient)?.reference, source) ?? container;
+        const text = getItemText(resource, source, resolve);
+        if (patient && text && isActive(field, resource, source.json)) {
+            const items = itemsByPatient.get(patient) ?? [];
+            items.push({ field, text });
+            itemsByPatient.set(patient, items);
+        }
+    }
+
+    await mapInSlices(resources, (resource) => {
+        addItem(resource);
+        resource.contained.forEach((contained) => addItem(contained, resource));
+    });
+    return itemsByPatient;
+}
