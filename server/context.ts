@@ -15,6 +15,8 @@ export interface IServerDependencies {
     database: IDatabase;
     mailer: IMailer;
     mediaStore: IMediaStore;
+    /** The most that the files of one clinician may total. */
+    mediaQuotaBytes: number;
     clock: IServerClock;
     logger: Logger;
 }

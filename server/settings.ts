@@ -48,6 +48,7 @@ const environmentSchema = z.object({
     ),
     MAIL_FROM: requiredText.regex(/^[^\r\n]+@[^\r\n]+$/, 'must be an e-mail address'),
     MEDIA_DIR: requiredText,
+    MEDIA_QUOTA_MB: z.coerce.number('must be a positive integer').int().positive().optional(),
     WEB_DIR: z
         .string()
         .default('dist/web')
@@ -112,6 +113,7 @@ export function readSettings(environment: Record<string, string | undefined>): I
         config: {
             databaseUrl: variables.DATABASE_URL,
             mediaDirectory: path.resolve(variables.MEDIA_DIR),
+            mediaQuotaMegabytes: variables.MEDIA_QUOTA_MB,
             webDirectory: path.resolve(variables.WEB_DIR),
             // Plain HTTP is reachable from other machines only if HOST says so.
             host: variables.HOST ?? (tls === undefined ? '127.0.0.1' : '0.0.0.0'),

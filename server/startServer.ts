@@ -4,6 +4,7 @@ import { access, constants, mkdir } from 'node:fs/promises';
 
 import type { Logger } from 'pino';
 
+import { BYTES_PER_MEGABYTE } from '@/domain/limits';
 import type { IServerClock } from '@/server/context';
 import { openDatabase } from '@/server/db/database';
 import { startHttpServer, type IHttpConfig, type IRunningServer } from '@/server/httpServer';
@@ -12,11 +13,13 @@ import { startScheduler, type IScheduler } from '@/server/jobs/scheduler';
 import type { IMailer } from '@/server/mail/mailer';
 import { createMediaStore } from '@/server/media/mediaStore';
 
+const DEFAULT_MEDIA_QUOTA_MEGABYTES = 10_240;
 const SYSTEM_CLOCK: IServerClock = { getNow: () => new Date() };
 
 export interface IServerConfig extends IHttpConfig {
     databaseUrl: string;
     mediaDirectory: string;
+    mediaQuotaMegabytes?: number;
 }
 
 interface IStartOptions {
@@ -37,6 +40,7 @@ async function prepareMediaDirectory(mediaDirectory: string): Promise<void> {
 export async function startServer({ config, mailer, logger }: IStartOptions): Promise<IRunningServer> {
     await prepareMediaDirectory(config.mediaDirectory);
     const mediaStore = createMediaStore(config.mediaDirectory);
+    const mediaQuotaBytes = (config.mediaQuotaMegabytes ?? DEFAULT_MEDIA_QUOTA_MEGABYTES) * BYTES_PER_MEGABYTE;
     const database = await openDatabase(config.databaseUrl, logger);
     let httpServer: IRunningServer | undefined;
     let scheduler: IScheduler | undefined;
@@ -47,7 +51,10 @@ export async function startServer({ config, mailer, logger }: IStartOptions): Pr
     }
 
     try {
-        httpServer = await startHttpServer({ database, mailer, mediaStore, clock: SYSTEM_CLOCK, logger }, config);
+        httpServer = await startHttpServer(
+            { database, mailer, mediaStore, mediaQuotaBytes, clock: SYSTEM_CLOCK, logger },
+            config,
+        );
         scheduler = await startScheduler(httpServer.context, SCHEDULED_JOBS);
         return { ...httpServer, close };
     } catch (error) {

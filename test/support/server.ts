@@ -20,6 +20,8 @@ import { createTestDatabase, type ITestDatabase } from '@/test/support/serverDat
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
+const MEDIA_QUOTA_BYTES = 1024 ** 3;
+
 interface ITestServerOptions {
     /** An existing database, such as another instance's. `close` does not drop it. */
     testDatabase?: ITestDatabase;
@@ -56,8 +58,9 @@ export async function startTestServer(options: ITestServerOptions = {}) {
     const logger = createLogger('debug', { write: (line) => logLines.push(line) });
     const database = await openDatabase(testDatabase.url, logger);
     const mailer = { sendMail: async (mail: IMail) => void sentMails.push(mail) };
+    const mediaStore = createMediaStore(mediaDirectory);
     const server = await startHttpServer(
-        { database, mailer, mediaStore: createMediaStore(mediaDirectory), clock, logger, ...options.dependencies },
+        { database, mailer, mediaStore, mediaQuotaBytes: MEDIA_QUOTA_BYTES, clock, logger, ...options.dependencies },
         { host: '127.0.0.1', port: 0, trustProxy: ['loopback'], ...options.config },
     );
     const url = `http://127.0.0.1:${server.port}`;
