@@ -20,6 +20,10 @@ function toGlobs(directories) {
     return directories.map((directory) => `${directory}/**/*.{js,ts,tsx}`);
 }
 
+function describeBarrel(modulePath) {
+    return `Metro would bundle the whole package. Import from ${modulePath}.`;
+}
+
 const importZones = [
     ...APP_LAYERS.slice(1).map((layer, index) => ({
         target: layer,
@@ -33,7 +37,7 @@ const importZones = [
 
 module.exports = defineConfig(
     globalIgnores(['.data', '.expo', 'android', 'dist', 'ios', 'playwright-report', 'public', 'test-results']),
-    globalIgnores(['expo-env.d.ts', 'uniwind-types.d.ts'], 'Generated declarations'),
+    globalIgnores(['expo-env.d.ts', 'styles/uniwind.d.ts'], 'Generated declarations'),
     expoConfig,
     {
         linterOptions: { reportUnusedDisableDirectives: 'error' },
@@ -79,6 +83,20 @@ module.exports = defineConfig(
     {
         files: toGlobs(PRODUCT_DIRECTORIES),
         rules: { 'no-console': 'error' },
+    },
+    {
+        files: TYPESCRIPT_FILES,
+        rules: {
+            '@typescript-eslint/no-restricted-imports': [
+                'error',
+                { name: 'heroui-native', allowTypeImports: true, message: describeBarrel('heroui-native/NAME') },
+                {
+                    name: 'lucide-react-native',
+                    allowTypeImports: true,
+                    message: describeBarrel('lucide-react-native/icons/NAME'),
+                },
+            ],
+        },
     },
     {
         files: toGlobs(['domain', 'server', 'services']),

@@ -1,0 +1,3 @@
+// The entry point of the phone app.
+
+import 'expo-router/entry';
