@@ -5,8 +5,10 @@ import type { Router } from 'express';
 import { createAccountRouter } from '@/server/account/accountRouter';
 import { createSessionRouter } from '@/server/auth/sessionRouter';
 import type { IServerContext } from '@/server/context';
+import { createMediaRouter } from '@/server/media/mediaRouter';
 
 export const CLINICIAN_ROUTER_FACTORIES: ((context: IServerContext) => Router)[] = [
     createSessionRouter,
     createAccountRouter,
+    createMediaRouter,
 ];
