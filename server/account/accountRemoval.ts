@@ -39,8 +39,8 @@ async function finishRemoval(
 ): Promise<void> {
     realtime.disconnectOwner(ownerId);
     await mediaStore.removeOwnerFiles(ownerId);
-    logger.info({ clinicianId: ownerId }, 'account removed');
     await database.unscoped.delete(pendingMediaRemovals).where(eq(pendingMediaRemovals.removedAccountId, ownerId));
+    logger.info({ clinicianId: ownerId }, 'account removed');
 }
 
 export async function removeDueAccounts(context: IServerContext): Promise<void> {
