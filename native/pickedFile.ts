@@ -3,9 +3,9 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
-import type { IPickedFile } from '@/services/files/types';
+import type { IPickedDocument } from '@/services/files/types';
 
-export function createPickedFile({ name, uri, mimeType }: DocumentPickerAsset): IPickedFile {
+export function createPickedFile({ name, uri, mimeType }: DocumentPickerAsset): IPickedDocument {
     const copy = new File(uri);
     return {
         name,

@@ -2,9 +2,9 @@
 
 import type { DocumentPickerAsset } from 'expo-document-picker';
 
-import type { IPickedFile } from '@/services/files/types';
+import type { IPickedDocument } from '@/services/files/types';
 
-export function createPickedFile({ name, uri, file }: DocumentPickerAsset): IPickedFile {
+export function createPickedFile({ name, uri, file }: DocumentPickerAsset): IPickedDocument {
     if (!file) {
         throw new Error('expo-document-picker returned an asset without "file".');
     }

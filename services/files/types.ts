@@ -1,6 +1,6 @@
 // Files that cross the app's boundary: picked from the device, or handed to it. `native/` implements both directions.
 
-export interface IPickedFile {
+export interface IPickedDocument {
     name: string;
     sizeBytes: number;
     /** As the system reports it, usually from the extension. Null when it reports none. */
@@ -16,7 +16,7 @@ export interface IPickedFile {
 }
 
 /** `denied` means that the system refused access to the picker or to the chosen file. */
-export type TPickResult = { status: 'picked'; file: IPickedFile } | { status: 'cancelled' } | { status: 'denied' };
+export type TPickResult = { status: 'picked'; file: IPickedDocument } | { status: 'cancelled' } | { status: 'denied' };
 
 export interface IFileDescription {
     /** Must not contain a path separator. */
