@@ -98,6 +98,7 @@ async function printPreview(): Promise<void> {
     const emptyIndex = await buildPatientIndex([]);
     const output = { patients: [] as object[], problems: [] as object[] };
     for (const table of tables) {
+        const hasNames = hasNameColumn(table);
         const { rows } = await parseTable(table, { mapping: matchColumns(table), today, answers });
         for (const previewRow of buildPreview(rows, emptyIndex, NO_DECISIONS)) {
             const location = {
@@ -107,7 +108,8 @@ async function printPreview(): Promise<void> {
             if (previewRow.status === 'ready') {
                 output.patients.push(previewRow.row.patient);
             } else {
-                output.problems.push({ ...location, message: describeProblem(previewRow) });
+                const message = hasNames ? describeProblem(previewRow) : 'The sheet has no column of names.';
+                output.problems.push({ ...location, message });
             }
         }
     }

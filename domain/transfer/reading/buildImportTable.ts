@@ -50,6 +50,8 @@ export async function buildImportTable({ sheetName, rows }: IRawTable): Promise<
         const hasSurplusCells = headerCells !== null && getFilledWidth(row) > headerCells.length;
         return {
             ...row,
+            // Fixed-width exports pad cells with NUL, which is invisible and cannot be stored.
+            cells: row.cells.map((cell) => cell.replaceAll('\0', '')),
             isMalformed: row.isMalformed || hasSurplusCells,
             importKey: deriveId('importKey', content, occurrenceIndex),
         };

@@ -29,6 +29,8 @@ const FIELDS_BY_RESOURCE_TYPE = new Map<string, THealthRecordField>([
 ]);
 const ACTIVE_STATUSES = ['active', 'recurrence', 'relapse'];
 const VOID_VERIFICATION_STATUSES = ['refuted', 'entered-in-error'];
+/** An active allergy without a name must not read as no allergy. */
+const UNNAMED_ITEM_TEXT = '(not named in the imported file)';
 
 function listStatusCodes(concept: TFhirConcept): string[] {
     const codes = [concept?.text, ...(concept?.coding.flatMap(({ code, display }) => [code, display]) ?? [])];
@@ -69,6 +71,8 @@ export async function collectHealthRecords(
     resources: IFhirResource[],
 ): Promise<Map<IFhirResource, IHealthRecordItem[]>> {
     const resolve = createReferenceResolver(resources);
+    const patients = resources.filter(({ resourceType }) => resourceType === 'Patient');
+    const onlyPatient = patients.length === 1 ? patients[0] : undefined;
     const itemsByPatient = new Map<IFhirResource, IHealthRecordItem[]>();
 
     function addItem(source: IFhirResource, container?: IFhirResource): void {
@@ -77,9 +81,10 @@ export async function collectHealthRecords(
             return;
         }
         const resource = clinicalResourceSchema.parse(source.json);
-        const patient = resolve((resource.subject ?? resource.patient)?.reference, source) ?? container;
-        const text = getItemText(resource, source, resolve);
-        if (patient && text && isActive(field, resource, source.json)) {
+        const reference = (resource.subject ?? resource.patient)?.reference;
+        const patient = resolve(reference, source) ?? container ?? (reference === undefined ? onlyPatient : undefined);
+        const text = getItemText(resource, source, resolve) ?? UNNAMED_ITEM_TEXT;
+        if (patient && isActive(field, resource, source.json)) {
             const items = itemsByPatient.get(patient) ?? [];
             items.push({ field, text });
             itemsByPatient.set(patient, items);
