@@ -6,9 +6,11 @@ import { createAccountRouter } from '@/server/account/accountRouter';
 import { createSessionRouter } from '@/server/auth/sessionRouter';
 import type { IServerContext } from '@/server/context';
 import { createMediaRouter } from '@/server/media/mediaRouter';
+import { createSyncRouter } from '@/server/sync/syncRouter';
 
 export const CLINICIAN_ROUTER_FACTORIES: ((context: IServerContext) => Router)[] = [
     createSessionRouter,
     createAccountRouter,
+    createSyncRouter,
     createMediaRouter,
 ];
