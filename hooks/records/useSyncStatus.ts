@@ -1,0 +1,12 @@
+// The sync engine's status: the connection, the last sync, and the pending and refused edits.
+
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { useClinicianServices } from '@/hooks/useClinicianServices';
+import type { ISyncStatus } from '@/services/sync/types';
+
+export function useSyncStatus(): ISyncStatus {
+    const { syncEngine } = useClinicianServices();
+    const subscribe = useCallback((onChange: () => void) => syncEngine.subscribe(onChange), [syncEngine]);
+    return useSyncExternalStore(subscribe, () => syncEngine.getStatus());
+}

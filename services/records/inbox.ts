@@ -1,0 +1,78 @@
+// The store's side of a pull: which page to request, and how a page is stored.
+
+import type { IPullQuery, IPullResponse } from '@/domain/api/sync';
+import { isErased } from '@/domain/sync/tableGraph';
+import type { TStorageTier } from '@/domain/tables/defineTable';
+import type { ICheckpoint } from '@/services/records/checkpoint';
+import { listKnownTables } from '@/services/records/recordCache';
+import type { StoreCore } from '@/services/records/storeCore';
+
+const TIERS: TStorageTier[] = ['summary', 'bulk'];
+
+export class Inbox {
+    constructor(private readonly core: StoreCore) {}
+
+    getCheckpoint(): Readonly<ICheckpoint> {
+        return this.core.checkpoint.value;
+    }
+
+    /** A new device pulls one tier after the other. From then on, one pull covers both. */
+    getNextQuery(): IPullQuery {
+        const { cursors, pulledTiers, lastSeenStamp } = this.core.checkpoint.value;
+        const tier = TIERS.find((candidate) => !pulledTiers.includes(candidate));
+        const since = tier ? cursors[tier] : Math.min(cursors.summary, cursors.bulk);
+        return { since, tier, lastSeen: lastSeenStamp };
+    }
+
+    /** Shows the page's records at once, then stores them, and stores the cursor last. */
+    applyPage(tier: TStorageTier | undefined, page: IPullResponse): Promise<void> {
+        const { core } = this;
+        return core.runExclusive(async () => {
+            if (page.lastStamp !== core.checkpoint.value.lastSeenStamp) {
+                core.checkpoint.update({ lastSeenStamp: page.lastStamp });
+            }
+            const erasedPatientIds = core.getErasedPatientIds();
+            for (const [table, records] of listKnownTables(page.changes)) {
+                records
+                    .filter(({ rootId }) => !isErased(table, rootId, erasedPatientIds))
+                    .forEach((record) => core.cache.receiveRecord(table, record));
+            }
+            if (!tier && !page.more) {
+                core.cache.removeStaleRecords();
+            }
+            core.emitChanges();
+
+            await core.erasePatients(
+                new Set(page.changes.patientErasures?.map(({ patientId }) => patientId as string)),
+            );
+            await core.flushRecords();
+            this.advanceCheckpoint(tier, page);
+            core.emitChanges();
+            await core.checkpoint.flush();
+        });
+    }
+
+    /** Schedules the replay of the sent log and a pull of everything. */
+    recordServerRestore(): Promise<void> {
+        const { core } = this;
+        return core.runExclusive(() => {
+            core.beginResync();
+            core.checkpoint.update({ lastSeenStamp: 0, isReplayPending: true });
+            return core.checkpoint.flush();
+        });
+    }
+
+    private advanceCheckpoint(tier: TStorageTier | undefined, { next, more }: IPullResponse): void {
+        const { checkpoint, options } = this.core;
+        const { cursors, pulledTiers } = checkpoint.value;
+        checkpoint.update({ cursors: tier ? { ...cursors, [tier]: next } : { summary: next, bulk: next } });
+        if (more) {
+            return;
+        }
+        checkpoint.update(
+            tier
+                ? { pulledTiers: [...pulledTiers, tier] }
+                : { isResyncing: false, lastSyncedAt: options.clock.getNow().toISOString() },
+        );
+    }
+}

@@ -1,0 +1,161 @@
+// The device's copy of the server's records, stored under `<tier>/<root id>`.
+// The index holds each of them directly, unless queued edits overlay it.
+
+import type { TRecordsByTable } from '@/domain/api/sync';
+import { ERASABLE_TABLES, formatRecordKey, listTablesOfTier, type IRecordKey } from '@/domain/sync/tableGraph';
+import { getTable, isTableName, TABLE_NAMES, type TTableName, type TUntypedRecord } from '@/domain/tables';
+import type { TStorageTier } from '@/domain/tables/defineTable';
+import type { EditQueue } from '@/services/records/editQueue';
+import type { EncryptedValues } from '@/services/records/encryptedValues';
+import { overlayEdits } from '@/services/records/overlayEdits';
+import type { RecordIndex } from '@/services/records/recordIndex';
+import type { IQueuedEdit } from '@/services/records/types';
+
+const TABLES_BY_TIER = { summary: listTablesOfTier('summary'), bulk: listTablesOfTier('bulk') };
+
+/** Lists the tables of `recordsByTable` that this version of the app knows. */
+export function listKnownTables(recordsByTable: TRecordsByTable): [TTableName, TUntypedRecord[]][] {
+    return Object.entries(recordsByTable).filter((entry): entry is [TTableName, TUntypedRecord[]] =>
+        isTableName(entry[0]),
+    );
+}
+
+export class RecordCache {
+    /** The server's version of each record that has queued edits. Undefined when the server has sent none. */
+    private readonly overlaidRecords = new Map<string, TUntypedRecord | undefined>();
+    /** During a resync, the records that the server has not sent again. */
+    private readonly staleRecords = new Map<TUntypedRecord, TTableName>();
+    private readonly dirtyKeys = new Set<string>();
+
+    constructor(
+        private readonly values: EncryptedValues,
+        private readonly index: RecordIndex,
+        private readonly queue: EditQueue,
+        private readonly ownerId: string,
+    ) {}
+
+    async loadTier(tier: TStorageTier): Promise<{ valueCount: number; unreadableCount: number }> {
+        const { entries, unreadableKeys } = await this.values.readByPrefix<TRecordsByTable>(`${tier}/`);
+        for (const [, recordsByTable] of entries) {
+            for (const [table, records] of listKnownTables(recordsByTable)) {
+                records.forEach((record) => this.setServerRecord(table, record.id, record));
+            }
+        }
+        unreadableKeys.forEach((key) => this.dirtyKeys.add(key));
+        return { valueCount: entries.length, unreadableCount: unreadableKeys.length };
+    }
+
+    getServerRecord(table: TTableName, id: string): TUntypedRecord | undefined {
+        return this.isOverlaid(table, id)
+            ? this.overlaidRecords.get(formatRecordKey({ table, id }))
+            : this.index.getRecord(table, id);
+    }
+
+    /** Takes a record from a response. The stored object stays when its stamp is the same. */
+    receiveRecord(table: TTableName, record: TUntypedRecord): void {
+        const storedRecord = this.getServerRecord(table, record.id);
+        if (storedRecord) {
+            if (!this.staleRecords.delete(storedRecord) && storedRecord.stamp === record.stamp) {
+                return;
+            }
+            this.markDirty(table, storedRecord.rootId);
+        }
+        this.markDirty(table, record.rootId);
+        this.setServerRecord(table, record.id, record);
+    }
+
+    /** Recomputes the records of `edits`, which have entered or left the queue or changed in it. */
+    refreshOverlays(edits: readonly IQueuedEdit[]): void {
+        for (const edit of new Map(edits.map((edit) => [formatRecordKey(edit), edit])).values()) {
+            this.updateIndex(edit, this.getServerRecord(edit.table, edit.id));
+            this.index.markChanged(edit.table, edit.rootId);
+        }
+    }
+
+    markAllStale(): void {
+        for (const table of TABLE_NAMES) {
+            this.toServerRecords(table, this.index.listRecords(table, { includeDeleted: true })).forEach((record) =>
+                this.staleRecords.set(record, table),
+            );
+        }
+    }
+
+    removeStaleRecords(): void {
+        this.staleRecords.forEach((table, record) => this.removeServerRecord(table, record));
+    }
+
+    removePatient(patientId: string): void {
+        for (const table of ERASABLE_TABLES) {
+            this.listServerRecords(table, patientId).forEach((record) => this.removeServerRecord(table, record));
+            this.markDirty(table, patientId);
+        }
+    }
+
+    /** Stores every root that has changed. After a failure, the next call tries them again. */
+    async flush(): Promise<void> {
+        const entries = [...this.dirtyKeys].map((key): [string, TRecordsByTable] => [key, this.buildValue(key)]);
+        const isEmpty = ([, value]: [string, TRecordsByTable]): boolean => Object.keys(value).length === 0;
+        await this.values.removeMany(entries.filter(isEmpty).map(([key]) => key));
+        await this.values.writeMany(entries.filter((entry) => !isEmpty(entry)));
+        this.dirtyKeys.clear();
+    }
+
+    private buildValue(key: string): TRecordsByTable {
+        const [tier, rootId] = key.split('/') as [TStorageTier, string];
+        const value: TRecordsByTable = {};
+        for (const table of TABLES_BY_TIER[tier]) {
+            const records = this.listServerRecords(table, rootId);
+            if (records.length > 0) {
+                value[table] = records;
+            }
+        }
+        return value;
+    }
+
+    private isOverlaid(table: TTableName, id: string): boolean {
+        return this.overlaidRecords.size > 0 && this.overlaidRecords.has(formatRecordKey({ table, id }));
+    }
+
+    private listServerRecords(table: TTableName, rootId: string): TUntypedRecord[] {
+        return this.toServerRecords(table, this.index.listByRoot(table, rootId, { includeDeleted: true }));
+    }
+
+    private toServerRecords(table: TTableName, records: TUntypedRecord[]): TUntypedRecord[] {
+        return this.overlaidRecords.size === 0
+            ? records
+            : records.flatMap(({ id }) => this.getServerRecord(table, id) ?? []);
+    }
+
+    private markDirty(table: TTableName, rootId: string): void {
+        this.dirtyKeys.add(`${getTable(table).tier}/${rootId}`);
+    }
+
+    private removeServerRecord(table: TTableName, record: TUntypedRecord): void {
+        this.staleRecords.delete(record);
+        this.markDirty(table, record.rootId);
+        this.updateIndex({ table, id: record.id }, undefined);
+    }
+
+    private setServerRecord(table: TTableName, id: string, record: TUntypedRecord): void {
+        if (this.isOverlaid(table, id)) {
+            this.updateIndex({ table, id }, record);
+        } else {
+            this.index.setRecord(table, record);
+        }
+    }
+
+    private updateIndex(key: IRecordKey, serverRecord: TUntypedRecord | undefined): void {
+        const edits = this.queue.listByRecord(key);
+        if (edits.length > 0) {
+            this.overlaidRecords.set(formatRecordKey(key), serverRecord);
+        } else {
+            this.overlaidRecords.delete(formatRecordKey(key));
+        }
+        const record = overlayEdits(serverRecord, edits, this.ownerId);
+        if (record) {
+            this.index.setRecord(key.table, record);
+        } else {
+            this.index.removeRecord(key.table, key.id);
+        }
+    }
+}

@@ -1,0 +1,110 @@
+// The records that screens see, indexed by table and by root, with a version for each.
+
+import type { IListOptions, IRecordReader } from '@/domain/records';
+import { getRootTable } from '@/domain/sync/tableGraph';
+import { isTableName, TABLE_NAMES, type TRecord, type TTableName, type TUntypedRecord } from '@/domain/tables';
+import type { IRecordScope, IStoreEvent } from '@/services/records/types';
+
+interface IRecordGroup {
+    version: number;
+    records: Map<string, TUntypedRecord>;
+}
+
+interface IRootEntry {
+    version: number;
+    groups: Partial<Record<TTableName, IRecordGroup>>;
+}
+
+/** Shared by all indexes, so that a value cached for one index never matches a version of another. */
+let latestVersion = 0;
+
+function createGroup(): IRecordGroup {
+    return { version: 0, records: new Map() };
+}
+
+export class RecordIndex implements IRecordReader {
+    private readonly tables = Object.fromEntries(TABLE_NAMES.map((table) => [table, createGroup()])) as Record<
+        TTableName,
+        IRecordGroup
+    >;
+    private readonly roots = new Map<string, IRootEntry>();
+    private event = { tables: new Set<TTableName>(), rootIds: new Set<string>() };
+
+    getRecord<TName extends TTableName>(table: TName, id: string): TRecord<TName> | undefined {
+        return this.tables[table].records.get(id) as TRecord<TName> | undefined;
+    }
+
+    listRecords<TName extends TTableName>(table: TName, options?: IListOptions): TRecord<TName>[] {
+        const records = [...this.tables[table].records.values()];
+        if (options?.includeDeleted) {
+            return records as TRecord<TName>[];
+        }
+        const rootTable = getRootTable(table);
+        return records.filter(
+            (record) => !record.deleted && !this.isRootDeleted(rootTable, record),
+        ) as TRecord<TName>[];
+    }
+
+    listByRoot<TName extends TTableName>(table: TName, rootId: string, options?: IListOptions): TRecord<TName>[] {
+        const records = [...(this.roots.get(rootId)?.groups[table]?.records.values() ?? [])];
+        return (options?.includeDeleted ? records : records.filter(({ deleted }) => !deleted)) as TRecord<TName>[];
+    }
+
+    getRootVersion(rootId: string): number {
+        return this.roots.get(rootId)?.version ?? 0;
+    }
+
+    getVersion({ tables = TABLE_NAMES, rootId }: IRecordScope): number {
+        const groups = rootId === undefined ? this.tables : this.roots.get(rootId)?.groups;
+        return Math.max(0, ...tables.map((table) => groups?.[table]?.version ?? 0));
+    }
+
+    setRecord(table: TTableName, record: TUntypedRecord): void {
+        const { records } = this.tables[table];
+        const previousRecord = records.get(record.id);
+        if (previousRecord && previousRecord.rootId !== record.rootId) {
+            this.removeRecord(table, record.id);
+        }
+        records.set(record.id, record);
+        this.markChanged(table, record.rootId).records.set(record.id, record);
+    }
+
+    removeRecord(table: TTableName, id: string): void {
+        const record = this.tables[table].records.get(id);
+        if (record) {
+            this.tables[table].records.delete(id);
+            this.markChanged(table, record.rootId).records.delete(id);
+        }
+    }
+
+    /** Advances the versions of `table` and `rootId`, adds both to the next event, and returns their records. */
+    markChanged(table: TTableName, rootId: string): IRecordGroup {
+        let root = this.roots.get(rootId);
+        if (!root) {
+            root = { version: 0, groups: {} };
+            this.roots.set(rootId, root);
+        }
+        const group = (root.groups[table] ??= createGroup());
+        latestVersion += 1;
+        group.version = latestVersion;
+        root.version = latestVersion;
+        this.tables[table].version = latestVersion;
+        this.event.tables.add(table);
+        this.event.rootIds.add(rootId);
+        return group;
+    }
+
+    /** Returns what has changed since the previous call. */
+    takeEvent(): IStoreEvent {
+        const { event } = this;
+        this.event = { tables: new Set(), rootIds: new Set() };
+        return event;
+    }
+
+    private isRootDeleted(rootTable: TTableName, record: TUntypedRecord): boolean {
+        // A conflict has the root of the record that it is about.
+        const conflictTable = rootTable === 'conflicts' ? String(record.table) : null;
+        const table = conflictTable && isTableName(conflictTable) ? getRootTable(conflictTable) : rootTable;
+        return this.tables[table].records.get(record.rootId)?.deleted === true;
+    }
+}
