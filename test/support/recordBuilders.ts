@@ -1,0 +1,46 @@
+// Valid fields for a record of each table, so that a test states only the values that it is about.
+
+import { randomUUID } from 'node:crypto';
+
+import { buildCreate, type IChange } from '@/domain/records';
+import type { TFieldsInput, TTableName } from '@/domain/tables';
+
+const INSTANT = '2026-03-02T09:00:00.000Z';
+const DATE = '2026-03-02';
+const ANY_ID = '00000000-0000-4000-8000-000000000000';
+const QUESTION = { prompt: 'Which option is correct?', options: ['First', 'Second'], correctIndex: 0 };
+
+export type TTestFields<TName extends TTableName> = Partial<TFieldsInput<TName>> & { id?: string; deleted?: boolean };
+
+/** Each table's required fields, other than the ids of its parent and references. */
+export const SAMPLE_FIELDS: { [TName in TTableName]: Partial<TFieldsInput<TName>> } = {
+    clinicSettings: {},
+    disorders: { name: 'Generalized anxiety', category: 'Anxiety' },
+    resources: { type: 'activity', activityKind: 'quiz', title: 'Anxiety basics' },
+    questions: { order: 0, ...QUESTION },
+    exerciseSteps: { order: 0, text: 'Breathe in slowly' },
+    measures: { name: 'Sleep', minValue: 0, maxValue: 24, betterDirection: 'higher' },
+    programmes: { name: 'Six weeks', items: [{ resourceId: ANY_ID, dueAfterDays: 7 }] },
+    patients: { firstName: 'Rui', lastName: 'Costa', dob: '1980-05-17' },
+    patientDisorders: { assignedAt: INSTANT },
+    enrollments: { name: 'Six weeks', startDate: DATE },
+    assignments: { assignedAt: INSTANT },
+    assignmentProgress: { state: {} },
+    activityResults: { scorePct: 100, points: 1, answers: [0], finishedAt: INSTANT, passed: true },
+    visits: { startedAt: INSTANT },
+    teachBackPoints: { resultId: ANY_ID, question: { id: ANY_ID, ...QUESTION }, answerIndex: 1, answeredAt: INSTANT },
+    treatmentPlans: {},
+    appointments: { startsAt: INSTANT, durationMin: 30 },
+    assessments: { date: DATE, title: 'Mood' },
+    riskFlags: { instrumentId: 'phq-9', itemIndex: 8, answerIndex: 1, raisedAt: INSTANT, attemptId: ANY_ID },
+    riskFlagActions: { note: 'Spoke with the patient', recordedAt: INSTANT },
+    historyEvents: { at: INSTANT, kind: 'plan_updated', summary: 'Treatment plan updated' },
+    conflicts: { table: 'patients', recordId: ANY_ID, fields: {}, editedAt: INSTANT },
+    patientErasures: {},
+};
+
+/** Builds the change that creates a record. `fields` must name its parent and its required references. */
+export function buildTestCreate<TName extends TTableName>(table: TName, fields: TTestFields<TName> = {}): IChange {
+    const { id = randomUUID(), ...otherFields } = fields;
+    return buildCreate(table, id, { ...SAMPLE_FIELDS[table], ...otherFields } as TFieldsInput<TName>);
+}
