@@ -1,0 +1,208 @@
+// Joins the media cache, the upload queue and the uploader, and keeps a resource pending until its files are uploaded.
+
+import { formatMediaUrl, listMediaUrls, parseMediaId } from '@/domain/media/mediaUrl';
+import { type IMediaSource, listReferencedMediaUrls } from '@/domain/media/references';
+import { createMediaCache } from '@/services/media/mediaCache';
+import { getUnavailableReason, MediaUnavailableError } from '@/services/media/mediaUnavailableError';
+import type { IMediaFileStore, IMediaService, IStoredFile, IUpload } from '@/services/media/types';
+import { createUploader } from '@/services/media/uploader';
+import { createUploadQueue } from '@/services/media/uploadQueue';
+import type { TUnsubscribe } from '@/services/platform/types';
+import type { IRecordStore, ISyncState } from '@/services/records/types';
+import type { IClinicianContext } from '@/services/session/types';
+
+interface IMediaServiceOptions {
+    context: Pick<IClinicianContext, 'http' | 'network' | 'appState' | 'storage' | 'createId'>;
+    records: IRecordStore;
+    files: IMediaFileStore;
+}
+
+function getUploadSyncState(uploads: IUpload[]): ISyncState {
+    const refusalCode = uploads.find(({ status }) => status === 'refused')?.errorCode;
+    return refusalCode
+        ? { state: 'error', lastError: { code: refusalCode, message: 'The server refused the media file.' } }
+        : { state: 'pending', lastError: null };
+}
+
+export function createMediaService({ context, records, files }: IMediaServiceOptions): IMediaService {
+    const listeners = new Set<() => void>();
+    const cache = createMediaCache(files, notifyListeners);
+    const queue = createUploadQueue(context.storage, () => {
+        publishSyncStates();
+        notifyListeners();
+    });
+    const uploader = createUploader({ context, records, files, cache, queue });
+    let subscriptions: TUnsubscribe[] = [];
+    let isStopped = false;
+
+    function notifyListeners(): void {
+        listeners.forEach((listener) => listener());
+    }
+
+    function publishSyncStates(): void {
+        const states = new Map<string, ISyncState>();
+        for (const resource of records.listRecords('resources')) {
+            const uploads = listMediaUrls(resource).flatMap((mediaUrl) => queue.getUpload(mediaUrl) ?? []);
+            if (uploads.length > 0) {
+                states.set(resource.id, getUploadSyncState(uploads));
+            }
+        }
+        records.setAttachmentStates(states);
+    }
+
+    function listQueuedUrls(): string[] {
+        return queue.listUploads().map(({ mediaUrl }) => mediaUrl);
+    }
+
+    function sumFileSizes(storedFiles: IStoredFile[]): number {
+        return storedFiles.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+    }
+
+    /** An upload is queued before its file is written, so a crash between the two leaves an upload with no file. */
+    async function loadState(): Promise<void> {
+        await Promise.all([cache.loadIndex(), queue.loadUploads()]);
+        await queue.removeUploads(listQueuedUrls().filter((mediaUrl) => !cache.getFile(mediaUrl)));
+    }
+
+    /** Runs only at start, when no open form can hold a file that no record refers to yet. */
+    async function removeUnreferencedFiles(): Promise<void> {
+        const referencedUrls = listReferencedMediaUrls(records);
+        const abandonedUploads = queue
+            .listUploads()
+            .filter(({ mediaUrl, status }) => status === 'refused' && !referencedUrls.has(mediaUrl));
+        await queue.removeUploads(abandonedUploads.map(({ mediaUrl }) => mediaUrl));
+        await cache.removeFiles(cache.listFilesExcept([...referencedUrls, ...listQueuedUrls()]));
+    }
+
+    function pauseUpload(mediaUrl: string): void {
+        queue.updateUpload(mediaUrl, { status: 'paused', progressPct: 0, errorCode: null });
+        uploader.abortUpload(mediaUrl);
+    }
+
+    async function removeDownload(mediaUrl: string): Promise<void> {
+        const file = cache.getFile(mediaUrl);
+        if (file && queue.getUpload(mediaUrl) === null) {
+            await cache.removeFiles([file]);
+        }
+    }
+
+    function removeDownloads(): Promise<void> {
+        return cache.removeFiles(cache.listFilesExcept(listQueuedUrls()));
+    }
+
+    function canStore(mediaUrl: string): boolean {
+        return files.canDownloadFromOtherHosts || parseMediaId(mediaUrl) !== null;
+    }
+
+    function assertOnline(): void {
+        if (!context.network.isOnline()) {
+            throw new MediaUnavailableError('offline');
+        }
+    }
+
+    async function ensureStored(source: IMediaSource): Promise<IStoredFile> {
+        const file = cache.getFile(source.mediaUrl);
+        if (file) {
+            return file;
+        }
+        if (isStopped) {
+            throw new MediaUnavailableError('cancelled');
+        }
+        assertOnline();
+        return cache.downloadFile(source);
+    }
+
+    return {
+        async start() {
+            await loadState();
+            if (records.isTierComplete('summary')) {
+                await removeUnreferencedFiles();
+            }
+            subscriptions = [
+                context.network.subscribe(uploader.requestPass),
+                context.appState.subscribe((isForeground) => isForeground && uploader.requestPass()),
+                records.subscribe(({ tables }) => {
+                    if (tables.has('resources')) {
+                        publishSyncStates();
+                        uploader.requestPass();
+                    }
+                }),
+            ];
+            uploader.requestPass();
+        },
+        async stop() {
+            isStopped = true;
+            subscriptions.forEach((unsubscribe) => unsubscribe());
+            await Promise.all([uploader.stop(), cache.cancelAllDownloads()]);
+        },
+        async removeLocalData(scope) {
+            await loadState();
+            if (scope === 'all') {
+                await queue.removeUploads(listQueuedUrls());
+            }
+            await removeDownloads();
+        },
+
+        async addFile(file, kind) {
+            const mediaUrl = formatMediaUrl(context.createId());
+            await queue.saveUpload(mediaUrl);
+            try {
+                await cache.importFile({ mediaUrl, kind }, file);
+            } catch (error) {
+                await queue.removeUploads([mediaUrl]);
+                throw error;
+            }
+            uploader.requestPass();
+            return mediaUrl;
+        },
+        async discardFile(mediaUrl) {
+            if (!listReferencedMediaUrls(records).has(mediaUrl)) {
+                pauseUpload(mediaUrl);
+                await queue.removeUploads([mediaUrl]);
+                await removeDownload(mediaUrl);
+            }
+        },
+        getUpload: queue.getUpload,
+        listWaitingUploads() {
+            const referencedUrls = listReferencedMediaUrls(records);
+            return queue.listUploads().filter(({ mediaUrl }) => referencedUrls.has(mediaUrl));
+        },
+        pauseUpload,
+        async retryUpload(mediaUrl) {
+            await queue.saveUpload(mediaUrl);
+            uploader.requestPass();
+        },
+
+        isStored: (mediaUrl) => cache.getFile(mediaUrl) !== undefined,
+        canStore,
+        async downloadMedia(source) {
+            await ensureStored(source);
+        },
+        getDownloadPct: cache.getDownloadPct,
+        cancelDownload: cache.cancelDownload,
+        async openMedia(source) {
+            if (!canStore(source.mediaUrl)) {
+                assertOnline();
+                return { uri: source.mediaUrl };
+            }
+            try {
+                return await files.openFile((await ensureStored(source)).name);
+            } catch (error) {
+                const canStream = parseMediaId(source.mediaUrl) === null;
+                if (canStream && ['too_large', 'storage_full'].includes(getUnavailableReason(error))) {
+                    return { uri: source.mediaUrl };
+                }
+                throw error;
+            }
+        },
+
+        getStoredBytes: () => sumFileSizes(cache.listFilesExcept([])),
+        getDownloadedBytes: () => sumFileSizes(cache.listFilesExcept(listQueuedUrls())),
+        removeDownload,
+        removeDownloads,
+        subscribe(listener) {
+            listeners.add(listener);
+            return () => listeners.delete(listener);
+        },
+    };
+}
