@@ -117,7 +117,8 @@ export function parseRow(source: ISourceRow, context: IRowContext): IParsedRow {
     const getText = (field: TImportField): string => joinWords(getCells(field));
 
     const exportedId = getText('exportedId');
-    const { firstName, lastName, ...textFields } = readTextFields(getCells, context, exportedId !== '');
+    const isVerbatim = exportedId !== '';
+    const { firstName, lastName, ...textFields } = readTextFields(getCells, context, isVerbatim);
     const birthDate = readBirthDate(getText('dob'), context);
     const sex = parseSex(getText('sex'), context.sexOfLetterM);
     const languageText = getText('preferredLanguage');
@@ -147,7 +148,7 @@ export function parseRow(source: ISourceRow, context: IRowContext): IParsedRow {
     if (!sex) {
         issues.push({ field: 'sex', reason: 'unknown_sex', text: getText('sex') });
     }
-    if (draft.phone !== null && isScientificNotation(draft.phone)) {
+    if (!isVerbatim && draft.phone !== null && isScientificNotation(draft.phone)) {
         issues.push({ field: 'phone', reason: 'rounded_phone', text: draft.phone });
     }
     if (source.isMalformed) {
