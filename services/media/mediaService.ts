@@ -8,6 +8,7 @@ import type { IMediaFileStore, IMediaService, IStoredFile, IUpload } from '@/ser
 import { createUploader } from '@/services/media/uploader';
 import { createUploadQueue } from '@/services/media/uploadQueue';
 import type { TUnsubscribe } from '@/services/platform/types';
+import { Listeners } from '@/services/records/listeners';
 import type { IRecordStore, ISyncState } from '@/services/records/types';
 import type { IClinicianContext } from '@/services/session/types';
 
@@ -24,20 +25,20 @@ function getUploadSyncState(uploads: IUpload[]): ISyncState {
         : { state: 'pending', lastError: null };
 }
 
+function sumFileSizes(storedFiles: IStoredFile[]): number {
+    return storedFiles.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+}
+
 export function createMediaService({ context, records, files }: IMediaServiceOptions): IMediaService {
-    const listeners = new Set<() => void>();
-    const cache = createMediaCache(files, notifyListeners);
+    const listeners = new Listeners();
+    const cache = createMediaCache(files, () => listeners.emit());
     const queue = createUploadQueue(context.storage, () => {
         publishSyncStates();
-        notifyListeners();
+        listeners.emit();
     });
     const uploader = createUploader({ context, records, files, cache, queue });
     let subscriptions: TUnsubscribe[] = [];
     let isStopped = false;
-
-    function notifyListeners(): void {
-        listeners.forEach((listener) => listener());
-    }
 
     function publishSyncStates(): void {
         const states = new Map<string, ISyncState>();
@@ -52,10 +53,6 @@ export function createMediaService({ context, records, files }: IMediaServiceOpt
 
     function listQueuedUrls(): string[] {
         return queue.listUploads().map(({ mediaUrl }) => mediaUrl);
-    }
-
-    function sumFileSizes(storedFiles: IStoredFile[]): number {
-        return storedFiles.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
     }
 
     /** An upload is queued before its file is written, so a crash between the two leaves an upload with no file. */
@@ -200,9 +197,6 @@ export function createMediaService({ context, records, files }: IMediaServiceOpt
         getDownloadedBytes: () => sumFileSizes(cache.listFilesExcept(listQueuedUrls())),
         removeDownload,
         removeDownloads,
-        subscribe(listener) {
-            listeners.add(listener);
-            return () => listeners.delete(listener);
-        },
+        subscribe: (listener) => listeners.subscribe(listener),
     };
 }

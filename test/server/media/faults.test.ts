@@ -1,14 +1,15 @@
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { describe, it } from 'node:test';
 
 import { removeAbandonedUploads } from '@/server/media/sweepMedia';
 import { createTestPdf, createUploadForm, padFile } from '@/test/support/mediaFiles';
 import { listStoredFileNames, startPartialUpload } from '@/test/support/mediaServer';
 import { MINUTE_MS, startTestServer } from '@/test/support/server';
+import { prepareEnvironment, spawnServer } from '@/test/support/serverProcess';
 import { waitUntil } from '@/test/support/waitUntil';
 
 const PDF = padFile(createTestPdf(), 200_000);
@@ -27,28 +28,15 @@ async function setUpServer(test, dependencies = {}) {
 
 /** Starts a second instance, as its own process, on the database and media directory of `server`. */
 async function spawnInstance(test, server) {
-    const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
-        stdio: ['ignore', 'pipe', 'inherit'],
-        env: {
-            ...process.env,
-            DATABASE_URL: server.testDatabase.url,
-            MEDIA_DIR: server.mediaDirectory,
-            SMTP_URL: 'smtp://mail.invalid',
-            MAIL_FROM: 'kenwell@clinic.example',
-            TRUST_PROXY: 'loopback',
-            HOST: '127.0.0.1',
-            PORT: '0',
-            WEB_DIR: 'public',
-        },
+    const directory = await mkdtemp(path.join(tmpdir(), 'kenwell-instance-'));
+    const instance = spawnServer({
+        ...(await prepareEnvironment(directory)),
+        DATABASE_URL: server.testDatabase.url,
+        MEDIA_DIR: server.mediaDirectory,
     });
-    test.after(() => child.kill('SIGKILL'));
-    for await (const line of createInterface(child.stdout)) {
-        const { port } = JSON.parse(line);
-        if (port) {
-            return { child, url: `http://127.0.0.1:${port}` };
-        }
-    }
-    throw new Error('The server process exited before it listened.');
+    test.after(() => instance.sendSignal('SIGKILL'));
+    test.after(() => rm(directory, { recursive: true }));
+    return { instance, url: `http://127.0.0.1:${await instance.waitForPort()}` };
 }
 
 describe('media quota', () => {
@@ -85,11 +73,11 @@ describe('media faults', () => {
 
     it('removes the partial file of a server killed during an upload', async (test) => {
         const { server, device, countFiles } = await setUpServer(test);
-        const { child, url } = await spawnInstance(test, server);
+        const { instance, url } = await spawnInstance(test, server);
         startPartialUpload(url, device.token, PDF, 10 * PDF.length);
         await waitUntil(() => countFiles() === 1);
-        child.kill('SIGKILL');
-        await once(child, 'exit');
+        instance.sendSignal('SIGKILL');
+        await instance.waitForExitCode();
 
         server.clock.advanceTime(6 * MINUTE_MS);
         await removeAbandonedUploads(server.context);
