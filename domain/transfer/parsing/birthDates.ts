@@ -29,6 +29,7 @@ const TIME_OF_DAY = /[t\s]\d{1,2}:\d{2}.*$/;
 const TOKEN = /\d+|[^\d\s,./\\'’‐‑–—−\u200e\u200f-]+/g;
 const EXCEL_SERIAL = /^[1-9]\d{4}(?:[.,]\d+)?$/;
 const MAX_DATE_TEXT_LENGTH = 80;
+const DATE_ORDERS: TDateOrder[] = ['dayFirst', 'monthFirst', 'yearFirst'];
 
 export type TBirthDateFailure = 'unreadable_date' | 'incomplete_date' | 'ambiguous_century' | 'ambiguous_date_order';
 
@@ -40,6 +41,12 @@ interface IDateReading {
     year: string;
     month: string;
     day: string;
+}
+
+interface IDateOrderEvidence {
+    possibleOrders: TDateOrder[];
+    /** Day first and month first give different dates. */
+    isAmbiguous: boolean;
 }
 
 function tokenize(text: string): string[] {
@@ -91,8 +98,7 @@ function listReadings(text: string): IDateReading[] {
 /** A two-digit year is rarely written first, so that reading counts only in a column that proves it. */
 function narrowReadings(readings: IDateReading[], order: TDateOrder | null): IDateReading[] {
     const inOrder = readings.filter((reading) => reading.order === order);
-    const usual = readings.filter((reading) => reading.order !== 'yearFirst');
-    return [inOrder, usual].find((candidates) => candidates.length > 0) ?? readings;
+    return inOrder.length > 0 ? inOrder : readings.filter((reading) => reading.order !== 'yearFirst');
 }
 
 function isAmbiguous(readings: IDateReading[]): boolean {
@@ -105,27 +111,24 @@ function isIncompleteDate(text: string): boolean {
     return tokens.length < 3 && tokens.some((token) => isYearNumber(Number(token)) || MONTHS_BY_NAME.has(token));
 }
 
-/**
- * Returns the order that the unambiguous dates of a column agree on. Returns null where the order matters and they do
- * not settle it, because there are none or because they contradict each other.
- */
-export function detectDateOrder(evidence: TDateOrderEvidence[]): TDateOrder | null {
-    const orders = [...new Set(evidence)].filter((item) => item !== null && item !== 'ambiguous');
-    if (orders.length === 1) {
-        return orders[0];
-    }
-    return evidence.includes('ambiguous') ? null : 'dayFirst';
+export function getDateOrderEvidence(text: string): IDateOrderEvidence {
+    const readings = listReadings(text);
+    const orders = readings.flatMap(({ order }) => order ?? DATE_ORDERS);
+    return {
+        possibleOrders: orders.length > 0 ? orders : DATE_ORDERS,
+        isAmbiguous: isAmbiguous(narrowReadings(readings, null)),
+    };
 }
 
-/** Null for text that reads the same in any order. */
-export type TDateOrderEvidence = TDateOrder | 'ambiguous' | null;
-
-export function getDateOrderEvidence(text: string): TDateOrderEvidence {
-    const readings = narrowReadings(listReadings(text), null);
-    if (isAmbiguous(readings)) {
-        return 'ambiguous';
+/** Returns the order that fits every date of a column. Returns null where it matters and none, or more than one, fits. */
+export function detectDateOrder(evidence: IDateOrderEvidence[]): TDateOrder | null {
+    const orders = DATE_ORDERS.filter((order) =>
+        evidence.every(({ possibleOrders }) => possibleOrders.includes(order)),
+    );
+    if (orders.length > 0 && !(orders.includes('dayFirst') && orders.includes('monthFirst'))) {
+        return orders[0];
     }
-    return readings.length === 1 ? readings[0].order : null;
+    return evidence.some((item) => item.isAmbiguous) ? null : 'dayFirst';
 }
 
 export function parseBirthDate(text: string, order: TDateOrder | null, today: string): TBirthDateResult {

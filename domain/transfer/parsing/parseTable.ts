@@ -40,6 +40,7 @@ export async function parseTable(
 
     const dateEvidence = await mapInSlices(table.rows, (row) => getDateOrderEvidence(getText(row, 'dob')), signal);
     const dateOrder = detectDateOrder(dateEvidence);
+    const ambiguousRowIndex = dateEvidence.findIndex(({ isAmbiguous }) => isAmbiguous);
     const sexCells = await mapInSlices(table.rows, (row) => getText(row, 'sex'), signal);
     const sexOfLetterM = detectSexOfLetterM(sexCells, isSpanishHeader(getHeader('sex')));
 
@@ -54,7 +55,7 @@ export async function parseTable(
     };
     return {
         rows: await mapInSlices(table.rows, (row) => parseRow(row, context), signal),
-        ambiguousDateText: dateOrder === null ? getText(table.rows[dateEvidence.indexOf('ambiguous')], 'dob') : null,
+        ambiguousDateText: dateOrder === null ? getText(table.rows[ambiguousRowIndex], 'dob') : null,
         isLetterMAmbiguous: sexOfLetterM === null,
     };
 }

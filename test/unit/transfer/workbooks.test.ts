@@ -108,7 +108,8 @@ describe('refusals', () => {
     });
 
     test('refuses a workbook that declares more XML than the limit', async () => {
-        const workbook = declareWorksheetSize(buildPatientWorkbook('1979-07-24'), MAX_WORKBOOK_XML_BYTES + 1);
+        const parts = { [WORKSHEET_PATH]: new Uint8Array(MAX_WORKBOOK_XML_BYTES) };
+        const workbook = buildWorkbook({ Patients: [] }, { parts });
         await assert.rejects(readContent(workbook), { reason: 'workbook_too_large' });
     });
 
