@@ -4,6 +4,7 @@
 @import 'uniwind';
 @import 'heroui-native/styles';
 @import './styles/theme.css';
+@import './styles/components.css';
 
 @source './app';
 @source './components';

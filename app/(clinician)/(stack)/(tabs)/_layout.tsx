@@ -1,0 +1,3 @@
+// The four main tabs.
+
+export { ClinicianTabs as default } from '@/components/shell/ClinicianTabs';

@@ -1,0 +1,3 @@
+// The stack of clinician pages.
+
+export { ClinicianStack as default } from '@/components/shell/ClinicianStack';

@@ -1,0 +1,3 @@
+// Any address that matches no route.
+
+export { NotFoundPage as default } from '@/components/feedback/NotFoundPage';

@@ -1,0 +1,25 @@
+// The native stack that holds the tabs and every page above them. Route files join it without being listed here.
+
+import { useDrawerStatus } from '@react-navigation/drawer';
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ConsumedInset } from '@/components/shell/ConsumedInset';
+import { InertView } from '@/components/ui/InertView';
+import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+export function ClinicianStack(): ReactNode {
+    const isWide = useIsWideLayout();
+    const isCoveredByDrawer = useDrawerStatus() === 'open' && !isWide;
+    return (
+        <InertView role="main" isInert={isCoveredByDrawer} className="flex-1 bg-background pt-safe">
+            <ConsumedInset edge="top">
+                <Stack screenOptions={SCREEN_OPTIONS}>
+                    <Stack.Screen name="(tabs)" />
+                </Stack>
+            </ConsumedInset>
+        </InertView>
+    );
+}

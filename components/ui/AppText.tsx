@@ -1,0 +1,51 @@
+// The app's text styles.
+
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { mergeClassNames } from '@/styles/classNames';
+
+const VARIANT_CLASSES = {
+    display: 'font-heading text-3xl',
+    title: 'font-heading text-2xl',
+    heading: 'font-heading text-xl',
+    large: 'text-lg',
+    body: 'text-base',
+    strong: 'text-base font-semibold',
+    label: 'text-sm font-semibold',
+    small: 'text-sm',
+    caption: 'text-xs font-medium',
+};
+
+const TONE_CLASSES = {
+    default: 'text-foreground',
+    muted: 'text-muted',
+    accent: 'text-accent',
+    success: 'text-success',
+    warning: 'text-warning',
+    danger: 'text-danger',
+};
+
+interface IAppTextProps extends TextProps {
+    variant?: keyof typeof VARIANT_CLASSES;
+    tone?: keyof typeof TONE_CLASSES;
+    /** Exposes the text to screen readers as a heading of this level. */
+    headingLevel?: 1 | 2 | 3;
+}
+
+export function AppText({
+    variant = 'body',
+    tone = 'default',
+    headingLevel,
+    className,
+    ...textProps
+}: IAppTextProps): ReactNode {
+    return (
+        <Text
+            role={headingLevel && 'heading'}
+            aria-level={headingLevel}
+            className={mergeClassNames('max-w-full', VARIANT_CLASSES[variant], TONE_CLASSES[tone], className)}
+            {...textProps}
+        />
+    );
+}

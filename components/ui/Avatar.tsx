@@ -1,0 +1,35 @@
+// A person's initials on the leaf of the Kenwell mark. It is decorative: show or announce the name beside it.
+
+import type { ReactNode } from 'react';
+import { Text, View } from 'react-native';
+
+import { getInitials } from '@/services/formatting/initials';
+
+const SIZE_STYLES = {
+    sm: { tile: 'size-9', text: 'text-sm' },
+    md: { tile: 'size-11', text: 'text-base' },
+    lg: { tile: 'size-16', text: 'text-2xl' },
+};
+
+const VARIANT_STYLES = {
+    soft: { tile: 'bg-accent-soft', text: 'text-accent-soft-foreground' },
+    solid: { tile: 'bg-accent', text: 'text-accent-foreground' },
+};
+
+interface IAvatarProps {
+    name: string;
+    size?: keyof typeof SIZE_STYLES;
+    variant?: keyof typeof VARIANT_STYLES;
+}
+
+export function Avatar({ name, size = 'md', variant = 'soft' }: IAvatarProps): ReactNode {
+    const sizeStyle = SIZE_STYLES[size];
+    const variantStyle = VARIANT_STYLES[variant];
+    return (
+        <View aria-hidden className={`shape-leaf items-center justify-center ${sizeStyle.tile} ${variantStyle.tile}`}>
+            <Text allowFontScaling={false} className={`font-heading ${sizeStyle.text} ${variantStyle.text}`}>
+                {getInitials(name)}
+            </Text>
+        </View>
+    );
+}

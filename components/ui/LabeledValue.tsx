@@ -1,0 +1,26 @@
+// A read-only value under its label.
+
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { mergeClassNames } from '@/styles/classNames';
+
+interface ILabeledValueProps {
+    label: string;
+    value: string | null;
+    /** Shown muted when `value` is null or empty. */
+    emptyText?: string;
+    className?: string;
+}
+
+export function LabeledValue({ label, value, emptyText, className }: ILabeledValueProps): ReactNode {
+    return (
+        <View className={mergeClassNames('gap-0.5', className)}>
+            <AppText variant="label" tone="muted">
+                {label}
+            </AppText>
+            {value ? <AppText selectable>{value}</AppText> : <AppText tone="muted">{emptyText}</AppText>}
+        </View>
+    );
+}

@@ -1,0 +1,47 @@
+// The dialog behind `useConfirm`.
+
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ModalLayer } from '@/components/ui/overlay/ModalLayer';
+import { useOverlayStore } from '@/hooks/ui/useOverlayStore';
+
+export function ConfirmDialog(): ReactNode {
+    const { t } = useTranslation();
+    const store = useOverlayStore();
+    const options = useStore(store, (state) => state.confirmation?.options);
+    if (!options) {
+        return null;
+    }
+    const { resolveConfirmation } = store.getState();
+    return (
+        <ModalLayer role="alertdialog" label={options.title} onDismiss={() => resolveConfirmation(false)}>
+            <View className="max-h-[85%] w-[90%] max-w-md gap-6 rounded-3xl border border-border bg-overlay p-6">
+                <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2">
+                    <AppText variant="heading" headingLevel={2}>
+                        {options.title}
+                    </AppText>
+                    {options.message ? <AppText tone="muted">{options.message}</AppText> : null}
+                </ScrollView>
+                <View className="flex-row flex-wrap gap-3">
+                    <Button
+                        variant="outline"
+                        label={options.cancelLabel ?? t('actions.cancel')}
+                        onPress={() => resolveConfirmation(false)}
+                        className="grow"
+                    />
+                    <Button
+                        variant={options.isDestructive ? 'danger' : 'primary'}
+                        label={options.confirmLabel}
+                        onPress={() => resolveConfirmation(true)}
+                        className="grow"
+                    />
+                </View>
+            </View>
+        </ModalLayer>
+    );
+}

@@ -1,0 +1,89 @@
+// The inside of a sheet: a pinned title, a body that scrolls, and a pinned footer.
+
+import X from 'lucide-react-native/icons/x';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, TextInput, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+
+/** Keeps a focused field's label in view above it. */
+const FOCUSED_FIELD_OFFSET = 48;
+
+export interface ISheetContentProps {
+    title: string;
+    description?: string;
+    onClose: () => void;
+    /** `scroll` pads and scrolls the children. `rows` omits the padding. `fill` gives a list the full height. */
+    layout?: 'scroll' | 'rows' | 'fill';
+    footer?: ReactNode;
+    children: ReactNode;
+}
+
+function ScrollingBody({ isPadded, children }: { isPadded: boolean; children: ReactNode }): ReactNode {
+    const scrollRef = useRef<ScrollView>(null);
+    const contentRef = useRef<View>(null);
+
+    // The keyboard shortens the body, which can leave the focused field outside it.
+    function revealFocusedField(): void {
+        if (Keyboard.isVisible() && contentRef.current) {
+            TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) => {
+                scrollRef.current?.scrollTo({ y: Math.max(0, top - FOCUSED_FIELD_OFFSET) });
+            });
+        }
+    }
+
+    return (
+        <ScrollView
+            ref={scrollRef}
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            onLayout={revealFocusedField}
+        >
+            <View ref={contentRef} collapsable={false} className={isPadded ? 'gap-4 px-4 pt-2 pb-4' : 'pb-3'}>
+                {children}
+            </View>
+        </ScrollView>
+    );
+}
+
+export function SheetContent({
+    title,
+    description,
+    onClose,
+    layout = 'scroll',
+    footer,
+    children,
+}: ISheetContentProps): ReactNode {
+    const { t } = useTranslation();
+    return (
+        <>
+            <View className="flex-row items-start gap-2 pr-2 pb-1 pl-4">
+                <View className="flex-1 gap-0.5 py-2">
+                    <AppText variant="heading" headingLevel={2} numberOfLines={3}>
+                        {title}
+                    </AppText>
+                    {description ? (
+                        <AppText variant="small" tone="muted">
+                            {description}
+                        </AppText>
+                    ) : null}
+                </View>
+                <IconButton
+                    icon={X}
+                    color="muted"
+                    label={t('actions.close')}
+                    onPress={onClose}
+                    className="web:-outline-offset-2"
+                />
+            </View>
+            {layout === 'fill' ? (
+                <View className="flex-1">{children}</View>
+            ) : (
+                <ScrollingBody isPadded={layout === 'scroll'}>{children}</ScrollingBody>
+            )}
+            {footer ? <View className="gap-2 border-t border-separator px-4 py-3">{footer}</View> : null}
+        </>
+    );
+}

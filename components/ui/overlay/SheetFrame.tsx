@@ -1,0 +1,77 @@
+// Positions and sizes a sheet in the space that the status bar and the keyboard leave free.
+
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
+
+/** Room for the handle and a strip of backdrop. */
+const VERTICAL_MARGIN = 56;
+const MAX_DIALOG_HEIGHT = 760;
+const SLIDE_ANIMATION = { duration: 220 };
+
+interface ISheetFrameProps {
+    isFullHeight: boolean;
+    isSwipeEnabled: boolean;
+    onSwipeClose: () => void;
+    children: ReactNode;
+}
+
+function SheetHandle(): ReactNode {
+    return (
+        <View className="-mb-px items-center rounded-t-3xl bg-overlay pt-2.5 pb-2.5">
+            <View className="h-1 w-10 rounded-full bg-field-border" />
+        </View>
+    );
+}
+
+export function SheetFrame({ isFullHeight, isSwipeEnabled, onSwipeClose, children }: ISheetFrameProps): ReactNode {
+    // Fixed at opening: switching frames on rotation would remount the content and lose its state.
+    const [isDialog] = useState(useIsWideLayout());
+    const insets = useSafeAreaInsets();
+    const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+    const availableHeight = useSafeAreaFrame().height - insets.top - keyboardHeight - VERTICAL_MARGIN;
+    const heightProperty = isFullHeight ? 'height' : 'maxHeight';
+
+    if (isDialog) {
+        const dialogStyle = {
+            [heightProperty]: Math.min(availableHeight, MAX_DIALOG_HEIGHT),
+            marginBottom: keyboardHeight,
+        };
+        return (
+            <View
+                className="w-full max-w-xl overflow-hidden rounded-3xl border border-border bg-overlay px-2 pt-4 pb-2"
+                style={dialogStyle}
+            >
+                {children}
+            </View>
+        );
+    }
+
+    const sheetStyle = { [heightProperty]: availableHeight, paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom };
+    return (
+        <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animationConfigs={SLIDE_ANIMATION}
+            backgroundComponent={null}
+            handleComponent={SheetHandle}
+            bottomInset={keyboardHeight}
+            enableContentPanningGesture={false}
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
+            enablePanDownToClose={isSwipeEnabled}
+            onClose={onSwipeClose}
+        >
+            <BottomSheetView>
+                <View className="bg-overlay px-safe" style={sheetStyle}>
+                    {children}
+                </View>
+            </BottomSheetView>
+        </BottomSheet>
+    );
+}

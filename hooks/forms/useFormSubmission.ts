@@ -1,0 +1,58 @@
+// Submits a form, and reports why an attempt did not save.
+
+import { useEffect, useState } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+export interface IFormSubmissionOptions<TInput extends FieldValues, TOutput> {
+    form: UseFormReturn<TInput, unknown, TOutput>;
+    /** Saves `values`. A rejection is shown as a failed save. A result of false means that nothing was saved. */
+    onSubmit: (values: TOutput) => unknown;
+    /** Words a rejection of `onSubmit`. Returning undefined selects the general message. */
+    describeError?: (error: unknown) => string | undefined;
+}
+
+export interface IFormSubmission {
+    submit: () => void;
+    isSubmitting: boolean;
+    /** False during submission, so that `onSubmit` can navigate away without a prompt. */
+    hasUnsavedChanges: boolean;
+    errorMessage: string | undefined;
+}
+
+export function useFormSubmission<TInput extends FieldValues, TOutput>(
+    { form, onSubmit, describeError }: IFormSubmissionOptions<TInput, TOutput>,
+    onSaved?: () => void,
+): IFormSubmission {
+    const { t } = useTranslation();
+    const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
+    const [failureMessage, setFailureMessage] = useState<string>();
+    const errorMessage = Object.keys(errors).length > 0 ? t('form.invalid') : failureMessage;
+
+    useEffect(() => {
+        if (errorMessage) {
+            AccessibilityInfo.announceForAccessibility(errorMessage);
+        }
+    }, [errorMessage]);
+
+    async function saveValues(values: TOutput): Promise<void> {
+        try {
+            if ((await onSubmit(values)) !== false) {
+                form.reset(form.getValues());
+                onSaved?.();
+            }
+        } catch (error) {
+            setFailureMessage(describeError?.(error) ?? t('form.saveFailed'));
+        }
+    }
+
+    function submit(): void {
+        if (!isSubmitting) {
+            setFailureMessage(undefined);
+            void form.handleSubmit(saveValues)();
+        }
+    }
+
+    return { submit, isSubmitting, hasUnsavedChanges: isDirty && !isSubmitting, errorMessage };
+}

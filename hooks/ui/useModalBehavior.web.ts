@@ -1,0 +1,35 @@
+// A modal layer in a browser: it takes the focus, returns it on closing, and Escape dismisses it.
+
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { IModalBehaviorOptions } from '@/hooks/ui/useModalBehavior.types';
+
+export function useModalBehavior({ dialogRef, isCovered, onDismiss }: IModalBehaviorOptions): void {
+    const dismiss = useEffectEvent(onDismiss);
+    const [opener] = useState(() => document.activeElement as HTMLElement | null);
+
+    useEffect(() => {
+        // The opener stays inert until the render that follows this layer's removal.
+        return (): void => void requestAnimationFrame(() => opener?.focus({ preventScroll: true }));
+    }, [opener]);
+
+    useEffect(() => {
+        if (isCovered) {
+            return undefined;
+        }
+        const dialog = dialogRef.current as unknown as HTMLElement;
+        if (!dialog.contains(document.activeElement)) {
+            dialog.focus({ preventScroll: true });
+        }
+
+        function handleKeyDown(event: KeyboardEvent): void {
+            if (event.key === 'Escape' && !event.isComposing && !dialog.closest('[inert]')) {
+                dismiss();
+            }
+        }
+
+        // The capture phase is needed because react-native-web's TextInput stops key events from bubbling.
+        document.addEventListener('keydown', handleKeyDown, true);
+        return (): void => document.removeEventListener('keydown', handleKeyDown, true);
+    }, [dialogRef, isCovered]);
+}

@@ -1,0 +1,41 @@
+/* Adjustments to HeroUI's component classes, and the browser's focus ring. */
+
+/* A minimum height in place of a fixed one lets a label wrap at large text sizes. */
+.button__root--size-sm {
+    height: auto;
+    min-height: 2.75rem;
+    padding-inline: 0.75rem;
+    border-radius: 0.75rem;
+}
+
+.button__root--size-md {
+    height: auto;
+    min-height: 3rem;
+    border-radius: 0.75rem;
+}
+
+.button__root--size-lg {
+    height: auto;
+    min-height: 3.75rem;
+    border-radius: 1rem;
+}
+
+.button__root--variant-secondary {
+    background-color: var(--color-accent-soft);
+}
+
+.button__root--variant-outline {
+    border-color: var(--color-field-border);
+}
+
+@layer components {
+    :focus-visible {
+        outline: 2px solid var(--color-accent);
+        outline-offset: 2px;
+    }
+
+    input:focus-visible,
+    textarea:focus-visible {
+        outline-offset: -1px;
+    }
+}
