@@ -3,7 +3,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withUniwindConfig } = require('uniwind/metro');
 
-module.exports = withUniwindConfig(getDefaultConfig(__dirname), {
+const config = getDefaultConfig(__dirname);
+// A production transform inlines this value, but Metro leaves it out of the cache key.
+config.cacheVersion = process.env.EXPO_PUBLIC_API_URL ?? '';
+
+module.exports = withUniwindConfig(config, {
     cssEntryFile: './global.css',
     dtsFile: './styles/uniwind.d.ts',
 });

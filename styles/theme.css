@@ -110,7 +110,7 @@
 }
 
 @theme {
-    --font-heading: 'Aleo_600SemiBold';
+    --font-heading: 'AleoBold';
     --field-border-width: 1px;
     --field-radius: 0.75rem;
 }

@@ -2,7 +2,7 @@
 
 import '@/global.css';
 
-import { Aleo_600SemiBold } from '@expo-google-fonts/aleo/600SemiBold';
+import headingFont from '@expo-google-fonts/aleo/Aleo_700Bold.ttf';
 import { useFonts } from 'expo-font';
 import { HeroUINativeProviderRaw } from 'heroui-native/provider-raw';
 import { useEffect, type ReactNode } from 'react';
@@ -21,7 +21,7 @@ const HERO_UI_CONFIG = { devInfo: { stylingPrinciples: false } };
 export function UiProvider({ children }: { children: ReactNode }): ReactNode {
     const language = useClinicianLanguage();
     const isHydrated = usePreferencesStore((state) => state.isHydrated);
-    const [isFontLoaded, fontError] = useFonts({ Aleo_600SemiBold });
+    const [isFontLoaded, fontError] = useFonts({ AleoBold: headingFont });
     // A browser redraws text when its font arrives. A phone does not, so it has to wait.
     const isFontPending = Platform.OS !== 'web' && !isFontLoaded && !fontError;
 

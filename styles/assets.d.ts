@@ -1,0 +1,6 @@
+// Metro resolves an imported font file to an asset reference.
+
+declare module '*.ttf' {
+    const asset: number;
+    export default asset;
+}
