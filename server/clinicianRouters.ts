@@ -3,6 +3,7 @@
 import type { Router } from 'express';
 
 import { createAccountRouter } from '@/server/account/accountRouter';
+import { createArchiveRouter } from '@/server/archive/archiveRouter';
 import { createSessionRouter } from '@/server/auth/sessionRouter';
 import type { IServerContext } from '@/server/context';
 import { createMediaRouter } from '@/server/media/mediaRouter';
@@ -11,6 +12,7 @@ import { createSyncRouter } from '@/server/sync/syncRouter';
 export const CLINICIAN_ROUTER_FACTORIES: ((context: IServerContext) => Router)[] = [
     createSessionRouter,
     createAccountRouter,
+    createArchiveRouter,
     createSyncRouter,
     createMediaRouter,
 ];
