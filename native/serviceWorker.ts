@@ -31,8 +31,9 @@ export async function registerServiceWorker(onUpdateReady: TUpdateListener): Pro
 
     workbox.addEventListener('waiting', () => {
         onUpdateReady(activateWaitingVersion);
-        // If another tab activates the version first, only the reload remains to be done here.
-        workbox.addEventListener('controlling', () => onUpdateReady(reloadPage));
+        // Activation removes the chunks of this version. A tab that did not accept the update is an inactive one,
+        // with no form. It reloads on focus, so that it does not compete for the instance lock with the active tab.
+        workbox.addEventListener('controlling', () => window.addEventListener('focus', reloadPage));
     });
     await workbox.register();
     setInterval(checkForUpdate, UPDATE_CHECK_INTERVAL_MS);
