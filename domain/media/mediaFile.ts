@@ -16,3 +16,20 @@ export function getMediaFileKind(mimeType: string): TMediaFileKind | null {
 export function getMaxMediaBytes(kind: TMediaFileKind): number {
     return MAX_MEDIA_MEGABYTES[kind] * BYTES_PER_MEGABYTE;
 }
+
+export type TMediaFileIssue = 'too_large' | 'wrong_type' | 'empty';
+
+/** Checks a picked file by its metadata. One of unknown type passes, and the server judges it by its bytes. */
+export function findMediaFileIssue(
+    { sizeBytes, mimeType }: { sizeBytes: number; mimeType: string | null },
+    kind: TMediaFileKind,
+): TMediaFileIssue | null {
+    const isTypeKnown = mimeType !== null && mimeType !== 'application/octet-stream';
+    if (isTypeKnown && getMediaFileKind(mimeType) !== kind) {
+        return 'wrong_type';
+    }
+    if (sizeBytes === 0) {
+        return 'empty';
+    }
+    return sizeBytes > getMaxMediaBytes(kind) ? 'too_large' : null;
+}

@@ -165,8 +165,8 @@ export function createMediaService({ context, records, files }: IMediaServiceOpt
             return queue.listUploads().filter(({ mediaUrl }) => referencedUrls.has(mediaUrl));
         },
         pauseUpload,
-        async retryUpload(mediaUrl) {
-            await queue.saveUpload(mediaUrl);
+        retryUpload(mediaUrl) {
+            queue.updateUpload(mediaUrl, { status: 'waiting', errorCode: null });
             uploader.requestPass();
         },
 

@@ -58,7 +58,7 @@ export interface IMediaService extends IClinicianService {
     /** Lists the uploads that a saved record refers to. */
     listWaitingUploads(): IUpload[];
     pauseUpload(mediaUrl: string): void;
-    retryUpload(mediaUrl: string): Promise<void>;
+    retryUpload(mediaUrl: string): void;
 
     isStored(mediaUrl: string): boolean;
     canStore(mediaUrl: string): boolean;

@@ -102,7 +102,7 @@ describe('media service', () => {
         device.setOnline(true);
         const other = await addUploadedDocument(device);
         assert.deepEqual(await listServerUrls(device), [other.mediaUrl]);
-        await device.media.retryUpload(paused.mediaUrl);
+        device.media.retryUpload(paused.mediaUrl);
         await waitForUpload(device, paused);
         assert.equal((await listServerUrls(device)).length, 2);
     });

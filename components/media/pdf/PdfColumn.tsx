@@ -1,0 +1,124 @@
+// A loaded PDF's pages as one scrolling, zoomable column in the browser.
+
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { type ReactNode, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+
+import { DocumentPane, type IPaneMetrics } from '@/components/media/DocumentPane';
+import type { IPdfDocument } from '@/components/media/pdf/pdfDocument';
+import { reportPdfPosition } from '@/components/media/pdf/pdfEvents';
+import {
+    getCurrentPageNumber,
+    getInitialZoom,
+    getPageNumberAt,
+    getPageOffset,
+    layOutPages,
+    MAX_ZOOM,
+    MIN_ZOOM,
+} from '@/components/media/pdf/pdfLayout';
+import { PdfPage } from '@/components/media/pdf/PdfPage';
+import { PdfToolbar } from '@/components/media/pdf/PdfToolbar';
+import { IconButton } from '@/components/ui/IconButton';
+import { isScrolledToEnd } from '@/domain/media/documentEnd';
+import type { IProgressReporter } from '@/services/media/progressReporter';
+
+const ZOOM_STEP = 1.3;
+const UNMEASURED: IPaneMetrics = { offset: 0, viewportWidth: 0, viewportHeight: 0, contentHeight: 0 };
+
+interface IPdfColumnProps {
+    pdf: IPdfDocument;
+    title: string;
+    reporter: IProgressReporter;
+    onError: (error: unknown) => void;
+}
+
+export function PdfColumn({ pdf, title, reporter, onError }: IPdfColumnProps): ReactNode {
+    const { t } = useTranslation('media');
+    const paneRef = useRef<HTMLDivElement>(null);
+    const previousPageWidthRef = useRef(0);
+    const [metrics, setMetrics] = useState(UNMEASURED);
+    const [chosenZoom, setChosenZoom] = useState<number | null>(null);
+    const [highestRenderedPage, setHighestRenderedPage] = useState(0);
+
+    const { offset, viewportHeight } = metrics;
+    const viewport = { width: metrics.viewportWidth, height: viewportHeight };
+    const zoom = chosenZoom ?? (metrics === UNMEASURED ? MIN_ZOOM : getInitialZoom(pdf, viewport));
+    const layout = layOutPages(pdf, viewport, zoom);
+    const pageCount = layout.pages.length;
+    const isEndInView = isScrolledToEnd({ ...metrics, contentHeight: layout.contentEnd });
+    const pageNumber = isEndInView ? pageCount : getCurrentPageNumber(layout, offset, viewportHeight);
+    const firstNearPage = getPageNumberAt(layout, offset - viewportHeight);
+    const lastNearPage = getPageNumberAt(layout, offset + 2 * viewportHeight);
+
+    const handlePageRender = useCallback(
+        (page: number) => setHighestRenderedPage((highest) => Math.max(highest, page)),
+        [],
+    );
+
+    /** Resumes at the first layout, and keeps the same line at the top after a zoom or a rotation. */
+    const restoreScrollPosition = useLatestCallback(() => {
+        const previousPageWidth = previousPageWidthRef.current;
+        const top =
+            previousPageWidth === 0
+                ? getPageOffset(layout, reporter.getProgress().pageNumber ?? 1)
+                : (offset * layout.pageWidth) / previousPageWidth;
+        paneRef.current?.scrollTo({ top, left: layout.contentScrollLeft });
+        previousPageWidthRef.current = layout.pageWidth;
+    });
+
+    useLayoutEffect(() => restoreScrollPosition(), [restoreScrollPosition, layout.pageWidth]);
+
+    useEffect(() => {
+        if (highestRenderedPage > 0) {
+            reportPdfPosition(reporter, pageNumber, isEndInView && highestRenderedPage === pageCount);
+        }
+    }, [reporter, pageNumber, pageCount, isEndInView, highestRenderedPage]);
+
+    function scrollToPage(targetPageNumber: number): void {
+        paneRef.current?.scrollTo({ top: getPageOffset(layout, targetPageNumber) });
+    }
+
+    return (
+        <View className="flex-1">
+            <DocumentPane label={title} paneRef={paneRef} onMeasure={setMetrics}>
+                <div className="pdf-column">
+                    {layout.pages.map(({ height }, index) => (
+                        <PdfPage
+                            key={index}
+                            pdf={pdf}
+                            pageNumber={index + 1}
+                            width={layout.pageWidth}
+                            height={height}
+                            isNearViewport={height > 0 && index + 1 >= firstNearPage && index + 1 <= lastNearPage}
+                            onRender={handlePageRender}
+                            onError={onError}
+                        />
+                    ))}
+                </div>
+            </DocumentPane>
+            <PdfToolbar
+                pageNumber={pageNumber}
+                pageCount={pageCount}
+                // Near the end several short pages can be in view, and the previous one may need no scrolling.
+                onPrevious={() => scrollToPage(Math.min(pageNumber - 1, getPageNumberAt(layout, offset - 1)))}
+                onNext={() => scrollToPage(pageNumber + 1)}
+            >
+                <IconButton
+                    icon={ZoomOut}
+                    label={t('pdf.zoomOut')}
+                    isDisabled={zoom <= MIN_ZOOM}
+                    onPress={() => setChosenZoom(Math.max(zoom / ZOOM_STEP, MIN_ZOOM))}
+                />
+                <IconButton
+                    icon={ZoomIn}
+                    label={t('pdf.zoomIn')}
+                    isDisabled={zoom >= MAX_ZOOM}
+                    onPress={() => setChosenZoom(Math.min(zoom * ZOOM_STEP, MAX_ZOOM))}
+                />
+            </PdfToolbar>
+        </View>
+    );
+}
