@@ -11,7 +11,10 @@ import { revokeToken } from '@/services/api/authApi';
 export const DEMO_LOGIN = { email: 'demo@kenwell.test', displayName: 'Dr. Noor Haddad', pin: '1234' };
 
 /** Leaves an existing demo account as it is. `npm run dev -- --reset` rebuilds it around today's date. */
-export async function ensureDemoClinic(server: IRunningServer, mailer: LocalMailer): Promise<void> {
+export async function ensureDemoClinic(
+    server: Pick<IRunningServer, 'port' | 'context'>,
+    mailer: LocalMailer,
+): Promise<void> {
     if (await hasClinician(server.context.database, DEMO_LOGIN.email)) {
         return;
     }

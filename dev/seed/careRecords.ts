@@ -20,7 +20,8 @@ function addHistoryEvent(
     source: { id: string; patientId: string },
     detail: IHistoryEventInput['detail'],
 ): void {
-    seed.applyBuilder(buildHistoryEvent, { patientId: source.patientId, sourceId: source.id, detail });
+    const event = { patientId: source.patientId, sourceId: source.id, detail };
+    seed.applyBuilder((input, context) => [buildHistoryEvent(input, context)], event);
 }
 
 /** Completes `assignment` with the first `correctCount` questions answered correctly, and the rest incorrectly. */
