@@ -1,0 +1,63 @@
+// The branded frame of the screens that show no patient data: Sign-in, Welcome and the lock screen.
+
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { withUniwind } from 'uniwind';
+
+import { BrandBand, BrandColumn } from '@/components/auth/BrandPanel';
+import { AppText } from '@/components/ui/AppText';
+import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
+
+/** Room between the focused field and the keyboard for an error and the submit button. */
+const KEYBOARD_CLEARANCE = 140;
+
+const FormScrollView = withUniwind(KeyboardAwareScrollView);
+
+interface IAuthLayoutProps {
+    title: string;
+    description?: string;
+    hasTagline?: boolean;
+    children: ReactNode;
+}
+
+export function AuthLayout({ title, description, hasTagline = false, children }: IAuthLayoutProps): ReactNode {
+    const isWide = useIsWideLayout();
+
+    return (
+        <View className={`flex-1 bg-background ${isWide ? 'flex-row' : ''}`}>
+            {isWide ? (
+                <BrandColumn />
+            ) : (
+                <View className="bg-brand pt-safe">
+                    <StatusBar style="light" />
+                </View>
+            )}
+            <View className="flex-1">
+                <FormScrollView
+                    bottomOffset={KEYBOARD_CLEARANCE}
+                    bounces={false}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerClassName="grow"
+                >
+                    {!isWide && <BrandBand hasTagline={hasTagline} />}
+                    <View
+                        role="main"
+                        className={`grow px-safe-offset-6 pt-7 pb-safe-offset-7 ${isWide ? 'justify-center' : ''}`}
+                    >
+                        <View className="w-full max-w-sm gap-5 self-center">
+                            <View className="gap-1.5">
+                                <AppText variant="title" headingLevel={1}>
+                                    {title}
+                                </AppText>
+                                {description ? <AppText tone="muted">{description}</AppText> : null}
+                            </View>
+                            {children}
+                        </View>
+                    </View>
+                </FormScrollView>
+            </View>
+        </View>
+    );
+}

@@ -1,0 +1,52 @@
+// The only way out of Patient mode: a button that asks for the clinician's PIN.
+
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PinChallenge } from '@/components/lock/PinChallenge';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/overlay/Sheet';
+import { useServices } from '@/hooks/useServices';
+
+interface IExitPatientModeButtonProps {
+    /** Awaited after the correct PIN, while records can still be saved. Patient mode ends even if it rejects. */
+    onExit?: () => Promise<unknown> | void;
+}
+
+export function ExitPatientModeButton({ onExit }: IExitPatientModeButtonProps): ReactNode {
+    const { t } = useTranslation('lock');
+    const { sessionStore } = useServices();
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+    async function exitPatientMode(): Promise<void> {
+        try {
+            await onExit?.();
+        } finally {
+            await sessionStore.exitPatientMode();
+        }
+    }
+
+    return (
+        <>
+            <Button
+                variant="outline"
+                size="sm"
+                icon={LockKeyhole}
+                label={t('exit.button')}
+                accessibilityLabel={t('exit.title')}
+                onPress={() => setIsSheetOpen(true)}
+                className="bg-surface"
+            />
+            {isSheetOpen && (
+                <Sheet
+                    title={t('exit.title')}
+                    description={t('exit.description')}
+                    onClose={() => setIsSheetOpen(false)}
+                >
+                    <PinChallenge label={t('challenge.label')} onAccepted={exitPatientMode} onReset={exitPatientMode} />
+                </Sheet>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,34 @@
+// Builds the signed-in clinician's services. To add one, return it by name and list it in `lifecycles`.
+
+import { removeSharedFiles } from '@/native/fileSharing';
+import { createMediaFileStore } from '@/native/mediaFileStore';
+import { requestPersistentStorage } from '@/native/persistentStorage';
+import { createChangeFeed as createSocketChangeFeed } from '@/services/api/changeFeed';
+import { createMediaService } from '@/services/media/mediaService';
+import type { IClinicianServices } from '@/services/session/clinicianServices';
+import { createQueryCacheStorage } from '@/services/session/queryCacheStorage';
+import { createRecordServices } from '@/services/session/recordServices';
+import type { IClinicianContext, IClinicianService } from '@/services/session/types';
+
+const sharedFileCleanup: IClinicianService = { start: removeSharedFiles, stop: removeSharedFiles };
+
+export async function createClinicianServices(
+    context: IClinicianContext,
+    createChangeFeed = createSocketChangeFeed,
+): Promise<IClinicianServices> {
+    // Not awaited, since a browser may ask the user first.
+    void requestPersistentStorage();
+
+    const records = await createRecordServices(context, { createChangeFeed });
+    const media = createMediaService({ context, records: records.store, files: createMediaFileStore(context) });
+    const queryCacheStorage = createQueryCacheStorage(context);
+
+    return {
+        clinicianId: context.clinicianId,
+        store: records.store,
+        syncEngine: records.syncEngine,
+        media,
+        queryCacheStorage,
+        lifecycles: [records, media, queryCacheStorage, sharedFileCleanup],
+    };
+}
