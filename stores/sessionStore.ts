@@ -67,6 +67,7 @@ export class SessionStore {
     }
 
     async takeOver(): Promise<void> {
+        this.state.setState({ status: 'loading' });
         await this.options.platform.instanceLock.takeOver(() => this.stop());
         this.hasInstanceLock = true;
         await this.start();

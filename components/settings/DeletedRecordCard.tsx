@@ -1,0 +1,76 @@
+// A deleted patient or disorder, with Restore and, for a patient, permanent erasure.
+
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { buildErasePatient, buildRestoreRecord, type TDeletedRecord } from '@/domain/settings/deletedRecords';
+import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useConfirm } from '@/hooks/ui/useConfirm';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useToast } from '@/hooks/ui/useToast';
+import { useErrorToast } from '@/hooks/useErrorToast';
+
+export const DeletedRecordCard = memo(function DeletedRecordCard({ item }: { item: TDeletedRecord }): ReactNode {
+    const { t } = useTranslation('settings');
+    const { formatDate } = useFormatters();
+    const confirm = useConfirm();
+    const showToast = useToast();
+    const showErrorToast = useErrorToast();
+    const restoration = useRecordMutation(buildRestoreRecord);
+    const erasure = useRecordMutation(buildErasePatient);
+    const { name } = item;
+
+    function reportOutcome(save: Promise<unknown>, successMessage: string): void {
+        save.then(() => showToast({ message: successMessage }), showErrorToast);
+    }
+
+    async function confirmErasure(): Promise<void> {
+        const isConfirmed = await confirm({
+            title: t('deleted.eraseTitle', { name }),
+            message: t('deleted.eraseMessage'),
+            confirmLabel: t('deleted.erase'),
+            isDestructive: true,
+        });
+        if (isConfirmed) {
+            reportOutcome(erasure.mutateAsync(item.record.id), t('deleted.erased'));
+        }
+    }
+
+    return (
+        <Card className="mx-4 mb-3 flex-row flex-wrap items-center">
+            <View className="shrink grow basis-64 gap-0.5">
+                <AppText variant="strong">{name}</AppText>
+                <AppText variant="small" tone="muted">
+                    {item.table === 'patients'
+                        ? t('deleted.patient', { date: formatDate(item.record.dob) })
+                        : t('deleted.disorder', { category: item.record.category })}
+                </AppText>
+                <AppText variant="small" tone="muted">
+                    {t('deleted.deletedOn', { date: formatDate(item.record.updatedAt) })}
+                </AppText>
+            </View>
+            <View className="max-w-full flex-row flex-wrap gap-2">
+                <Button
+                    variant="secondary"
+                    size="sm"
+                    label={t('deleted.restore')}
+                    accessibilityLabel={t('deleted.restoreNamed', { name })}
+                    onPress={() => reportOutcome(restoration.mutateAsync(item), t('deleted.restored', { name }))}
+                />
+                {item.table === 'patients' && (
+                    <Button
+                        variant="danger-soft"
+                        size="sm"
+                        label={t('deleted.erase')}
+                        accessibilityLabel={t('deleted.eraseNamed', { name })}
+                        onPress={() => void confirmErasure()}
+                    />
+                )}
+            </View>
+        </Card>
+    );
+});

@@ -1,0 +1,43 @@
+// The patients and disorders that have been deleted and can still be restored.
+
+import { FlashList } from '@shopify/flash-list';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { LoadingState } from '@/components/feedback/LoadingState';
+import { DeletedRecordCard } from '@/components/settings/DeletedRecordCard';
+import { Page } from '@/components/ui/layout/Page';
+import { listDeletedRecords } from '@/domain/settings/deletedRecords';
+import { useIsTierComplete } from '@/hooks/records/useIsTierComplete';
+import { useRecordQuery } from '@/hooks/records/useRecordQuery';
+
+function DeletedRecordList(): ReactNode {
+    const { t } = useTranslation('settings');
+    const isComplete = useIsTierComplete('summary');
+    const items = useRecordQuery(['deletedRecords'], listDeletedRecords, { tables: ['patients', 'disorders'] });
+
+    if (items.length > 0) {
+        return (
+            <FlashList
+                data={items}
+                keyExtractor={(item) => item.record.id}
+                renderItem={({ item }) => <DeletedRecordCard item={item} />}
+            />
+        );
+    }
+    if (!isComplete) {
+        return <LoadingState />;
+    }
+    return <EmptyState icon={ArchiveRestore} title={t('deleted.emptyTitle')} message={t('deleted.emptyMessage')} />;
+}
+
+export function RecentlyDeletedScreen(): ReactNode {
+    const { t } = useTranslation('settings');
+    return (
+        <Page title={t('deleted.title')} backHref="/settings" layout="fill">
+            <DeletedRecordList />
+        </Page>
+    );
+}

@@ -1,0 +1,61 @@
+// Whether everything has synced, when it last did, why it cannot now, and Sync now.
+
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { IconTile } from '@/components/ui/Icon';
+import { useSyncStatus } from '@/hooks/records/useSyncStatus';
+import { useSyncNow } from '@/hooks/session/useSyncNow';
+import { useUnsyncedCount } from '@/hooks/session/useUnsyncedCount';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+
+export function SyncSummary(): ReactNode {
+    const { t } = useTranslation('sync');
+    const { formatDateTime } = useFormatters();
+    const { isOnline, lastSyncedAt, failure: lastFailure } = useSyncStatus();
+    const { syncNow, isSyncing } = useSyncNow();
+    const unsyncedCount = useUnsyncedCount();
+    const failure = isOnline ? lastFailure : 'offline';
+
+    function renderIcon(): ReactNode {
+        if (failure !== null) {
+            return <IconTile icon={CloudOff} tone="neutral" />;
+        }
+        return unsyncedCount > 0 ? <IconTile icon={CloudUpload} tone="warning" /> : <IconTile icon={CloudCheck} />;
+    }
+
+    return (
+        <View className="flex-row flex-wrap items-center gap-3 p-4">
+            <View className="shrink grow-[100] basis-64 flex-row gap-3">
+                {renderIcon()}
+                <View role="status" className="flex-1 gap-0.5">
+                    <AppText variant="strong">
+                        {unsyncedCount === 0 ? t('summary.synced') : t('summary.unsynced', { count: unsyncedCount })}
+                    </AppText>
+                    <AppText variant="small" tone="muted">
+                        {lastSyncedAt === null
+                            ? t('summary.neverSynced')
+                            : t('summary.lastSynced', { time: formatDateTime(lastSyncedAt) })}
+                    </AppText>
+                    {failure !== null && <AppText variant="small">{t(`failures.${failure}`)}</AppText>}
+                </View>
+            </View>
+            <Button
+                variant="secondary"
+                size="sm"
+                icon={RefreshCw}
+                label={t('summary.syncNow')}
+                isBusy={isSyncing}
+                onPress={syncNow}
+                className="grow"
+            />
+        </View>
+    );
+}
