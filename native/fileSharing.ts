@@ -3,7 +3,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { IDownloadRequest, IFileDescription } from '@/services/files/types';
+import type { IDownloadedFile, IDownloadRequest, IFileDescription } from '@/services/files/types';
 
 function getSharingDirectory(): Directory {
     return new Directory(Paths.cache, 'sharing');
@@ -23,10 +23,10 @@ export async function shareText(text: string, { name, mimeType }: IFileDescripti
 }
 
 /** Native code streams the response to disk, so its size does not affect memory use. */
-export async function shareDownload(
+export async function downloadForSharing(
     { url, headers }: IDownloadRequest,
     { name, mimeType }: IFileDescription,
-): Promise<void> {
+): Promise<IDownloadedFile> {
     const file = prepareFile(name);
     try {
         await File.downloadFileAsync(url, file, { headers, idempotent: true });
@@ -37,7 +37,7 @@ export async function shareDownload(
         }
         throw error;
     }
-    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+    return { share: () => shareAsync(file.uri, { mimeType, dialogTitle: name }) };
 }
 
 /**

@@ -6,8 +6,8 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { toCalendarDate } from '@/domain/dates';
-import { findPatientTableIndex, listUnmappedFields, matchColumns } from '@/domain/transfer/parsing/columns';
-import type { IRowIssue, TImportIssueReason } from '@/domain/transfer/parsing/parseRow';
+import { findPatientTableIndex, matchColumns } from '@/domain/transfer/parsing/columns';
+import { isImportIssueReason, type IRowIssue, type TImportIssueReason } from '@/domain/transfer/parsing/parseRow';
 import { parseTable } from '@/domain/transfer/parsing/parseTable';
 import { buildPatientIndex, buildPreview, NO_DECISIONS, type IPreviewRow } from '@/domain/transfer/preview';
 import { readImportFile } from '@/domain/transfer/reading/readImportFile';
@@ -29,10 +29,6 @@ const ISSUE_DESCRIPTIONS: Record<TImportIssueReason, (text: string) => string> =
     rounded_phone: (text) => `Phone "${text}" was rounded by a spreadsheet program.`,
     malformed_row: () => 'The row has an unclosed quote or more cells than the header.',
 };
-
-function isImportIssueReason(reason: string): reason is TImportIssueReason {
-    return Object.hasOwn(ISSUE_DESCRIPTIONS, reason);
-}
 
 function describeIssue({ field, reason, limit, text }: IRowIssue): string {
     return isImportIssueReason(reason)

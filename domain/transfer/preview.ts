@@ -101,3 +101,19 @@ export function countByStatus(rows: IPreviewRow[]): Record<TRowStatus, number> {
     }
     return counts;
 }
+
+export function toggleSelection(decisions: IRowDecisions, { row, status, isSelected }: IPreviewRow): IRowDecisions {
+    const selections = new Map(decisions.selections).set(row.source.importKey, { status, isSelected: !isSelected });
+    return { ...decisions, selections };
+}
+
+/** Keeps only the fields of `patient` that were changed or had an issue, so that the others follow the column mapping. */
+export function addFix(decisions: IRowDecisions, row: IParsedRow, patient: TImportedPatient): IRowDecisions {
+    const fixedEntries = Object.entries(patient).filter(
+        ([field, value]) =>
+            value !== row.patient[field as keyof TImportedPatient] || row.issues.some((issue) => issue.field === field),
+    );
+    const { importKey } = row.source;
+    const fix = { ...decisions.fixes.get(importKey), ...Object.fromEntries(fixedEntries) };
+    return { ...decisions, fixes: new Map(decisions.fixes).set(importKey, fix) };
+}

@@ -28,3 +28,8 @@ export interface IDownloadRequest {
     url: string;
     headers: Record<string, string>;
 }
+
+export interface IDownloadedFile {
+    /** Opens the share sheet on a phone, or saves the file in a browser. */
+    share(): Promise<void>;
+}

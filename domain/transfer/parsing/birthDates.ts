@@ -31,9 +31,14 @@ const EXCEL_SERIAL = /^[1-9]\d{4}(?:[.,]\d+)?$/;
 const MAX_DATE_TEXT_LENGTH = 80;
 const DATE_ORDERS: TDateOrder[] = ['dayFirst', 'monthFirst', 'yearFirst'];
 
-export type TBirthDateFailure = 'unreadable_date' | 'incomplete_date' | 'ambiguous_century' | 'ambiguous_date_order';
+export const BIRTH_DATE_FAILURES = [
+    'unreadable_date',
+    'incomplete_date',
+    'ambiguous_century',
+    'ambiguous_date_order',
+] as const;
 
-export type TBirthDateResult = { date: string } | { failure: TBirthDateFailure };
+type TBirthDateResult = { date: string } | { failure: (typeof BIRTH_DATE_FAILURES)[number] };
 
 interface IDateReading {
     /** The order that this reading assumes. Null where the spelling itself shows it. */

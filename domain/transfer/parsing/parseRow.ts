@@ -6,7 +6,7 @@ import { DEFAULT_LANGUAGE } from '@/domain/languages';
 import { getDuplicateKey } from '@/domain/patients/duplicates';
 import type { TFields } from '@/domain/tables';
 import { findBirthDateIssue, patients } from '@/domain/tables/patientTables';
-import { parseBirthDate, type TBirthDateFailure } from '@/domain/transfer/parsing/birthDates';
+import { BIRTH_DATE_FAILURES, parseBirthDate } from '@/domain/transfer/parsing/birthDates';
 import { splitFullName } from '@/domain/transfer/parsing/names';
 import {
     isAbsentValue,
@@ -25,7 +25,10 @@ export const importedPatientSchema = z.object(patients.fields).omit({ importKey:
 
 export type TImportedPatient = Omit<TFields<'patients'>, 'importKey'>;
 
-export type TImportIssueReason = TBirthDateFailure | 'unknown_sex' | 'rounded_phone' | 'malformed_row';
+/** The issues that only a file can have, as opposed to those that a form reports too. */
+const IMPORT_ISSUE_REASONS = [...BIRTH_DATE_FAILURES, 'unknown_sex', 'rounded_phone', 'malformed_row'] as const;
+
+export type TImportIssueReason = (typeof IMPORT_ISSUE_REASONS)[number];
 
 export interface IRowIssue {
     /** Null for an issue with the row as a whole. */
@@ -53,6 +56,10 @@ export interface IRowContext extends IColumnConventions {
     surnameCount: number;
     isSurnameFirst: boolean;
     languageHeader: string;
+}
+
+export function isImportIssueReason(reason: string): reason is TImportIssueReason {
+    return IMPORT_ISSUE_REASONS.some((importReason) => importReason === reason);
 }
 
 /** Returns the non-empty cells of the columns that are mapped to `field`. */

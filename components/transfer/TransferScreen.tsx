@@ -1,0 +1,104 @@
+// The ways to bring patients in and to take records out.
+
+import { useRouter } from 'expo-router';
+import FileOutput from 'lucide-react-native/icons/file-output';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Upload from 'lucide-react-native/icons/upload';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AccountArchiveRow } from '@/components/transfer/AccountArchiveRow';
+import { ExportRow } from '@/components/transfer/ExportRow';
+import { ImportUndo } from '@/components/transfer/ImportUndo';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card, ListCard } from '@/components/ui/Card';
+import { SelectSheet } from '@/components/ui/fields/SelectField';
+import { Page } from '@/components/ui/layout/Page';
+import { Section } from '@/components/ui/Section';
+import { useRecordQuery } from '@/hooks/records/useRecordQuery';
+import { useCsvExport } from '@/hooks/transfer/useCsvExport';
+import { useFhirExport } from '@/hooks/transfer/useFhirExport';
+import { usePatientCount } from '@/hooks/transfer/usePatientIndex';
+import { useFormatters } from '@/hooks/ui/useFormatters';
+
+function PatientSheet({
+    onSelect,
+    onClose,
+}: {
+    onSelect: (patientId: string) => void;
+    onClose: () => void;
+}): ReactNode {
+    const { t } = useTranslation('transfer');
+    const { formatDate } = useFormatters();
+    const patients = useRecordQuery(['transferPatients'], (records) => records.listRecords('patients'), {
+        tables: ['patients'],
+    });
+    const { compare } = new Intl.Collator();
+    const options = patients
+        .map(({ id, firstName, lastName, dob }) => ({
+            value: id,
+            label: `${firstName} ${lastName}`,
+            description: formatDate(dob),
+        }))
+        .sort((left, right) => compare(left.label, right.label));
+    return (
+        <SelectSheet
+            label={t('export.fhir.pickerTitle')}
+            options={options}
+            value={null}
+            onChange={onSelect}
+            onClose={onClose}
+        />
+    );
+}
+
+export function TransferScreen(): ReactNode {
+    const { t } = useTranslation('transfer');
+    const router = useRouter();
+    const csvExport = useCsvExport();
+    const fhirExport = useFhirExport();
+    const [isPickingPatient, setIsPickingPatient] = useState(false);
+    const unavailableReason = usePatientCount() === 0 ? t('export.noPatients') : null;
+
+    return (
+        <Page title={t('title')} backHref="/">
+            <Section title={t('import.section')}>
+                <Card>
+                    <AppText>{t('import.description')}</AppText>
+                    <Button
+                        label={t('import.title')}
+                        icon={Upload}
+                        className="self-start"
+                        onPress={() => router.push('/transfer/import')}
+                    />
+                </Card>
+                <ImportUndo />
+            </Section>
+            <Section title={t('export.section')} description={t('export.description')}>
+                <ListCard>
+                    <ExportRow
+                        icon={FileSpreadsheet}
+                        title={t('export.csv.title')}
+                        description={t('export.csv.description')}
+                        isBusy={csvExport.isPending}
+                        unavailableReason={unavailableReason}
+                        onPress={csvExport.mutate}
+                    />
+                    <ExportRow
+                        icon={FileOutput}
+                        title={t('export.fhir.title')}
+                        description={t('export.fhir.description')}
+                        isBusy={fhirExport.isPending}
+                        unavailableReason={unavailableReason}
+                        onPress={() => setIsPickingPatient(true)}
+                    />
+                    <AccountArchiveRow />
+                </ListCard>
+            </Section>
+            {isPickingPatient && (
+                <PatientSheet onSelect={fhirExport.mutate} onClose={() => setIsPickingPatient(false)} />
+            )}
+        </Page>
+    );
+}
