@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/fields/FieldFrame';
-import { Icon } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { useMediaSnapshot } from '@/hooks/media/useMediaSnapshot';
 import { useConfirm } from '@/hooks/ui/useConfirm';
@@ -46,7 +46,7 @@ export function MediaStorageUsage(): ReactNode {
         <ListRow
             title={t('storage.title')}
             subtitle={t('storage.onDevice', { size: formatByteSize(storedBytes) })}
-            leading={<Icon icon={Film} />}
+            leading={<IconTile icon={Film} />}
         >
             {serverUsage && (
                 <AppText variant="small" tone="muted">

@@ -16,9 +16,13 @@ import { useRecordQuery } from '@/hooks/records/useRecordQuery';
 export function UploadList(): ReactNode {
     const { t } = useTranslation('media');
     const waitingUrls = useWaitingUploadUrls();
-    const resources = useRecordQuery(['uploadListResources'], (records) => records.listRecords('resources'), {
-        tables: ['disorders', 'resources'],
-    });
+    const resources = useRecordQuery(
+        ['uploadListResources'],
+        (records) => records.listRecords('resources', { includeDeleted: true }),
+        {
+            tables: ['resources'],
+        },
+    );
     const uploads = resources.flatMap((resource) =>
         listMediaUrls(resource)
             .filter((mediaUrl) => waitingUrls.includes(mediaUrl))

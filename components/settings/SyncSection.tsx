@@ -6,6 +6,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MediaStorageUsage } from '@/components/media/MediaStorageUsage';
 import { SyncSummary } from '@/components/sync/SyncSummary';
 import { ListCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
@@ -39,6 +40,7 @@ export function SyncSection(): ReactNode {
                             : t('sync.recordSize', { size: formatByteSize(byteCount) })
                     }
                 />
+                <MediaStorageUsage />
             </ListCard>
         </Section>
     );

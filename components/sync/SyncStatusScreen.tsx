@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/feedback/Notice';
+import { UploadList } from '@/components/media/UploadList';
 import { CappedList } from '@/components/sync/CappedList';
 import { ConflictList } from '@/components/sync/ConflictList';
 import { PendingEditRow } from '@/components/sync/PendingEditRow';
@@ -48,6 +49,7 @@ export function SyncStatusScreen(): ReactNode {
                 </Section>
             )}
             <ConflictList />
+            <UploadList />
             {pendingEdits.length > 0 && (
                 <Section
                     title={t('pending.title')}
