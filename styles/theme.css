@@ -12,6 +12,7 @@
             --overlay: #fffdf9;
             --backdrop: #0e1f1e80;
             --default: #eee8dc;
+            --default-hover: #e6dfd1;
             --default-foreground: #1b2a2a;
             --border: #e3dccf;
             --separator: #ebe5d9;
@@ -55,6 +56,7 @@
             --overlay: #1a2322;
             --backdrop: #000000a6;
             --default: #263130;
+            --default-hover: #2e3a39;
             --default-foreground: #edeae2;
             --border: #2b3635;
             --separator: #242e2d;
@@ -91,6 +93,8 @@
 }
 
 @theme inline static {
+    /* HeroUI's button parses this colour in JavaScript, and cannot read the default color-mix() in a browser. */
+    --color-default-hover: var(--default-hover);
     --color-accent-soft: var(--accent-soft);
     --color-accent-soft-foreground: var(--accent-soft-foreground);
     --color-success-soft: var(--success-soft);

@@ -5,7 +5,9 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ConsumedInset } from '@/components/shell/ConsumedInset';
+import { SyncNotice } from '@/components/sync/SyncNotice';
 import { InertView } from '@/components/ui/InertView';
+import { AppUpdateNotice } from '@/components/updates/AppUpdateNotice';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 
 const SCREEN_OPTIONS = { headerShown: false };
@@ -15,6 +17,8 @@ export function ClinicianStack(): ReactNode {
     const isCoveredByDrawer = useDrawerStatus() === 'open' && !isWide;
     return (
         <InertView role="main" isInert={isCoveredByDrawer} className="flex-1 bg-background pt-safe">
+            <AppUpdateNotice />
+            <SyncNotice />
             <ConsumedInset edge="top">
                 <Stack screenOptions={SCREEN_OPTIONS}>
                     <Stack.Screen name="(tabs)" />

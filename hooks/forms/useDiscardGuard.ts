@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 import { useConfirm } from '@/hooks/ui/useConfirm';
 
 /** Returns a function that runs `discard` at once without unsaved changes, and otherwise after confirmation. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): (discard: () => void) => void {
+export function useDiscardGuard(hasUnsavedChanges: boolean): (discard: () => void, onKeep?: () => void) => void {
     const { t } = useTranslation();
     const confirm = useConfirm();
 
@@ -20,7 +20,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): (discard: () => voi
         return (): void => window.removeEventListener('beforeunload', preventUnload);
     }, [hasUnsavedChanges]);
 
-    async function confirmDiscard(discard: () => void): Promise<void> {
+    async function confirmDiscard(discard: () => void, onKeep?: () => void): Promise<void> {
         const isConfirmed = await confirm({
             title: t('discard.title'),
             message: t('discard.message'),
@@ -30,8 +30,10 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): (discard: () => voi
         });
         if (isConfirmed) {
             discard();
+        } else {
+            onKeep?.();
         }
     }
 
-    return (discard) => (hasUnsavedChanges ? void confirmDiscard(discard) : discard());
+    return (discard, onKeep) => (hasUnsavedChanges ? void confirmDiscard(discard, onKeep) : discard());
 }

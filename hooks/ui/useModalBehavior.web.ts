@@ -4,13 +4,25 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { IModalBehaviorOptions } from '@/hooks/ui/useModalBehavior.types';
 
+/** The control outside any dialog that last opened one. It takes the focus when a layer's own opener is gone. */
+let pageOpener: HTMLElement | null = null;
+
 export function useModalBehavior({ dialogRef, isCovered, onDismiss }: IModalBehaviorOptions): void {
     const dismiss = useEffectEvent(onDismiss);
     const [opener] = useState(() => document.activeElement as HTMLElement | null);
 
     useEffect(() => {
+        if (opener !== document.body && opener?.isConnected && !opener.closest('[aria-modal]')) {
+            pageOpener = opener;
+        }
+
+        function restoreFocus(): void {
+            const isOpenerFocusable = opener?.isConnected && opener !== document.body;
+            (isOpenerFocusable ? opener : pageOpener)?.focus({ preventScroll: true });
+        }
+
         // The opener stays inert until the render that follows this layer's removal.
-        return (): void => void requestAnimationFrame(() => opener?.focus({ preventScroll: true }));
+        return (): void => void requestAnimationFrame(restoreFocus);
     }, [opener]);
 
     useEffect(() => {

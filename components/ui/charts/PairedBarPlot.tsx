@@ -29,7 +29,7 @@ function BarRow({ width, groups, max, formatValue }: IPairedBarData & IPlotProps
         <View className="gap-1.5">
             <View
                 className="overflow-hidden border-b border-field-border"
-                style={{ height: PLOT_HEIGHT + VALUE_LABEL_HEIGHT }}
+                style={{ height: PLOT_HEIGHT + VALUE_LABEL_HEIGHT, paddingLeft: groupGap / 2 }}
             >
                 <BarChart
                     data={bars}
@@ -39,7 +39,7 @@ function BarRow({ width, groups, max, formatValue }: IPairedBarData & IPlotProps
                     barWidth={BAR_WIDTH}
                     barBorderTopLeftRadius={10}
                     barBorderTopRightRadius={3}
-                    initialSpacing={groupGap / 2}
+                    initialSpacing={0}
                     endSpacing={0}
                     yAxisLabelWidth={0}
                     yAxisThickness={0}

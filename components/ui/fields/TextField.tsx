@@ -51,8 +51,9 @@ export function TextField({
                     textAlignVertical={inputProps.multiline ? 'top' : 'center'}
                     className={mergeClassNames(
                         'w-full text-(length:--text-base)',
-                        error ? 'border-danger!' : 'android:border-field-border',
-                        inputProps.multiline && 'max-h-72 min-h-28! py-3 web:field-sizing-content web:leading-normal',
+                        error ? 'border-danger! web:outline-danger' : 'android:border-field-border',
+                        inputProps.multiline &&
+                            'max-h-72 min-h-28! py-3 web:resize-none web:field-sizing-content web:leading-normal',
                         icon && 'pl-10!',
                         Boolean(trailing) && 'pr-12!',
                         inputClassName,

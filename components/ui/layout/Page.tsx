@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FOCUSABLE_SCROLL_PROPS } from '@/components/ui/layout/focusableScroll';
 import { PageHeader, type IPageHeaderProps } from '@/components/ui/layout/PageHeader';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 
@@ -55,6 +56,7 @@ export function Page({
                 <KeyboardAwareScrollView
                     bottomOffset={footerHeight + CARET_CLEARANCE}
                     keyboardShouldPersistTaps="handled"
+                    {...FOCUSABLE_SCROLL_PROPS}
                 >
                     <View className={columnClassName}>
                         <View className="gap-6 px-4 pt-2 pb-10">{children}</View>

@@ -7,6 +7,7 @@ import { Keyboard, ScrollView, TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { FOCUSABLE_SCROLL_PROPS } from '@/components/ui/layout/focusableScroll';
 
 /** Keeps a focused field's label in view above it. */
 const FOCUSED_FIELD_OFFSET = 48;
@@ -40,6 +41,7 @@ function ScrollingBody({ isPadded, children }: { isPadded: boolean; children: Re
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
             onLayout={revealFocusedField}
+            {...FOCUSABLE_SCROLL_PROPS}
         >
             <View ref={contentRef} collapsable={false} className={isPadded ? 'gap-4 px-4 pt-2 pb-4' : 'pb-3'}>
                 {children}
