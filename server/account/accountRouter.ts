@@ -12,7 +12,7 @@ import { parseInput } from '@/server/http/parseInput';
 /** The PIN is checked on the device, so the server treats `pinHash` as opaque text. */
 const accountChangesSchema = z.object({ displayName: personNameField, pinHash: lineField.min(1) }).partial();
 
-export function createAccountRouter({ database, clock, realtime }: IServerContext): Router {
+export function createAccountRouter({ database, clock, realtime, logger }: IServerContext): Router {
     const router = Router();
 
     router.get('/account', async (request, response) => {
@@ -35,6 +35,8 @@ export function createAccountRouter({ database, clock, realtime }: IServerContex
         const clinician = await database.withOwner(ownerId, (transaction) =>
             requestDeletion(transaction, ownerId, clock.getNow()),
         );
+        // After restoring an older backup, an operator repeats the requests and cancellations that the log records.
+        logger.info({ clinicianId: ownerId }, 'deletion requested');
         realtime.disconnectOwner(ownerId);
         response.json(clinician);
     });
@@ -44,6 +46,7 @@ export function createAccountRouter({ database, clock, realtime }: IServerContex
         const clinician = await database.withOwner(ownerId, (transaction) =>
             updateClinician(transaction, ownerId, { deletionRequestedAt: null }),
         );
+        logger.info({ clinicianId: ownerId }, 'deletion cancelled');
         realtime.notifyAccountChanged(ownerId);
         response.json(clinician);
     });

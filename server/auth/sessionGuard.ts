@@ -2,20 +2,21 @@
 
 import type { Request, RequestHandler } from 'express';
 
-import { authenticateToken, type ISession } from '@/server/auth/sessions';
+import { createTokenAuthenticator, type ISession } from '@/server/auth/sessions';
 import type { IServerContext } from '@/server/context';
-import { createRateLimiter } from '@/server/http/rateLimiter';
+import { createBatchedRateLimiter } from '@/server/http/rateLimiter';
 
 const BEARER_HEADER = /^Bearer +(\S+)$/i;
 
 const sessionsByRequest = new WeakMap<Request, ISession>();
 
 export function createSessionGuard(context: IServerContext): RequestHandler {
-    const requestLimiter = createRateLimiter(context.database.pool, 'requestsPerClinician');
+    const authenticateToken = createTokenAuthenticator(context);
+    const requestLimiter = createBatchedRateLimiter(context.database.pool, 'requestsPerClinician');
 
     return async (request, _response, next) => {
         const token = BEARER_HEADER.exec(request.get('Authorization') ?? '')?.[1];
-        const session = await authenticateToken(context, token);
+        const session = await authenticateToken(token);
         await requestLimiter.consume(session.ownerId);
         sessionsByRequest.set(request, session);
         next();

@@ -3,7 +3,7 @@
 import { randomBytes } from 'node:crypto';
 
 import dayjs from 'dayjs';
-import { and, desc, eq, gt, isNull } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, sql } from 'drizzle-orm';
 
 import type { IDeviceSession } from '@/domain/api/account';
 import { AuthError } from '@/server/auth/authError';
@@ -57,32 +57,45 @@ export async function createSession(
     return token;
 }
 
-/** Returns the active session of `token`, or throws an AuthError. */
-export async function authenticateToken({ database, clock }: IServerDependencies, token: unknown): Promise<ISession> {
-    if (typeof token !== 'string') {
-        throw new AuthError('unauthorized');
-    }
-    const tokenHash = hashText(token);
-    const now = clock.getNow();
+/** The returned function resolves to the active session of its `token`, or rejects with an AuthError. */
+export function createTokenAuthenticator({
+    database,
+    clock,
+}: IServerDependencies): (token: unknown) => Promise<ISession> {
+    const sessionQuery = database.unscoped
+        .select()
+        .from(sessions)
+        .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+        .prepare('select_session');
 
-    const [session] = await database.unscoped.select().from(sessions).where(eq(sessions.tokenHash, tokenHash));
-    if (session === undefined) {
-        throw new AuthError((await isRemovedAccountToken(database, tokenHash)) ? 'account_removed' : 'unauthorized');
-    }
-    if (session.revokedAt !== null) {
-        throw new AuthError('session_revoked');
-    }
-    if (session.lastUsedAt <= getIdleCutoff(now)) {
-        throw new AuthError('unauthorized');
-    }
+    return async (token) => {
+        if (typeof token !== 'string') {
+            throw new AuthError('unauthorized');
+        }
+        const tokenHash = hashText(token);
+        const now = clock.getNow();
 
-    if (dayjs(now).diff(session.lastUsedAt, 'minute') >= LAST_USED_RESOLUTION_MINUTES) {
-        await database.unscoped
-            .update(sessions)
-            .set({ lastUsedAt: now.toISOString() })
-            .where(eq(sessions.id, session.id));
-    }
-    return { id: session.id, ownerId: session.clinicianId };
+        const [session] = await sessionQuery.execute({ tokenHash });
+        if (session === undefined) {
+            throw new AuthError(
+                (await isRemovedAccountToken(database, tokenHash)) ? 'account_removed' : 'unauthorized',
+            );
+        }
+        if (session.revokedAt !== null) {
+            throw new AuthError('session_revoked');
+        }
+        if (session.lastUsedAt <= getIdleCutoff(now)) {
+            throw new AuthError('unauthorized');
+        }
+
+        if (dayjs(now).diff(session.lastUsedAt, 'minute') >= LAST_USED_RESOLUTION_MINUTES) {
+            await database.unscoped
+                .update(sessions)
+                .set({ lastUsedAt: now.toISOString() })
+                .where(eq(sessions.id, session.id));
+        }
+        return { id: session.id, ownerId: session.clinicianId };
+    };
 }
 
 /** Lists the active sessions of the clinician of `currentSession`, most recently used first. */

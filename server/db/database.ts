@@ -1,6 +1,5 @@
 // The server's access to PostgreSQL. Row-level security binds every query that is made through it.
 
-import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import pg from 'pg';
@@ -12,7 +11,9 @@ import { OWNER_SETTING } from '@/server/db/policies';
 
 const MAX_CONNECTION_COUNT = 10;
 
-export type TTransaction = Parameters<Parameters<NodePgDatabase['transaction']>[0]>[0];
+export type TTransaction = Omit<NodePgDatabase, 'transaction'> & { $client: pg.PoolClient };
+
+type TTransactionConfig = Pick<PgTransactionConfig, 'isolationLevel' | 'accessMode'>;
 
 type TTransactionWork<TResult> = (transaction: TTransaction) => Promise<TResult>;
 
@@ -20,13 +21,9 @@ export interface IDatabase {
     /** For single statements that have no owner. Owned tables appear empty to it. */
     unscoped: Omit<NodePgDatabase, 'transaction'>;
     /** Runs `work` in a transaction that has no owner. */
-    withTransaction<TResult>(work: TTransactionWork<TResult>, config?: PgTransactionConfig): Promise<TResult>;
+    withTransaction<TResult>(work: TTransactionWork<TResult>): Promise<TResult>;
     /** Runs `work` in a transaction that can read and write only the rows of `ownerId`. */
-    withOwner<TResult>(
-        ownerId: string,
-        work: TTransactionWork<TResult>,
-        config?: PgTransactionConfig,
-    ): Promise<TResult>;
+    withOwner<TResult>(ownerId: string, work: TTransactionWork<TResult>, config?: TTransactionConfig): Promise<TResult>;
     /** For libraries that take a pool. */
     pool: pg.Pool;
     /** For libraries that open their own connections. */
@@ -38,6 +35,7 @@ function createPool(connection: pg.ClientConfig, queryRole: string, logger: Logg
     const pool = new pg.Pool({
         ...connection,
         max: MAX_CONNECTION_COUNT,
+        // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits this hook despite its type.
         onConnect: async (client) => {
             // Without a listener, losing a connection that is in use would end the process.
             client.on('error', (error) => logger.warn({ err: error }, 'database connection lost'));
@@ -54,35 +52,45 @@ function createPool(connection: pg.ClientConfig, queryRole: string, logger: Logg
     return pool;
 }
 
+/** Drizzle's own `transaction` cannot add statements to BEGIN, and leaks its connection when BEGIN fails. */
+async function runTransaction<TResult>(
+    pool: pg.Pool,
+    beginSql: string,
+    work: TTransactionWork<TResult>,
+): Promise<TResult> {
+    const client = await pool.connect();
+    try {
+        await client.query(beginSql);
+        const result = await work(drizzle({ client }));
+        await client.query('commit');
+        return result;
+    } catch (error) {
+        await client.query('rollback');
+        throw error;
+    } finally {
+        client.release();
+    }
+}
+
+/** One round trip. The role is set again because a connection pooler may have discarded the session's settings. */
+function buildOwnerBeginSql(ownerId: string, queryRole: string, config: TTransactionConfig = {}): string {
+    const { isolationLevel = 'read committed', accessMode = 'read write' } = config;
+    return `begin isolation level ${isolationLevel} ${accessMode};
+        set local role = ${pg.escapeLiteral(queryRole)};
+        set local ${OWNER_SETTING} = ${pg.escapeLiteral(ownerId)}`;
+}
+
 /** Migrates the database at `databaseUrl` and connects to it. */
 export async function openDatabase(databaseUrl: string, logger: Logger): Promise<IDatabase> {
     const connection = buildConnectionConfig(databaseUrl);
     const { queryRole } = await migrateDatabase(connection);
     const pool = createPool(connection, queryRole, logger);
 
-    // Given a pool, Drizzle does not release the connection when BEGIN fails.
-    const withTransaction: IDatabase['withTransaction'] = async (work, config) => {
-        const client = await pool.connect();
-        try {
-            return await drizzle({ client }).transaction(work, config);
-        } finally {
-            client.release();
-        }
-    };
-
-    const withOwner: IDatabase['withOwner'] = (ownerId, work, config) =>
-        withTransaction(async (transaction) => {
-            // The role is set again because a connection pooler may have discarded the session's settings.
-            await transaction.execute(
-                sql`select set_config('role', ${queryRole}, true), set_config(${OWNER_SETTING}, ${ownerId}, true)`,
-            );
-            return work(transaction);
-        }, config);
-
     return {
         unscoped: drizzle({ client: pool }),
-        withTransaction,
-        withOwner,
+        withTransaction: (work) => runTransaction(pool, 'begin', work),
+        withOwner: (ownerId, work, config) =>
+            runTransaction(pool, buildOwnerBeginSql(ownerId, queryRole, config), work),
         pool,
         connection,
         close: () => pool.end(),

@@ -9,6 +9,7 @@ import { hashText } from '@/server/hash';
 import { HttpError } from '@/server/http/httpError';
 
 const SIGN_IN_WINDOW_SECONDS = 15 * 60;
+const USES_PER_BATCH = 20;
 
 export const RATE_LIMITS = {
     codesPerNetwork: { maxCount: 300, windowSeconds: SIGN_IN_WINDOW_SECONDS },
@@ -22,9 +23,9 @@ export const RATE_LIMITS = {
 type TRateLimitName = keyof typeof RATE_LIMITS;
 
 export interface IRateLimiter {
-    /** Counts one use by `key`, and throws a 429 if it exceeds the limit. */
-    consume(key: string): Promise<void>;
-    /** Reverses one `consume`. */
+    /** Counts `useCount` uses by `key`, by default one, and throws a 429 if they exceed the limit. */
+    consume(key: string, useCount?: number): Promise<void>;
+    /** Returns one use to `key`. */
     refund(key: string): Promise<void>;
 }
 
@@ -49,9 +50,9 @@ export function createRateLimiter(pool: pg.Pool, name: TRateLimitName): IRateLim
     });
 
     return {
-        async consume(key) {
+        async consume(key, useCount = 1) {
             try {
-                await limiter.consume(hashText(key));
+                await limiter.consume(hashText(key), useCount);
             } catch (rejection) {
                 if (rejection instanceof RateLimiterRes) {
                     throw createRateLimitError(name, rejection.msBeforeNext);
@@ -61,6 +62,29 @@ export function createRateLimiter(pool: pg.Pool, name: TRateLimitName): IRateLim
         },
         async refund(key) {
             await limiter.reward(hashText(key));
+        },
+    };
+}
+
+/** For a limit that every request passes. It reserves uses in batches, so that few requests write to the database. */
+export function createBatchedRateLimiter(pool: pg.Pool, name: TRateLimitName): Pick<IRateLimiter, 'consume'> {
+    const limiter = createRateLimiter(pool, name);
+    const batchesByKey = new Map<string, { reservation: Promise<void>; useCount: number }>();
+
+    return {
+        async consume(key) {
+            let batch = batchesByKey.get(key);
+            if (batch === undefined || batch.useCount === USES_PER_BATCH) {
+                batch = { reservation: limiter.consume(key, USES_PER_BATCH), useCount: 0 };
+                batchesByKey.set(key, batch);
+            }
+            batch.useCount++;
+            try {
+                await batch.reservation;
+            } catch (error) {
+                batchesByKey.delete(key);
+                throw error;
+            }
         },
     };
 }

@@ -6,7 +6,7 @@ import { Server, type ExtendedError, type Socket } from 'socket.io';
 
 import type { IServerEvents } from '@/domain/api/events';
 import { AuthError } from '@/server/auth/authError';
-import { authenticateToken } from '@/server/auth/sessions';
+import { createTokenAuthenticator } from '@/server/auth/sessions';
 import type { IServerDependencies } from '@/server/context';
 import { createClusterAdapter } from '@/server/realtime/clusterAdapter';
 
@@ -49,6 +49,7 @@ export async function startSocketServer(
     dependencies: IServerDependencies,
     allowedOrigins: string[],
 ): Promise<ISocketServer> {
+    const authenticateToken = createTokenAuthenticator(dependencies);
     const io = new Server<TClientEvents, IServerEvents>({
         serveClient: false,
         cors: { origin: allowedOrigins },
@@ -57,7 +58,7 @@ export async function startSocketServer(
 
     async function admitSocket(socket: TSocket, next: (error?: ExtendedError) => void): Promise<void> {
         try {
-            const session = await authenticateToken(dependencies, socket.handshake.auth.token);
+            const session = await authenticateToken(socket.handshake.auth.token);
             await socket.join([getOwnerRoom(session.ownerId), getSessionRoom(session.id)]);
             next();
         } catch (error) {
@@ -82,7 +83,7 @@ export async function startSocketServer(
     io.use((socket, next) => void admitSocket(socket, next));
     io.on('connection', (socket) => {
         // A sign-out during the handshake found no socket to disconnect.
-        authenticateToken(dependencies, socket.handshake.auth.token).catch(() => forceReconnect(socket));
+        authenticateToken(socket.handshake.auth.token).catch(() => forceReconnect(socket));
     });
 
     return {

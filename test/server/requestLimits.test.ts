@@ -80,18 +80,33 @@ describe('request limits', () => {
         });
     });
 
-    it('limits the requests of one clinician without affecting another', async () => {
+    /** Signs in a clinician whose counter is at the limit, and sends requests until its reserved batch is used up. */
+    async function exhaustRequestLimit() {
         const device = await server.signIn();
         await device.request('GET', '/account');
         await server.testDatabase.query(`update rate_limits set points = $1 where key like 'requestsPerClinician:%'`, [
             RATE_LIMITS.requestsPerClinician.maxCount,
         ]);
+        await Promise.all(Array.from({ length: 20 }, () => device.request('GET', '/account')));
+        return device;
+    }
+
+    it('limits the requests of one clinician without affecting another', async () => {
+        const device = await exhaustRequestLimit();
 
         const { status, headers, body } = await device.request('GET', '/account');
 
         assert.deepEqual([status, body.error.code], [429, 'rate_limited']);
         assert.match(headers.get('Retry-After'), /^[1-9]\d?$/);
         assert.equal((await (await server.signIn()).request('GET', '/account')).status, 200);
+    });
+
+    it('serves a clinician again once the window has passed', async () => {
+        const device = await exhaustRequestLimit();
+
+        await server.testDatabase.query('update rate_limits set expire = 0');
+
+        assert.equal((await device.request('GET', '/account')).status, 200);
     });
 
     for (const [method, path, maxBytes] of [
