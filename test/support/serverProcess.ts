@@ -41,8 +41,11 @@ export async function writeCertificate(directory: string) {
     return settings;
 }
 
-export function spawnServer(environment: Record<string, string>) {
-    const child = spawn(process.execPath, ['--import', 'tsx', 'server/main.ts'], {
+export function spawnServer(
+    environment: Record<string, string>,
+    nodeArguments = ['--import', 'tsx', 'server/main.ts'],
+) {
+    const child = spawn(process.execPath, nodeArguments, {
         env: { ...process.env, LOG_LEVEL: 'debug', ...environment },
     });
     const closing = once(child, 'close');
@@ -68,6 +71,7 @@ export function spawnServer(environment: Record<string, string>) {
     }
 
     return {
+        pid: child.pid,
         getOutput: () => output,
         sendSignal: (signal: NodeJS.Signals) => void child.kill(signal),
         waitForOutput,

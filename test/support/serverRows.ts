@@ -7,6 +7,9 @@ import { sql } from 'drizzle-orm';
 import type { IDatabase } from '@/server/db/database';
 import type { ITestDatabase } from '@/test/support/serverDatabase';
 
+/** The value of every text column that `fillOwnedTables` writes. */
+export const SAMPLE_TEXT = 'owned-row-text';
+
 const SAMPLE_VALUES = {
     bigint: '1',
     boolean: 'false',
@@ -14,7 +17,7 @@ const SAMPLE_VALUES = {
     'double precision': '1',
     integer: '1',
     jsonb: `'[]'`,
-    text: `'sample'`,
+    text: `'${SAMPLE_TEXT}'`,
     'timestamp with time zone': 'now()',
 };
 
