@@ -1,5 +1,5 @@
 // Renders content/videos/<slug>/video.<language>.mp4 from each video.json and its scene. Requires ffmpeg on PATH.
-// Usage: npx tsx scripts/videos/renderVideos.ts [slug ...]
+// Usage: npm run videos -- [slug ...]
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -30,7 +30,7 @@ async function renderVideo(slug: string, language: TLanguage): Promise<void> {
     const drawScene = SCENES_BY_SLUG.get(slug);
     if (!drawScene) throw new Error(`Unknown slug "${slug}"; expected one of ${ALL_SLUGS.join(', ')}.`);
 
-    const videoData: TVideoData = JSON.parse(await readFile(path.join(VIDEOS_DIRECTORY, slug, 'video.json'), 'utf8'));
+    const videoData = JSON.parse(await readFile(path.join(VIDEOS_DIRECTORY, slug, 'video.json'), 'utf8')) as TVideoData;
     const { captions } = videoData[language];
     const durationSec = captions[captions.length - 1].endSec;
     const outputPath = path.join(VIDEOS_DIRECTORY, slug, `video.${language}.mp4`);
