@@ -51,6 +51,7 @@ CREATE TABLE "clinicians" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deletion_requested_at" timestamp (3) with time zone,
 	"last_stamp" bigint DEFAULT 0 NOT NULL,
+	"table_stamps" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	CONSTRAINT "clinicians_auth_user_id_unique" UNIQUE("auth_user_id")
 );
 --> statement-breakpoint

@@ -1,8 +1,9 @@
 // Accounts, their sessions, and the sign-in codes and token hashes that belong to no account.
 
 import { sql } from 'drizzle-orm';
-import { bigint, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
+import type { TTableName } from '@/domain/tables';
 import { instant } from '@/server/db/columns';
 import { createAccountPolicy } from '@/server/db/policies';
 
@@ -17,6 +18,8 @@ export const clinicians = pgTable(
         deletionRequestedAt: instant('deletion_requested_at'),
         /** The latest stamp issued to one of this clinician's records. */
         lastStamp: bigint('last_stamp', { mode: 'number' }).notNull().default(0),
+        /** For each synced table, the `lastStamp` of the latest push that changed it. */
+        tableStamps: jsonb('table_stamps').$type<Partial<Record<TTableName, number>>>().notNull().default({}),
     },
     (table) => [
         index('clinicians_deletion_index')
