@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import type { ISignInResponse } from '@/domain/api/account';
 import { DEFAULT_LANGUAGE, LANGUAGES, type TLanguage } from '@/domain/languages';
+import { createEmailField } from '@/domain/validation/email';
 import { labelField, lineField } from '@/domain/validation/fields';
 import { findOrCreateClinician, hasClinician } from '@/server/account/clinicians';
 import { createSession } from '@/server/auth/sessions';
@@ -18,9 +19,8 @@ import { createRateLimiter, getNetworkKey } from '@/server/http/rateLimiter';
 import { RecipientRejectedError, type IMail } from '@/server/mail/mailer';
 
 const MAX_BODY_BYTES = 4_096;
-const MAX_EMAIL_LENGTH = 254;
 
-const emailField = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH, { abort: true }).regex(z.regexes.html5Email);
+const emailField = createEmailField();
 const codeRequestSchema = z.object({ email: emailField, language: z.enum(LANGUAGES).catch(DEFAULT_LANGUAGE) });
 const signInRequestSchema = z.object({ email: emailField, code: labelField, deviceName: lineField.default('') });
 
