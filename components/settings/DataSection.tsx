@@ -1,4 +1,4 @@
-// Recently deleted records, and the request to delete the whole account.
+// Recently deleted records, the account's archive, and the request to delete the whole account.
 
 import { useRouter } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeletionSheet } from '@/components/settings/DeletionSheet';
+import { AccountArchiveRow } from '@/components/transfer/AccountArchiveRow';
 import { ListCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -29,6 +30,7 @@ export function DataSection(): ReactNode {
                     subtitle={t('deleted.summary')}
                     onPress={() => router.push('/settings/deleted')}
                 />
+                <AccountArchiveRow />
                 {deletionRequestedAt === null && (
                     <ListRow
                         leading={<IconTile icon={UserRoundX} tone="danger" />}

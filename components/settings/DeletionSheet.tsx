@@ -6,7 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { RequestButton } from '@/components/auth/RequestButton';
 import { Notice } from '@/components/feedback/Notice';
+import { AccountArchiveRow } from '@/components/transfer/AccountArchiveRow';
 import { AppText } from '@/components/ui/AppText';
+import { ListCard } from '@/components/ui/Card';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import { DELETION_DELAY_DAYS } from '@/domain/api/account';
 import { addDays } from '@/domain/dates';
@@ -37,6 +39,9 @@ export function DeletionSheet({ onClose }: { onClose: () => void }): ReactNode {
         <Sheet title={t('deletion.title')} footer={confirmButton} onClose={onClose}>
             <AppText>{t('deletion.effect', { removalDate })}</AppText>
             <AppText tone="muted">{t('deletion.cancellation')}</AppText>
+            <ListCard>
+                <AccountArchiveRow />
+            </ListCard>
             {!isOnline && <Notice tone="offline" message={t('deletion.offline')} />}
         </Sheet>
     );

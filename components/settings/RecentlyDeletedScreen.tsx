@@ -9,14 +9,13 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { LoadingState } from '@/components/feedback/LoadingState';
 import { DeletedRecordCard } from '@/components/settings/DeletedRecordCard';
 import { Page } from '@/components/ui/layout/Page';
-import { listDeletedRecords } from '@/domain/settings/deletedRecords';
+import { listDeletedRecords, type TDeletedRecord } from '@/domain/settings/deletedRecords';
 import { useIsTierComplete } from '@/hooks/records/useIsTierComplete';
 import { useRecordQuery } from '@/hooks/records/useRecordQuery';
 
-function DeletedRecordList(): ReactNode {
+function DeletedRecordList({ items }: { items: TDeletedRecord[] }): ReactNode {
     const { t } = useTranslation('settings');
     const isComplete = useIsTierComplete('summary');
-    const items = useRecordQuery(['deletedRecords'], listDeletedRecords, { tables: ['patients', 'disorders'] });
 
     if (items.length > 0) {
         return (
@@ -35,9 +34,12 @@ function DeletedRecordList(): ReactNode {
 
 export function RecentlyDeletedScreen(): ReactNode {
     const { t } = useTranslation('settings');
+    const items = useRecordQuery(['deletedRecords'], listDeletedRecords, { tables: ['patients', 'disorders'] });
+    const subtitle = items.length > 0 ? t('deleted.itemCount', { count: items.length }) : undefined;
+
     return (
-        <Page title={t('deleted.title')} backHref="/settings" layout="fill">
-            <DeletedRecordList />
+        <Page title={t('deleted.title')} subtitle={subtitle} backHref="/settings" layout="fill">
+            <DeletedRecordList items={items} />
         </Page>
     );
 }
