@@ -1,0 +1,86 @@
+// The assignments that Patient mode offers one patient today. Its screens read assignments only through this module.
+
+import { isAssignmentAvailable } from '@/domain/assignments/status';
+import type { IRecordReader } from '@/domain/records';
+import { getResourceContent, type IResourceContent } from '@/domain/resources/content';
+import { getResourceFormat, type TResourceFormat } from '@/domain/resources/format';
+import type { TRecord } from '@/domain/tables';
+
+export interface IPatientTask {
+    assignment: TRecord<'assignments'>;
+    content: IResourceContent;
+    format: TResourceFormat;
+}
+
+export interface IPatientTasks {
+    /** In the order in which to do them. */
+    openTasks: IPatientTask[];
+    /** Most recently completed first. */
+    completedTasks: IPatientTask[];
+}
+
+interface ITaskFilter {
+    patientId: string;
+    today: string;
+}
+
+/** Every table that the selectors of tasks read. */
+export const TASK_TABLES = ['patients', 'assignments', 'disorders', 'resources', 'questions', 'exerciseSteps'] as const;
+
+/** Teaching material comes before the quiz that tests it. */
+const FORMAT_ORDER: TResourceFormat[] = ['questionnaire', 'article', 'pdf', 'video', 'quiz', 'exercise'];
+
+const NO_DUE_DATE = '9999-12-31';
+
+function compareOpenTasks(first: IPatientTask, second: IPatientTask): number {
+    return (
+        (first.assignment.dueDate ?? NO_DUE_DATE).localeCompare(second.assignment.dueDate ?? NO_DUE_DATE) ||
+        FORMAT_ORDER.indexOf(first.format) - FORMAT_ORDER.indexOf(second.format) ||
+        first.assignment.assignedAt.localeCompare(second.assignment.assignedAt) ||
+        first.content.resource.title.localeCompare(second.content.resource.title)
+    );
+}
+
+function compareCompletedTasks(first: IPatientTask, second: IPatientTask): number {
+    return (second.assignment.completedAt ?? '').localeCompare(first.assignment.completedAt ?? '');
+}
+
+function listAvailableTasks({ patientId, today }: ITaskFilter, records: IRecordReader): IPatientTask[] {
+    if (records.getRecord('patients', patientId)?.deleted) {
+        return [];
+    }
+    return records
+        .listByRoot('assignments', patientId)
+        .filter((assignment) => isAssignmentAvailable(assignment, today))
+        .flatMap((assignment) => {
+            const resource = records.getRecord('resources', assignment.resourceId);
+            if (!resource || resource.deleted || records.getRecord('disorders', resource.disorderId)?.deleted) {
+                return [];
+            }
+            return [
+                { assignment, content: getResourceContent(resource, records), format: getResourceFormat(resource) },
+            ];
+        });
+}
+
+/** A questionnaire is answered once for each assignment. Anything else can be repeated. */
+export function canOpenTask({ assignment, format }: IPatientTask): boolean {
+    return format !== 'questionnaire' || assignment.status !== 'completed';
+}
+
+export function listPatientTasks(filter: ITaskFilter, records: IRecordReader): IPatientTasks {
+    const tasks = listAvailableTasks(filter, records);
+    return {
+        openTasks: tasks.filter(({ assignment }) => assignment.status !== 'completed').sort(compareOpenTasks),
+        completedTasks: tasks.filter(({ assignment }) => assignment.status === 'completed').sort(compareCompletedTasks),
+    };
+}
+
+/** `assignmentId` comes from the URL, so it is matched only against this patient's own tasks. */
+export function findPatientTask(
+    assignmentId: string,
+    filter: ITaskFilter,
+    records: IRecordReader,
+): IPatientTask | undefined {
+    return listAvailableTasks(filter, records).find((task) => task.assignment.id === assignmentId && canOpenTask(task));
+}

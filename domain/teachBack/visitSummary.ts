@@ -1,0 +1,114 @@
+// What happened in a visit: a count for its card, and the detail for its summary and its education note.
+
+import { isValidResult, listResults, type TResult } from '@/domain/activities/results';
+import type { IRecordReader } from '@/domain/records';
+import type { TRecord } from '@/domain/tables';
+import { isAnsweredCorrectly, selectLatestPoints, type TPoint } from '@/domain/teachBack/points';
+
+type TVisit = TRecord<'visits'>;
+
+export interface IVisitOverview {
+    visit: TVisit;
+    patient: TRecord<'patients'>;
+    finishedCount: number;
+    missedCount: number;
+    reviewedCount: number;
+}
+
+export interface IFinishedItem {
+    assignmentId: string;
+    resource: TRecord<'resources'>;
+    disorder: TRecord<'disorders'> | undefined;
+    /** The visit's results for the assignment, oldest first, without those entered in error. */
+    results: TResult[];
+    /** The visit has results for the assignment, and all of them were entered in error. */
+    isEnteredInError: boolean;
+}
+
+export interface IVisitPoint {
+    point: TPoint;
+    /** The patient's last attempt in the visit answered the missed question correctly. */
+    isCorrectOnRetry: boolean;
+}
+
+export interface IVisitSummary {
+    visit: TVisit;
+    patient: TRecord<'patients'>;
+    finishedItems: IFinishedItem[];
+    points: IVisitPoint[];
+}
+
+/** Every table that an overview reads. */
+export const VISIT_OVERVIEW_TABLES = ['visits', 'teachBackPoints', 'patients'] as const;
+
+function listVisitPoints(visit: TVisit, records: IRecordReader): TPoint[] {
+    return selectLatestPoints(
+        records.listByRoot('teachBackPoints', visit.patientId).filter((point) => point.visitId === visit.id),
+    );
+}
+
+/** Newest first, without the visits in which nothing was finished or answered. */
+function toOverviews(visits: TVisit[], records: IRecordReader): IVisitOverview[] {
+    return visits
+        .sort((first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt))
+        .flatMap((visit) => {
+            const patient = records.getRecord('patients', visit.patientId);
+            const points = listVisitPoints(visit, records);
+            const finishedCount = visit.completedAssignmentIds.length;
+            if (!patient || finishedCount + points.length === 0) {
+                return [];
+            }
+            const missedCount = points.filter((point) => !isAnsweredCorrectly(point)).length;
+            const reviewedCount = points.filter((point) => point.isReview).length;
+            return [{ visit, patient, finishedCount, missedCount, reviewedCount }];
+        });
+}
+
+export function listUnreviewedVisits(records: IRecordReader): IVisitOverview[] {
+    const visits = records.listRecords('visits').filter((visit) => visit.reviewedAt === null);
+    return toOverviews(visits, records);
+}
+
+export function listPatientVisits(patientId: string, records: IRecordReader): IVisitOverview[] {
+    return toOverviews(records.listByRoot('visits', patientId), records);
+}
+
+function listFinishedItems(visit: TVisit, records: IRecordReader): IFinishedItem[] {
+    return visit.completedAssignmentIds.flatMap((assignmentId) => {
+        const assignment = records.getRecord('assignments', assignmentId);
+        const resource = assignment && records.getRecord('resources', assignment.resourceId);
+        if (!resource) {
+            return [];
+        }
+        const visitResults = listResults(assignmentId, records).filter(({ id }) => visit.resultIds.includes(id));
+        const results = visitResults.filter(isValidResult);
+        const isEnteredInError = visitResults.length > 0 && results.length === 0;
+        const disorder = records.getRecord('disorders', resource.disorderId);
+        return [{ assignmentId, resource, disorder, results, isEnteredInError }];
+    });
+}
+
+function isCorrectOnRetry(point: TPoint, finishedItems: IFinishedItem[]): boolean {
+    const lastResult = finishedItems.find(({ resource }) => resource.id === point.resourceId)?.results.at(-1);
+    if (!lastResult || isAnsweredCorrectly(point)) {
+        return false;
+    }
+    return lastResult.questions.some(
+        ({ id, correctIndex }, index) => id === point.question.id && lastResult.answers[index] === correctIndex,
+    );
+}
+
+/** Returns undefined when the visit does not exist or its patient is deleted. */
+export function getVisitSummary(visitId: string, records: IRecordReader): IVisitSummary | undefined {
+    const visit = records.getRecord('visits', visitId);
+    const patient = visit && records.getRecord('patients', visit.patientId);
+    if (!visit || !patient || patient.deleted) {
+        return undefined;
+    }
+    const finishedItems = listFinishedItems(visit, records);
+    const points = listVisitPoints(visit, records).map((point) => ({
+        point,
+        isCorrectOnRetry: isCorrectOnRetry(point, finishedItems),
+    }));
+    return { visit, patient, finishedItems, points };
+}
