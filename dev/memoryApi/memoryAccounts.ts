@@ -18,7 +18,7 @@ export interface IMemoryAccount {
     clinician: IClinician;
     /** Each account has its own records, which is the stand-in's owner filter. */
     sync: MemorySync;
-    changeListeners: Listeners;
+    changeListeners: Listeners<number>;
     accountListeners: Listeners;
 }
 
@@ -91,7 +91,7 @@ export class MemoryAccounts {
                 deletionRequestedAt: null,
             },
             sync: new MemorySync(),
-            changeListeners: new Listeners(),
+            changeListeners: new Listeners<number>(),
             accountListeners: new Listeners(),
         };
         this.accountsByEmail.set(authUserId, account);

@@ -64,7 +64,7 @@ export class MemoryApi {
         subscribe: (listener) => {
             const account = this.accounts.findSession(token)?.account;
             const subscriptions = [
-                account?.changeListeners.subscribe(() => this.deliverEvent(listener)),
+                account?.changeListeners.subscribe((lastStamp) => this.deliverEvent(() => listener(lastStamp))),
                 account?.accountListeners.subscribe(() => this.deliverEvent(onAccountChanged)),
             ];
             return () => subscriptions.forEach((unsubscribe) => unsubscribe?.());

@@ -63,7 +63,7 @@ export function createClinicianRoutes(accounts: MemoryAccounts): TClinicianRoute
             const context = { ownerId: account.clinician.id, sessionId: id, now: new Date() };
             const response = await account.sync.pushEdits(parseInput(pushRequestSchema, body), context);
             if (response.results.some(({ ok }) => ok)) {
-                account.changeListeners.emit();
+                account.changeListeners.emit(response.lastStamp);
             }
             return response;
         },

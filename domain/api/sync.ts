@@ -57,6 +57,8 @@ export interface IPushResponse {
     results: IEditResult[];
     /** The latest stamp issued to the clinician. */
     lastStamp: number;
+    /** `results` holds every record changed after this stamp, so a client whose cursor it is can skip to `lastStamp`. */
+    completeSince?: number;
 }
 
 export interface IPullQuery {

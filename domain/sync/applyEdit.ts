@@ -6,7 +6,7 @@ import type { ConflictRecorder } from '@/domain/sync/conflictRecorder';
 import { enforceDeleteGuard } from '@/domain/sync/deleteGuard';
 import { createReferenceError, EditError } from '@/domain/sync/editError';
 import { getDefaultFields, validateCreate, validateUpdate } from '@/domain/sync/editValidation';
-import { listFieldGroups } from '@/domain/sync/fieldGroups';
+import { combineFields, listFieldGroups } from '@/domain/sync/fieldGroups';
 import { createVersion, orderAfterBase, setFieldVersions, type IPushContext } from '@/domain/sync/fieldVersions';
 import { mergeEdit } from '@/domain/sync/mergeEdit';
 import { listReferencedKeys } from '@/domain/sync/tableGraph';
@@ -63,16 +63,14 @@ function createRow(edit: IEdit, state: IPushState): IAppliedEdit {
     validateReferences(edit, rows);
 
     const version = createVersion(edit, rows.issueStamp(), state.sentAt, state);
-    const record = {
-        ...getDefaultFields(table),
-        ...fields,
+    const record = combineFields<ISyncedRow['record']>(getDefaultFields(table), fields, {
         id,
         ownerId,
         rootId: getRootId(edit, rows),
         updatedAt: new Date(version.timeMs).toISOString(),
         deleted: fields.deleted === true,
         stamp: version.stamp,
-    };
+    });
     const editedNames = listFieldGroups(table, Object.keys(fields)).flat();
     rows.setRow({ table, record, versions: setFieldVersions([], editedNames, version) });
     return { timeMs: version.timeMs, hasLostConflict: false };

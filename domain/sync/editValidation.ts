@@ -4,6 +4,7 @@ import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
 import { createFieldError } from '@/domain/sync/editError';
+import { combineFields } from '@/domain/sync/fieldGroups';
 import { getTable, type TTableName, type TUntypedFields } from '@/domain/tables';
 import type { IValidationContext } from '@/domain/tables/defineTable';
 import { toValueIssue } from '@/domain/validation/issues';
@@ -15,13 +16,22 @@ const MAX_REPORTED_NAME_LENGTH = 80;
 const deletedField = z.boolean();
 const defaultsByTable = new Map<TTableName, TUntypedFields>();
 
+/** `toValueIssue` needs the input of an issue. Reporting it slows every parse, so only a failed one is repeated with it. */
+export function parseReportingInput<TOutput>(
+    schema: z.ZodType<TOutput>,
+    input: unknown,
+): z.ZodSafeParseResult<TOutput> {
+    const result = schema.safeParse(input);
+    return result.success ? result : schema.safeParse(input, { reportInput: true });
+}
+
 function parseField(table: TTableName, field: string, value: unknown): unknown {
     const schemas = getTable(table).fields;
     if (field !== 'deleted' && !Object.hasOwn(schemas, field)) {
         throw createFieldError({ field: field.slice(0, MAX_REPORTED_NAME_LENGTH), reason: 'unknown_field' });
     }
     const schema = field === 'deleted' ? deletedField : schemas[field];
-    const result = schema.safeParse(value, { reportInput: true });
+    const result = parseReportingInput(schema, value);
     if (!result.success) {
         throw createFieldError({ field, ...toValueIssue(result.error.issues[0]) });
     }
@@ -59,7 +69,7 @@ export function getDefaultFields(table: TTableName): TUntypedFields {
 /** Checks that the parsed `fields`, with the table's defaults, make a complete and valid record. */
 export function validateCreate(table: TTableName, fields: TUntypedFields, context: IValidationContext): void {
     const description = getTable(table);
-    const recordFields = { ...getDefaultFields(table), ...fields };
+    const recordFields = combineFields(getDefaultFields(table), fields);
     const missingField = Object.keys(description.fields).find((field) => recordFields[field] === undefined);
     if (missingField) {
         throw createFieldError({ field: missingField, reason: 'required' });

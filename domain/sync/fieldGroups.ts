@@ -9,5 +9,14 @@ export function listFieldGroups(table: TTableName, fieldNames: string[]): string
 }
 
 export function pickFields(source: TUntypedFields, fieldNames: string[]): TUntypedFields {
-    return Object.fromEntries(fieldNames.map((field) => [field, source[field]]));
+    const fields: TUntypedFields = {};
+    for (const field of fieldNames) {
+        fields[field] = source[field];
+    }
+    return fields;
+}
+
+/** Later sources win. In V8, a spread that then gains keys is many times slower and gives each result its own shape. */
+export function combineFields<TResult = TUntypedFields>(...sources: object[]): TResult {
+    return Object.assign({}, ...sources) as TResult;
 }

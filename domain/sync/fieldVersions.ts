@@ -84,7 +84,8 @@ export function removeFieldVersions(versions: IFieldVersion[], fieldNames: strin
 export function setFieldVersions(
     versions: IFieldVersion[],
     fieldNames: string[],
-    { hasSequence: _hasSequence, ...version }: IIncomingVersion,
+    { editId, deviceId, position, timeMs, stamp, base, previousStamp }: IEditVersion,
 ): IFieldVersion[] {
-    return [...removeFieldVersions(versions, fieldNames), { ...version, fields: fieldNames }];
+    const version = { fields: fieldNames, editId, deviceId, position, timeMs, stamp, base, previousStamp };
+    return [...removeFieldVersions(versions, fieldNames), version];
 }

@@ -65,6 +65,11 @@ function collectWrites(rows: WorkingSet, appliedEditIds: string[]): IPushWrites 
     return stampRange && { rows: changedRows, erasedPatientIds, appliedEditIds, stampRange };
 }
 
+function areWritesInResults({ rows, erasedPatientIds }: IPushWrites, results: IEditResult[]): boolean {
+    const returnedRecords = new Set(results.map(({ record }) => record));
+    return erasedPatientIds.length === 0 && rows.every(({ record }) => returnedRecords.has(record));
+}
+
 export async function mergePush(
     request: TParsedPushRequest,
     source: IPushSource,
@@ -100,5 +105,7 @@ export async function mergePush(
             : buildAcceptance(outcome.edit, outcome.appliedEdit, rows),
     );
     const writes = collectWrites(rows, appliedEditIds);
-    return { response: { results, lastStamp: writes?.stampRange.lastStamp ?? source.lastStamp }, writes };
+    const lastStamp = writes?.stampRange.lastStamp ?? source.lastStamp;
+    const completeSince = writes && areWritesInResults(writes, results) ? source.lastStamp : undefined;
+    return { response: { results, lastStamp, completeSince }, writes };
 }

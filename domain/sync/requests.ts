@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { IEdit } from '@/domain/api/sync';
 import { BYTES_PER_MEGABYTE, MAX_PUSH_EDIT_COUNT } from '@/domain/limits';
 import { EditError } from '@/domain/sync/editError';
-import { parseFields } from '@/domain/sync/editValidation';
+import { parseFields, parseReportingInput } from '@/domain/sync/editValidation';
 import { TABLE_NAMES } from '@/domain/tables';
 import { createTextField, idField } from '@/domain/validation/fields';
 import { describeFieldIssue, toValueIssue } from '@/domain/validation/issues';
@@ -52,7 +52,7 @@ export type TParsedPullQuery = z.output<typeof pullQuerySchema>;
 
 /** Throws an EditError. */
 export function parseEdit(input: unknown): IEdit {
-    const result = editSchema.safeParse(input, { reportInput: true });
+    const result = parseReportingInput(editSchema, input);
     if (!result.success) {
         const [issue] = result.error.issues;
         const field = issue.path.join('.') || 'edit';

@@ -16,6 +16,11 @@ export function formatRecordKey({ table, id }: IRecordKey): string {
     return `${table}/${id}`;
 }
 
+/** Keeps one of `keys` for each record. */
+export function listDistinctKeys<TKey extends IRecordKey>(keys: readonly TKey[]): TKey[] {
+    return [...new Map(keys.map((key) => [formatRecordKey(key), key])).values()];
+}
+
 /** Lists the parent and the other records that `fields` refers to. */
 export function listReferencedKeys(table: TTableName, fields: TUntypedFields): IReferencedKey[] {
     const { parent, references } = getTable(table);

@@ -1,8 +1,9 @@
 // The rows that one push reads and changes, held in memory so that the merge itself does no I/O.
 
 import type { IFieldVersion } from '@/domain/sync/fieldVersions';
+import { RecordMap } from '@/domain/sync/recordMap';
 import { ERASABLE_TABLES, type IRecordKey } from '@/domain/sync/tableGraph';
-import type { TTableName, TUntypedRecord } from '@/domain/tables';
+import { TABLE_NAMES, type TTableName, type TUntypedRecord } from '@/domain/tables';
 
 const MICROSECONDS_PER_MILLISECOND = 1_000;
 
@@ -20,7 +21,7 @@ export interface IStampRange {
 
 export class WorkingSet {
     readonly erasedPatientIds = new Set<string>();
-    private readonly rowsByTable = new Map<TTableName, Map<string, ISyncedRow>>();
+    private readonly rows = new RecordMap<ISyncedRow>();
     private readonly firstStamp: number;
     private nextStamp: number;
 
@@ -38,30 +39,29 @@ export class WorkingSet {
         return this.nextStamp > this.firstStamp ? { firstStamp: this.firstStamp, lastStamp: this.nextStamp - 1 } : null;
     }
 
-    getRow({ table, id }: IRecordKey): ISyncedRow | undefined {
-        return this.rowsByTable.get(table)?.get(id);
+    getRow(key: IRecordKey): ISyncedRow | undefined {
+        return this.rows.get(key);
     }
 
     listRows(table: TTableName): ISyncedRow[] {
-        return [...(this.rowsByTable.get(table)?.values() ?? [])];
+        return this.rows.listValues(table);
     }
 
     listChangedRows(): ISyncedRow[] {
-        return [...this.rowsByTable.keys()]
-            .flatMap((table) => this.listRows(table))
-            .filter(({ record }) => record.stamp >= this.firstStamp);
+        return TABLE_NAMES.flatMap((table) => this.listRows(table)).filter(
+            ({ record }) => record.stamp >= this.firstStamp,
+        );
     }
 
     setRow(row: ISyncedRow): void {
-        const rows = this.rowsByTable.get(row.table) ?? new Map<string, ISyncedRow>();
-        this.rowsByTable.set(row.table, rows.set(row.record.id, row));
+        this.rows.set({ table: row.table, id: row.record.id }, row);
         if (row.table === 'patientErasures') {
             this.erasePatient(row.record.patientId as string);
         }
     }
 
-    removeRow({ table, id }: IRecordKey): void {
-        this.rowsByTable.get(table)?.delete(id);
+    removeRow(key: IRecordKey): void {
+        this.rows.delete(key);
     }
 
     private erasePatient(patientId: string): void {

@@ -18,7 +18,7 @@ type TSocket = Socket<TClientEvents, IServerEvents>;
 
 /** Each call reaches the sockets on every instance. Make it after the transaction has committed. */
 export interface IRealtime {
-    notifyChanged(ownerId: string): void;
+    notifyChanged(ownerId: string, lastStamp: number): void;
     notifyAccountChanged(ownerId: string): void;
     disconnectSession(sessionId: string): void;
     disconnectOwner(ownerId: string): void;
@@ -88,7 +88,7 @@ export async function startSocketServer(
 
     return {
         realtime: {
-            notifyChanged: (ownerId) => io.to(getOwnerRoom(ownerId)).emit('changed'),
+            notifyChanged: (ownerId, lastStamp) => io.to(getOwnerRoom(ownerId)).emit('changed', { lastStamp }),
             notifyAccountChanged: (ownerId) => io.to(getOwnerRoom(ownerId)).emit('accountChanged'),
             disconnectSession: (sessionId) => io.in(getSessionRoom(sessionId)).disconnectSockets(true),
             disconnectOwner: (ownerId) => io.in(getOwnerRoom(ownerId)).disconnectSockets(true),

@@ -6,7 +6,7 @@ import { MAX_PAGE_BYTES, type TParsedPullQuery } from '@/domain/sync/requests';
 import { listTablesOfTier } from '@/domain/sync/tableGraph';
 import type { TTableName } from '@/domain/tables';
 import type { IDatabase, TTransaction } from '@/server/db/database';
-import { readLastStamp } from '@/server/sync/stamps';
+import { readStamps } from '@/server/sync/stamps';
 import { buildUnion, TABLE_SQL } from '@/server/sync/tableSql';
 
 type TPageExtent = {
@@ -16,15 +16,16 @@ type TPageExtent = {
     more: boolean;
 };
 
-const EMPTY_EXTENT: TPageExtent = { tables: [], endStamp: 0, more: false };
-
 async function findPageExtent(
     transaction: TTransaction,
     ownerId: string,
-    query: TParsedPullQuery,
+    { since, limit }: TParsedPullQuery,
+    tables: TTableName[],
 ): Promise<TPageExtent> {
-    const { since, tier, limit } = query;
-    const selects = listTablesOfTier(tier).map(
+    if (tables.length === 0) {
+        return { tables, endStamp: since, more: false };
+    }
+    const selects = tables.map(
         (table) => sql`(
             select ${TABLE_SQL[table].label} as label, stamp, byte_count from ${TABLE_SQL[table].name}
             where owner_id = ${ownerId} and stamp > ${since} order by stamp limit ${limit + 1}
@@ -38,7 +39,7 @@ async function findPageExtent(
             select label, stamp,
                 row_number() over by_stamp <= ${limit}
                     and sum(byte_count) over by_stamp - byte_count < ${MAX_PAGE_BYTES} as is_included
-            from (${buildUnion(selects)} order by stamp limit ${limit + 1}) as changed
+            from (select * from (${buildUnion(selects)}) as changed order by stamp limit ${limit + 1}) as earliest
             window by_stamp as (order by stamp)
         ) as candidates`);
     return rows[0];
@@ -73,12 +74,13 @@ export function pullPage(database: IDatabase, ownerId: string, query: TParsedPul
     return database.withOwner(
         ownerId,
         async (transaction) => {
-            const lastStamp = await readLastStamp(transaction, {
+            const { lastStamp, tableStamps } = await readStamps(transaction, {
                 ownerId,
                 clientStamps: [since, lastSeen],
                 shouldLock: false,
             });
-            const extent = since < lastStamp ? await findPageExtent(transaction, ownerId, query) : EMPTY_EXTENT;
+            const changedTables = listTablesOfTier(tier).filter((table) => (tableStamps[table] ?? 0) > since);
+            const extent = await findPageExtent(transaction, ownerId, query, changedTables);
             const recordsJson = await readRecordsJson(transaction, ownerId, since, extent);
 
             const changes = listTablesOfTier(tier).map((table) => `"${table}":[${recordsJson.get(table) ?? ''}]`);

@@ -2,9 +2,10 @@
 
 import { sql, type SQL } from 'drizzle-orm';
 
+import type { IPushResponse } from '@/domain/api/sync';
 import type { IPushContext } from '@/domain/sync/fieldVersions';
 import type { IRowQuery } from '@/domain/sync/loadWorkingSet';
-import { mergePush, type IPushOutcome, type IPushWrites } from '@/domain/sync/mergePush';
+import { mergePush, type IPushWrites } from '@/domain/sync/mergePush';
 import type { TParsedPushRequest } from '@/domain/sync/requests';
 import { ERASABLE_TABLES } from '@/domain/sync/tableGraph';
 import type { ISyncedRow } from '@/domain/sync/workingSet';
@@ -12,7 +13,7 @@ import { TABLE_NAMES } from '@/domain/tables';
 import type { IDatabase, TTransaction } from '@/server/db/database';
 import { clinicians } from '@/server/db/schema/authSchema';
 import { appliedEdits, stampRanges } from '@/server/db/schema/syncSchema';
-import { readLastStamp } from '@/server/sync/stamps';
+import { readStamps } from '@/server/sync/stamps';
 import { buildUnion, TABLE_SQL } from '@/server/sync/tableSql';
 
 async function readAppliedEditIds(transaction: TTransaction, ownerId: string, editIds: string[]): Promise<string[]> {
@@ -39,9 +40,9 @@ function buildUpserts(rows: ISyncedRow[]): SQL[] {
         const values = rows
             .filter(({ table }) => table === name)
             .map(({ record, versions }) => ({
-                ...record,
                 fieldVersions: versions,
                 byteCount: Buffer.byteLength(JSON.stringify(record)),
+                ...record,
             }));
         return values.length > 0 ? [TABLE_SQL[name].buildUpsert(JSON.stringify(values))] : [];
     });
@@ -66,25 +67,27 @@ async function storeWrites(transaction: TTransaction, ownerId: string, writes: I
         sql`insert into ${stampRanges} (owner_id, first_stamp, last_stamp)
             values (${ownerId}, ${firstStamp}, ${lastStamp})`,
     ];
+    const tableStamps = JSON.stringify(Object.fromEntries(writes.rows.map(({ table }) => [table, lastStamp])));
     const namedStatements = statements.map((statement, index) => sql`${sql.raw(`write_${index}`)} as (${statement})`);
     await transaction.execute(sql`
         with ${sql.join(namedStatements, sql`, `)}
-        update ${clinicians} set last_stamp = ${lastStamp} where id = ${ownerId}`);
+        update ${clinicians} set last_stamp = ${lastStamp}, table_stamps = table_stamps || ${tableStamps}::jsonb
+        where id = ${ownerId}`);
 }
 
 export function pushEdits(
     database: IDatabase,
     request: TParsedPushRequest,
     context: IPushContext,
-): Promise<IPushOutcome> {
+): Promise<IPushResponse> {
     const { ownerId } = context;
     return database.withOwner(ownerId, async (transaction) => {
-        const lastStamp = await readLastStamp(transaction, {
+        const { lastStamp } = await readStamps(transaction, {
             ownerId,
             clientStamps: [request.lastSeen],
             shouldLock: true,
         });
-        const outcome = await mergePush(
+        const { response, writes } = await mergePush(
             request,
             {
                 lastStamp,
@@ -93,9 +96,9 @@ export function pushEdits(
             },
             context,
         );
-        if (outcome.writes) {
-            await storeWrites(transaction, ownerId, outcome.writes);
+        if (writes) {
+            await storeWrites(transaction, ownerId, writes);
         }
-        return outcome;
+        return response;
     });
 }

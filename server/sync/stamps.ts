@@ -1,8 +1,9 @@
-// Reads a clinician's latest stamp, and detects a restore from a stamp that this database never issued.
+// Reads a clinician's latest stamps, and detects a restore from a stamp that this database never issued.
 
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import { UNKNOWN_STAMP_CODE } from '@/domain/api/sync';
+import type { TTableName } from '@/domain/tables';
 import { AuthError } from '@/server/auth/authError';
 import type { TTransaction } from '@/server/db/database';
 import { clinicians } from '@/server/db/schema/authSchema';
@@ -17,6 +18,11 @@ interface IStampQuery {
     shouldLock: boolean;
 }
 
+interface IStamps {
+    lastStamp: number;
+    tableStamps: Partial<Record<TTableName, number>>;
+}
+
 function buildIssuedCondition(ownerId: string, stamp: number): SQL {
     return sql`(
         select first_stamp <= ${stamp} from ${stampRanges}
@@ -25,13 +31,17 @@ function buildIssuedCondition(ownerId: string, stamp: number): SQL {
     )`;
 }
 
-export async function readLastStamp(transaction: TTransaction, query: IStampQuery): Promise<number> {
+export async function readStamps(transaction: TTransaction, query: IStampQuery): Promise<IStamps> {
     const { ownerId, clientStamps, shouldLock } = query;
     const conditions = [...new Set(clientStamps)]
         .filter((stamp) => stamp > 0)
         .map((stamp) => buildIssuedCondition(ownerId, stamp));
     const select = transaction
-        .select({ lastStamp: clinicians.lastStamp, isIssued: sql<boolean | null>`${and(...conditions) ?? sql`true`}` })
+        .select({
+            lastStamp: clinicians.lastStamp,
+            tableStamps: clinicians.tableStamps,
+            isIssued: sql<boolean | null>`${and(...conditions) ?? sql`true`}`,
+        })
         .from(clinicians)
         .where(eq(clinicians.id, ownerId));
 
@@ -46,5 +56,5 @@ export async function readLastStamp(transaction: TTransaction, query: IStampQuer
             'This server did not issue the stamp. Replay sent edits and pull from 0.',
         );
     }
-    return clinician.lastStamp;
+    return clinician;
 }

@@ -20,12 +20,12 @@ export function createSyncRouter({ database, clock, realtime }: IServerContext):
     router.post('/sync', async (request, response) => {
         const { id: sessionId, ownerId } = getSession(request);
         const pushRequest = parseInput(pushRequestSchema, request.body);
-        const outcome = await pushEdits(database, pushRequest, { ownerId, sessionId, now: clock.getNow() });
+        const pushResponse = await pushEdits(database, pushRequest, { ownerId, sessionId, now: clock.getNow() });
         // A retry writes nothing, but its first attempt may have been committed by an instance that then died.
-        if (outcome.response.results.some(({ ok }) => ok)) {
-            realtime.notifyChanged(ownerId);
+        if (pushResponse.results.some(({ ok }) => ok)) {
+            realtime.notifyChanged(ownerId, pushResponse.lastStamp);
         }
-        response.json(outcome.response);
+        response.json(pushResponse);
     });
 
     return router;

@@ -8,8 +8,8 @@ import type { TUnsubscribe } from '@/services/platform/types';
 const REFUSED_RECONNECT_DELAY_MS = 10_000;
 
 export interface IChangeFeed {
-    /** Connects, and calls `listener` on each change and on each connection, since a change may have been missed. */
-    subscribe(listener: () => void): TUnsubscribe;
+    /** Connects. Calls `listener` with the stamp of each change, and with null on each connection. */
+    subscribe(listener: (lastStamp: number | null) => void): TUnsubscribe;
 }
 
 export interface IChangeFeedOptions {
@@ -38,10 +38,10 @@ export function createChangeFeed({ baseUrl, token, onAccountChanged }: IChangeFe
                 }
             }
 
-            socket.on('changed', listener);
+            socket.on('changed', ({ lastStamp }) => listener(lastStamp));
             socket.on('accountChanged', onAccountChanged);
             socket.on('connect', () => {
-                listener();
+                listener(null);
                 onAccountChanged();
             });
             socket.on('connect_error', handleConnectionLoss);

@@ -5,7 +5,8 @@ import { toCalendarDate } from '@/domain/dates';
 import type { IChange, IChangeContext } from '@/domain/records';
 import { getChangedFields } from '@/domain/sync/changedFields';
 import { createFieldError, createReferenceError, EditError } from '@/domain/sync/editError';
-import { formatRecordKey, isErased, type IRecordKey } from '@/domain/sync/tableGraph';
+import { RecordMap } from '@/domain/sync/recordMap';
+import { isErased, type IRecordKey } from '@/domain/sync/tableGraph';
 import { getTable, TABLE_NAMES, type TUntypedFields } from '@/domain/tables';
 import { idField } from '@/domain/validation/fields';
 import type { IQueuedEdit } from '@/services/records/types';
@@ -28,11 +29,11 @@ export function buildEdits(changes: IChange[], context: IEditContext): IQueuedEd
     const { records, now, origin, erasedPatientIds } = context;
     const validationContext = { today: toCalendarDate(now) };
     const updatedAt = now.toISOString();
-    const newRootIds = new Map<string, string>();
+    const newRootIds = new RecordMap<string>();
     const edits: IQueuedEdit[] = [];
 
     function findRootId(key: IRecordKey): string | undefined {
-        return newRootIds.get(formatRecordKey(key)) ?? records.getRecord(key.table, key.id)?.rootId;
+        return newRootIds.get(key) ?? records.getRecord(key.table, key.id)?.rootId;
     }
 
     function resolveNewRootId({ table, id }: IChange, fields: TUntypedFields): string {
@@ -62,7 +63,7 @@ export function buildEdits(changes: IChange[], context: IEditContext): IQueuedEd
         if (isErased(table, rootId, erasedPatientIds)) {
             throw new EditError('record_missing', `The patient of this record in "${table}" has been erased.`);
         }
-        newRootIds.set(formatRecordKey(change), rootId);
+        newRootIds.set(change, rootId);
         edits.push({
             editId: context.createId(),
             table,

@@ -1,7 +1,8 @@
 // The edits that the server has not accepted yet, in the order of sending.
 // They are stored in segments, under `queue/<save number>/<segment index>`.
 
-import { formatRecordKey, type IRecordKey } from '@/domain/sync/tableGraph';
+import { RecordMap } from '@/domain/sync/recordMap';
+import type { IRecordKey } from '@/domain/sync/tableGraph';
 import type { EncryptedValues } from '@/services/records/encryptedValues';
 import { QUEUE_PREFIX } from '@/services/records/storageFormat';
 import type { IQueuedEdit } from '@/services/records/types';
@@ -14,7 +15,14 @@ interface ISegment {
     edits: IQueuedEdit[];
 }
 
-type TEditGroups = Map<string, Map<string, IQueuedEdit>>;
+/** Edits by their id. */
+type TEditGroup = Map<string, IQueuedEdit>;
+
+interface IEditGroups<TKey> {
+    get(key: TKey): TEditGroup | undefined;
+    set(key: TKey, group: TEditGroup): void;
+    delete(key: TKey): void;
+}
 
 /** Maps an edit's id to its new value, or to null to remove it. */
 export type TEditReplacements = Map<string, IQueuedEdit | null>;
@@ -35,7 +43,12 @@ function getUncommittedKey(saveNumber: number): string {
     return `${QUEUE_PREFIX}${saveNumber}/uncommitted`;
 }
 
-function setGroupMember(groups: TEditGroups, groupKey: string, editId: string, edit: IQueuedEdit | null): void {
+function setGroupMember<TKey>(
+    groups: IEditGroups<TKey>,
+    groupKey: TKey,
+    editId: string,
+    edit: IQueuedEdit | null,
+): void {
     const group = groups.get(groupKey) ?? new Map<string, IQueuedEdit>();
     if (edit) {
         groups.set(groupKey, group.set(editId, edit));
@@ -47,8 +60,8 @@ function setGroupMember(groups: TEditGroups, groupKey: string, editId: string, e
 export class EditQueue {
     private segments: ISegment[] = [];
     private orderedEdits: IQueuedEdit[] | null = null;
-    private readonly editsByRecord: TEditGroups = new Map();
-    private readonly editsByRoot: TEditGroups = new Map();
+    private readonly editsByRecord = new RecordMap<TEditGroup>();
+    private readonly editsByRoot = new Map<string, TEditGroup>();
     private unreadableKeys: string[] = [];
     private firstSaveNumber = 0;
     private lastSaveNumber = 0;
@@ -75,12 +88,12 @@ export class EditQueue {
 
     /** The array keeps its identity until the queue changes. */
     listEdits(): readonly IQueuedEdit[] {
-        this.orderedEdits ??= this.segments.flatMap(({ edits }) => edits);
+        this.orderedEdits ??= ([] as IQueuedEdit[]).concat(...this.segments.map(({ edits }) => edits));
         return this.orderedEdits;
     }
 
     listByRecord(key: IRecordKey): IQueuedEdit[] {
-        return [...(this.editsByRecord.get(formatRecordKey(key))?.values() ?? [])];
+        return [...(this.editsByRecord.get(key)?.values() ?? [])];
     }
 
     listByRoot(rootId: string): IQueuedEdit[] {
@@ -174,7 +187,7 @@ export class EditQueue {
     }
 
     private setGroups(edit: IQueuedEdit, replacement: IQueuedEdit | null): void {
-        setGroupMember(this.editsByRecord, formatRecordKey(edit), edit.editId, replacement);
+        setGroupMember(this.editsByRecord, edit, edit.editId, replacement);
         setGroupMember(this.editsByRoot, edit.rootId, edit.editId, replacement);
     }
 }

@@ -27,7 +27,7 @@ function splitText(text: string): string[] {
     return parts;
 }
 
-function throwStorageError(cause: unknown): never {
+export function throwStorageError(cause: unknown): never {
     throw new StorageError('Could not write to the storage of the device.', { cause });
 }
 

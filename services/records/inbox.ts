@@ -16,6 +16,13 @@ export class Inbox {
         return this.core.checkpoint.value;
     }
 
+    /** Tells whether the device has every change up to `stamp`, and every other one that it knows of. */
+    isCaughtUp(stamp: number): boolean {
+        const { isResyncing, lastSeenStamp } = this.core.checkpoint.value;
+        const { since, tier } = this.getNextQuery();
+        return tier === undefined && !isResyncing && since >= Math.max(stamp, lastSeenStamp);
+    }
+
     /** A new device pulls one tier after the other. From then on, one pull covers both. */
     getNextQuery(): IPullQuery {
         const { cursors, pulledTiers, lastSeenStamp } = this.core.checkpoint.value;
@@ -69,10 +76,9 @@ export class Inbox {
         if (more) {
             return;
         }
-        checkpoint.update(
-            tier
-                ? { pulledTiers: [...pulledTiers, tier] }
-                : { isResyncing: false, lastSyncedAt: options.clock.getNow().toISOString() },
-        );
+        checkpoint.update(tier ? { pulledTiers: [...pulledTiers, tier] } : { isResyncing: false });
+        if (this.isCaughtUp(next)) {
+            checkpoint.update({ lastSyncedAt: options.clock.getNow().toISOString() });
+        }
     }
 }

@@ -2,6 +2,7 @@
 
 import type { IChange } from '@/domain/records';
 import { createScopedStorage } from '@/services/platform/scopedStorage';
+import { throwStorageError } from '@/services/records/encryptedValues';
 import { Inbox } from '@/services/records/inbox';
 import { Outbox } from '@/services/records/outbox';
 import { saveChanges } from '@/services/records/saveChanges';
@@ -53,7 +54,7 @@ export async function openLocalStore(options: IStoreOptions): Promise<ILocalStor
 
     async function removeData({ keepsQueue }: { keepsQueue: boolean }): Promise<void> {
         await core.close();
-        await removeStoredData(storage, keepsQueue);
+        await removeStoredData(storage, keepsQueue).catch(throwStorageError);
     }
 
     // If the load fails, the next save or sync repeats it and reports the error.

@@ -4,9 +4,10 @@ import type { IApiError } from '@/domain/api/errors';
 import type { IPushResponse } from '@/domain/api/sync';
 import { buildCreate } from '@/domain/records';
 import { isMissingRecordError } from '@/domain/sync/editError';
+import { combineFields } from '@/domain/sync/fieldGroups';
 import { isErased } from '@/domain/sync/tableGraph';
 import type { TUnsubscribe } from '@/services/platform/types';
-import { correctRefusedEdits, findDependentEdits, listRequiredKeys } from '@/services/records/refusedEdits';
+import { findDependentEdits, listRequiredKeys } from '@/services/records/refusedEdits';
 import type { StoreCore } from '@/services/records/storeCore';
 import type { IQueuedEdit } from '@/services/records/types';
 
@@ -16,8 +17,8 @@ export class Outbox {
 
     constructor(private readonly core: StoreCore) {}
 
-    subscribeToPendingEdits(listener: () => void): TUnsubscribe {
-        return this.core.pendingEditListeners.subscribe(listener);
+    subscribeToSaves(listener: () => void): TUnsubscribe {
+        return this.core.saveListeners.subscribe(listener);
     }
 
     listEdits(): readonly IQueuedEdit[] {
@@ -40,7 +41,7 @@ export class Outbox {
     }
 
     /** Edits leave the queue last, so that after a crash they are sent again and every step is repeated. */
-    applyResponse({ results, lastStamp }: IPushResponse): Promise<void> {
+    applyResponse({ results, lastStamp, completeSince }: IPushResponse): Promise<void> {
         const { core } = this;
         return core.runExclusive(async () => {
             const resultsById = new Map(results.map((result) => [result.editId, result]));
@@ -49,7 +50,7 @@ export class Outbox {
             for (const edit of this.listEdits()) {
                 const result = resultsById.get(edit.editId);
                 if (result?.ok) {
-                    acceptedEdits.push({ ...edit, receipt: edit.receipt ?? result.receipt });
+                    acceptedEdits.push(combineFields<IQueuedEdit>(edit, { receipt: edit.receipt ?? result.receipt }));
                 }
                 if (result?.record && !isErased(edit.table, result.record.rootId, erasedPatientIds)) {
                     core.cache.receiveRecord(edit.table, result.record);
@@ -57,6 +58,11 @@ export class Outbox {
             }
             core.checkpoint.update({ lastSeenStamp: lastStamp, nextSequence: core.getNextSequence() });
             await core.flushRecords();
+            if (Object.values(core.checkpoint.value.cursors).every((cursor) => cursor === completeSince)) {
+                const lastSyncedAt = core.options.clock.getNow().toISOString();
+                core.checkpoint.update({ cursors: { summary: lastStamp, bulk: lastStamp }, lastSyncedAt });
+                await core.checkpoint.flush();
+            }
             await core.sentLog.append(acceptedEdits, lastStamp);
             await this.markRefused(new Map(results.flatMap(({ editId, error }) => (error ? [[editId, error]] : []))));
             await core.removeEdits(acceptedEdits);
@@ -68,7 +74,7 @@ export class Outbox {
     }
 
     retryEdit(editId: string): Promise<void> {
-        return this.core.runExclusive(() => this.retryMatching((edit) => edit.editId === editId));
+        return this.core.runExclusive(() => this.core.retryRefusedEdits((edit) => edit.editId === editId));
     }
 
     /** Retries the edits that were refused for a missing record which has arrived since. */
@@ -81,7 +87,7 @@ export class Outbox {
                 isMissingRecordError(edit.error) &&
                 listRequiredKeys(edit).every((key) => core.isOnServer(key));
             if (this.retriedAtStamp !== lastSeenStamp && this.listEdits().some(isUnblocked)) {
-                await this.retryMatching(isUnblocked);
+                await core.retryRefusedEdits(isUnblocked);
                 this.retriedAtStamp = lastSeenStamp;
             }
         });
@@ -143,20 +149,16 @@ export class Outbox {
 
     /** An edit that failed only because an earlier one was refused stays pending and waits for it. */
     private async markRefused(errorsByEditId: Map<string, IApiError>): Promise<void> {
-        const waitingEdits = this.findDependents(({ editId, error }) => error !== null || errorsByEditId.has(editId));
-        const refusals = this.listEdits().flatMap((edit): [string, IQueuedEdit][] => {
-            const error = errorsByEditId.get(edit.editId);
-            return error && !waitingEdits.has(edit) ? [[edit.editId, { ...edit, error }]] : [];
-        });
-        await this.core.replaceEdits(new Map(refusals));
-
-        const recordEditGroups = this.core.groupQueuedEdits(this.listEdits().filter(({ error }) => error));
-        await this.core.replaceEdits(new Map(recordEditGroups.flatMap((edits) => [...correctRefusedEdits(edits)])));
-    }
-
-    private async retryMatching(isMatch: (edit: IQueuedEdit) => boolean): Promise<void> {
-        const edits = this.listEdits().filter(isMatch);
-        await this.core.replaceEdits(new Map(edits.map((edit) => [edit.editId, { ...edit, error: null }])));
-        this.core.pendingEditListeners.emit();
+        if (errorsByEditId.size > 0) {
+            const waitingEdits = this.findDependents(
+                ({ editId, error }) => error !== null || errorsByEditId.has(editId),
+            );
+            const refusals = this.listEdits().flatMap((edit): [string, IQueuedEdit][] => {
+                const error = errorsByEditId.get(edit.editId);
+                return error && !waitingEdits.has(edit) ? [[edit.editId, { ...edit, error }]] : [];
+            });
+            await this.core.replaceEdits(new Map(refusals));
+        }
+        await this.core.correctRefusedEdits();
     }
 }

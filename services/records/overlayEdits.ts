@@ -2,6 +2,7 @@
 
 import { compareStatuses } from '@/domain/sync/assignmentMerge';
 import { getDefaultFields } from '@/domain/sync/editValidation';
+import { combineFields } from '@/domain/sync/fieldGroups';
 import type { TUntypedRecord } from '@/domain/tables';
 import type { IQueuedEdit } from '@/services/records/types';
 
@@ -13,7 +14,7 @@ function overlayEdit(
     const { table, id, rootId, updatedAt, fields, base } = edit;
     if (!record) {
         const metadata = { id, ownerId, rootId, updatedAt, deleted: false, stamp: null };
-        return edit.isCreate ? { ...getDefaultFields(table), ...metadata, ...fields } : undefined;
+        return edit.isCreate ? combineFields<TUntypedRecord>(getDefaultFields(table), metadata, fields) : undefined;
     }
     if (edit.ifAbsent) {
         return record;

@@ -2,7 +2,8 @@
 // The index holds each of them directly, unless queued edits overlay it.
 
 import type { TRecordsByTable } from '@/domain/api/sync';
-import { ERASABLE_TABLES, formatRecordKey, listTablesOfTier, type IRecordKey } from '@/domain/sync/tableGraph';
+import { RecordMap } from '@/domain/sync/recordMap';
+import { ERASABLE_TABLES, listDistinctKeys, listTablesOfTier, type IRecordKey } from '@/domain/sync/tableGraph';
 import { getTable, isTableName, TABLE_NAMES, type TTableName, type TUntypedRecord } from '@/domain/tables';
 import type { TStorageTier } from '@/domain/tables/defineTable';
 import type { EditQueue } from '@/services/records/editQueue';
@@ -22,7 +23,7 @@ export function listKnownTables(recordsByTable: TRecordsByTable): [TTableName, T
 
 export class RecordCache {
     /** The server's version of each record that has queued edits. Undefined when the server has sent none. */
-    private readonly overlaidRecords = new Map<string, TUntypedRecord | undefined>();
+    private readonly overlaidRecords = new RecordMap<TUntypedRecord | undefined>();
     /** During a resync, the records that the server has not sent again. */
     private readonly staleRecords = new Map<TUntypedRecord, TTableName>();
     private readonly dirtyKeys = new Set<string>();
@@ -38,22 +39,20 @@ export class RecordCache {
         const { entries, unreadableKeys } = await this.values.readByPrefix<TRecordsByTable>(`${tier}/`);
         for (const [, recordsByTable] of entries) {
             for (const [table, records] of listKnownTables(recordsByTable)) {
-                records.forEach((record) => this.setServerRecord(table, record.id, record));
+                records.forEach((record) => this.setServerRecord(table, record));
             }
         }
         unreadableKeys.forEach((key) => this.dirtyKeys.add(key));
         return { valueCount: entries.length, unreadableCount: unreadableKeys.length };
     }
 
-    getServerRecord(table: TTableName, id: string): TUntypedRecord | undefined {
-        return this.isOverlaid(table, id)
-            ? this.overlaidRecords.get(formatRecordKey({ table, id }))
-            : this.index.getRecord(table, id);
+    getServerRecord(key: IRecordKey): TUntypedRecord | undefined {
+        return this.overlaidRecords.has(key) ? this.overlaidRecords.get(key) : this.index.getRecord(key.table, key.id);
     }
 
     /** Takes a record from a response. The stored object stays when its stamp is the same. */
     receiveRecord(table: TTableName, record: TUntypedRecord): void {
-        const storedRecord = this.getServerRecord(table, record.id);
+        const storedRecord = this.getServerRecord({ table, id: record.id });
         if (storedRecord) {
             if (!this.staleRecords.delete(storedRecord) && storedRecord.stamp === record.stamp) {
                 return;
@@ -61,13 +60,13 @@ export class RecordCache {
             this.markDirty(table, storedRecord.rootId);
         }
         this.markDirty(table, record.rootId);
-        this.setServerRecord(table, record.id, record);
+        this.setServerRecord(table, record);
     }
 
     /** Recomputes the records of `edits`, which have entered or left the queue or changed in it. */
     refreshOverlays(edits: readonly IQueuedEdit[]): void {
-        for (const edit of new Map(edits.map((edit) => [formatRecordKey(edit), edit])).values()) {
-            this.updateIndex(edit, this.getServerRecord(edit.table, edit.id));
+        for (const edit of listDistinctKeys(edits)) {
+            this.updateIndex(edit, this.getServerRecord(edit));
             this.index.markChanged(edit.table, edit.rootId);
         }
     }
@@ -112,18 +111,12 @@ export class RecordCache {
         return value;
     }
 
-    private isOverlaid(table: TTableName, id: string): boolean {
-        return this.overlaidRecords.size > 0 && this.overlaidRecords.has(formatRecordKey({ table, id }));
-    }
-
     private listServerRecords(table: TTableName, rootId: string): TUntypedRecord[] {
         return this.toServerRecords(table, this.index.listByRoot(table, rootId, { includeDeleted: true }));
     }
 
     private toServerRecords(table: TTableName, records: TUntypedRecord[]): TUntypedRecord[] {
-        return this.overlaidRecords.size === 0
-            ? records
-            : records.flatMap(({ id }) => this.getServerRecord(table, id) ?? []);
+        return records.map(({ id }) => this.getServerRecord({ table, id })).filter((record) => record !== undefined);
     }
 
     private markDirty(table: TTableName, rootId: string): void {
@@ -136,9 +129,10 @@ export class RecordCache {
         this.updateIndex({ table, id: record.id }, undefined);
     }
 
-    private setServerRecord(table: TTableName, id: string, record: TUntypedRecord): void {
-        if (this.isOverlaid(table, id)) {
-            this.updateIndex({ table, id }, record);
+    private setServerRecord(table: TTableName, record: TUntypedRecord): void {
+        const key = { table, id: record.id };
+        if (this.overlaidRecords.has(key)) {
+            this.updateIndex(key, record);
         } else {
             this.index.setRecord(table, record);
         }
@@ -147,9 +141,9 @@ export class RecordCache {
     private updateIndex(key: IRecordKey, serverRecord: TUntypedRecord | undefined): void {
         const edits = this.queue.listByRecord(key);
         if (edits.length > 0) {
-            this.overlaidRecords.set(formatRecordKey(key), serverRecord);
+            this.overlaidRecords.set(key, serverRecord);
         } else {
-            this.overlaidRecords.delete(formatRecordKey(key));
+            this.overlaidRecords.delete(key);
         }
         const record = overlayEdits(serverRecord, edits, this.ownerId);
         if (record) {

@@ -38,7 +38,7 @@ export function findDependentEdits(
  * Corrects the refused edits among `recordEdits`, the queued edits of one record, with the edits that follow them.
  * A create takes the later values and an update drops the fields that they replace. A corrected edit is pending.
  */
-export function correctRefusedEdits(recordEdits: IQueuedEdit[]): TEditReplacements {
+export function findCorrections(recordEdits: IQueuedEdit[]): TEditReplacements {
     const replacements: TEditReplacements = new Map();
     let laterFields: TUntypedFields = {};
     for (const edit of [...recordEdits].reverse()) {

@@ -3,7 +3,7 @@
 import pLimit from 'p-limit';
 
 import type { IChange } from '@/domain/records';
-import { formatRecordKey, isErased, type IRecordKey } from '@/domain/sync/tableGraph';
+import { isErased, listDistinctKeys, type IRecordKey } from '@/domain/sync/tableGraph';
 import type { TStorageTier } from '@/domain/tables/defineTable';
 import type { ICipher, IClock, IKeyValueStorage } from '@/services/platform/types';
 import { buildEdits } from '@/services/records/buildEdits';
@@ -13,6 +13,7 @@ import { EncryptedValues, StorageError } from '@/services/records/encryptedValue
 import { Listeners } from '@/services/records/listeners';
 import { RecordCache } from '@/services/records/recordCache';
 import { RecordIndex } from '@/services/records/recordIndex';
+import { findCorrections } from '@/services/records/refusedEdits';
 import { SentLog } from '@/services/records/sentLog';
 import type { IQueuedEdit, IStoreEvent } from '@/services/records/types';
 
@@ -27,8 +28,7 @@ export interface IStoreOptions {
 export class StoreCore {
     readonly index = new RecordIndex();
     readonly changeListeners = new Listeners<IStoreEvent>();
-    /** Told when a save or a retry has made an edit ready to send. */
-    readonly pendingEditListeners = new Listeners();
+    readonly saveListeners = new Listeners();
     readonly queue: EditQueue;
     readonly cache: RecordCache;
     readonly sentLog: SentLog;
@@ -100,8 +100,8 @@ export class StoreCore {
         return (tier === 'summary' || this.isBulkLoaded) && this.checkpoint.value.pulledTiers.includes(tier);
     }
 
-    isOnServer({ table, id }: IRecordKey): boolean {
-        return this.cache.getServerRecord(table, id) !== undefined;
+    isOnServer(key: IRecordKey): boolean {
+        return this.cache.getServerRecord(key) !== undefined;
     }
 
     getErasedPatientIds(): Set<string> {
@@ -124,10 +124,19 @@ export class StoreCore {
         return edits;
     }
 
-    /** Lists the queued edits of each distinct record among `keys`. */
-    groupQueuedEdits(keys: IRecordKey[]): IQueuedEdit[][] {
-        const distinctKeys = new Map(keys.map((key) => [formatRecordKey(key), key]));
-        return [...distinctKeys.values()].map((key) => this.queue.listByRecord(key));
+    /** Applies the later edits of each record to its refused ones. */
+    correctRefusedEdits(): Promise<void> {
+        const refusedEdits = this.queue.listEdits().filter(({ error }) => error);
+        const corrections = listDistinctKeys(refusedEdits).flatMap((key) => [
+            ...findCorrections(this.queue.listByRecord(key)),
+        ]);
+        return this.replaceEdits(new Map(corrections));
+    }
+
+    /** Makes the matching refused edits pending again. */
+    retryRefusedEdits(isMatch: (edit: IQueuedEdit) => boolean): Promise<void> {
+        const edits = this.queue.listEdits().filter((edit) => edit.error && isMatch(edit));
+        return this.replaceEdits(new Map(edits.map((edit) => [edit.editId, { ...edit, error: null }])));
     }
 
     async replaceEdits(replacements: TEditReplacements): Promise<void> {

@@ -15,8 +15,8 @@ export class Puller {
         private readonly api: ISyncApi,
     ) {}
 
-    /** Pulls until a tier ends or there is an edit to send. Returns whether the device has every record. */
-    async pullPages(signal: AbortSignal): Promise<boolean> {
+    /** Pulls until a tier ends or there is an edit to send. */
+    async pullPages(signal: AbortSignal): Promise<void> {
         const { inbox, outbox } = this.store;
         const query = inbox.getNextQuery();
         const { tier } = query;
@@ -26,7 +26,6 @@ export class Puller {
             [page] = await Promise.all([this.fetchPage(nextQuery, signal), inbox.applyPage(tier, page)]);
         }
         await inbox.applyPage(tier, page);
-        return !page.more && tier === undefined;
     }
 
     private async fetchPage(query: IPullQuery, signal: AbortSignal): Promise<IPullResponse> {

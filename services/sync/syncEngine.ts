@@ -42,7 +42,11 @@ class SyncEngine implements ISyncEngine {
     private subscriptions: TUnsubscribe[] | null = null;
     private abortController = new AbortController();
     private currentRun: Promise<void> | null = null;
-    private isSyncRequested = false;
+    private isRunRequested = false;
+    /** The next run pulls even if the device seems to have every change. */
+    private isPullRequested = false;
+    /** The highest stamp in a `changed` event since the latest pull began. */
+    private announcedStamp = 0;
     private isSentLogPruned = false;
     private failureCount = 0;
     private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -73,8 +77,8 @@ class SyncEngine implements ISyncEngine {
         this.abortController = new AbortController();
         this.subscriptions = [
             network.subscribe((isOnline) => this.handleNetworkState(isOnline)),
-            changeFeed.subscribe(() => void this.syncNow()),
-            this.store.outbox.subscribeToPendingEdits(() => this.handlePendingEdits()),
+            changeFeed.subscribe((lastStamp) => this.handleServerChange(lastStamp)),
+            this.store.outbox.subscribeToSaves(() => this.handleSave()),
         ];
         this.handleNetworkState(network.isOnline());
     }
@@ -82,20 +86,14 @@ class SyncEngine implements ISyncEngine {
     async stop(): Promise<void> {
         this.subscriptions?.forEach((unsubscribe) => unsubscribe());
         this.subscriptions = null;
-        this.cancelRetry();
+        clearTimeout(this.retryTimer);
         this.abortController.abort();
         await this.currentRun;
     }
 
     syncNow(): Promise<void> {
-        if (this.abortController.signal.aborted) {
-            return Promise.resolve();
-        }
-        this.cancelRetry();
-        this.isSyncRequested = true;
-        this.currentRun ??= this.runWhileRequested();
-        this.updateStatus({ isSyncing: true });
-        return this.currentRun;
+        this.isPullRequested = true;
+        return this.requestRun();
     }
 
     waitForFirstPull(): Promise<void> {
@@ -144,17 +142,39 @@ class SyncEngine implements ISyncEngine {
     }
 
     /** A save does not shorten the back-off from a server that is failing or overloaded. */
-    private handlePendingEdits(): void {
+    private handleSave(): void {
         if (this.status.isOnline && this.status.failure !== 'server') {
-            void this.syncNow();
+            void this.requestRun();
         }
+    }
+
+    private handleServerChange(lastStamp: number | null): void {
+        if (lastStamp === null) {
+            void this.syncNow();
+        } else if (!this.store.inbox.isCaughtUp(lastStamp)) {
+            this.announcedStamp = Math.max(this.announcedStamp, lastStamp);
+            void this.requestRun();
+        }
+    }
+
+    private requestRun(): Promise<void> {
+        if (this.abortController.signal.aborted) {
+            return Promise.resolve();
+        }
+        clearTimeout(this.retryTimer);
+        this.isRunRequested = true;
+        this.currentRun ??= this.runWhileRequested();
+        this.updateStatus({ isSyncing: true });
+        return this.currentRun;
     }
 
     private async runWhileRequested(): Promise<void> {
         let failure: TSyncFailure | null;
         do {
+            this.isRunRequested = false;
             failure = await this.runUntilSynced(this.abortController.signal).then(() => null, toSyncFailure);
-        } while (this.isSyncRequested && !this.abortController.signal.aborted);
+            this.isPullRequested ||= failure !== null;
+        } while (this.isRunRequested && !this.abortController.signal.aborted);
 
         this.currentRun = null;
         this.failureCount = failure ? this.failureCount + 1 : 0;
@@ -166,7 +186,6 @@ class SyncEngine implements ISyncEngine {
 
     private async runUntilSynced(signal: AbortSignal): Promise<void> {
         const { inbox, outbox } = this.store;
-        this.isSyncRequested = false;
         let isSynced = false;
         while (!isSynced && !signal.aborted) {
             try {
@@ -187,22 +206,19 @@ class SyncEngine implements ISyncEngine {
 
     /** Pushes one batch or, when there is none, pulls. Returns whether nothing is left to send or to receive. */
     private async runStep(signal: AbortSignal): Promise<boolean> {
-        const { outbox } = this.store;
+        const { inbox, outbox } = this.store;
         await outbox.replaySentEditsIfPending();
         if (await this.pusher.pushBatch(signal)) {
             return false;
         }
-        // The pull that starts here satisfies every request made so far.
-        this.isSyncRequested = false;
-        if (!(await this.puller.pullPages(signal))) {
+        if (this.isPullRequested || !inbox.isCaughtUp(this.announcedStamp)) {
+            this.isPullRequested = false;
+            this.announcedStamp = 0;
+            await this.puller.pullPages(signal);
             return false;
         }
         await outbox.retryUnblockedEdits();
         return outbox.listSendableEdits().length === 0;
-    }
-
-    private cancelRetry(): void {
-        clearTimeout(this.retryTimer);
     }
 
     private readStoreStatus(): void {

@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 
-import type { AxiosAdapter } from 'axios';
+import type { AxiosAdapter, AxiosInstance } from 'axios';
 
 import type { IPullQuery, IPushRequest } from '@/domain/api/sync';
 import { buildUpdate } from '@/domain/records';
@@ -45,6 +45,7 @@ export class SyncDevice {
     clockOffsetMs = 0;
     restoreCount = 0;
     interceptor: TInterceptor | null = null;
+    http!: AxiosInstance;
     store!: ILocalStore;
     /** Not started, so it syncs only when a test asks. */
     engine!: ISyncEngine;
@@ -57,8 +58,8 @@ export class SyncDevice {
         this.storage.remainingWriteCount = Infinity;
         const { ownerId, baseUrl, adapter, changeFeed, createId = randomUUID } = this.options;
         const { storage, cipher, clock } = this;
-        const http = createHttpClient({ baseUrl, adapter, getToken: () => this.options.token, onUnauthorized() {} });
-        const api = createSyncApi(http);
+        this.http = createHttpClient({ baseUrl, adapter, getToken: () => this.options.token, onUnauthorized() {} });
+        const api = createSyncApi(this.http);
         const intercept = (call) => (request, signal) => {
             this.requests.push(request);
             const send = (sentRequest = request) => call(sentRequest, signal);
