@@ -1,0 +1,72 @@
+// Erasing a patient removes every trace of their data from the server and from each device.
+
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { listTablesContaining } from '@/test/support/serverRows';
+import { buildCreateEdit, buildUpdateEdit, setUpSyncServer } from '@/test/support/syncServer';
+
+const { getServer, createClients, openDevices } = setUpSyncServer();
+
+test('an erasure removes records, conflict values, queued edits and sent edits everywhere', async () => {
+    const [device, otherDevice] = await openDevices();
+    const keptId = await device.createRecord('patients');
+    const patientId = await device.createRecord('patients', { lastName: 'Secret name' });
+    const riskFlagId = await device.createRecord('riskFlags', { patientId });
+    await device.sync();
+    await otherDevice.sync();
+    await device.updateRecord('patients', patientId, { notes: 'Secret loser' });
+    await otherDevice.updateRecord('patients', patientId, { notes: 'Secret winner' });
+    await otherDevice.sync();
+    await device.sync();
+    assert.equal(device.store.listRecords('conflicts').length, 1);
+    await otherDevice.createRecord('riskFlagActions', { riskFlagId, note: 'Secret action' });
+    await otherDevice.createRecord('assessments', { patientId, title: 'Secret assessment' });
+
+    const erasureId = await device.createRecord('patientErasures', { patientId });
+    assert.doesNotMatch(await device.readStoredText(), /Secret/);
+    await device.sync();
+    await otherDevice.sync();
+
+    assert.deepEqual(await listTablesContaining(getServer().testDatabase, 'Secret'), []);
+    assert.doesNotMatch(await otherDevice.readStoredText(), /Secret/);
+    assert.deepEqual(Object.keys(otherDevice.getSnapshot()), [`patients/${keptId}`, `patientErasures/${erasureId}`]);
+    assert.equal(otherDevice.store.getQueuedEditCount(), 0);
+});
+
+test('later edits to an erased patient are accepted and dropped', async () => {
+    const [client] = await createClients();
+    const patient = await client.createRecord('patients');
+    const erasure = await client.createRecord('patientErasures', { patientId: patient.id });
+
+    const results = await client.pushEdits([
+        buildUpdateEdit('patients', patient, { notes: 'Late' }),
+        buildCreateEdit('patients', {}, { id: patient.id }),
+        buildCreateEdit('appointments', { patientId: patient.id }),
+    ]);
+
+    assert.ok(results.every(({ ok, record }) => ok && record === undefined));
+    assert.deepEqual(Object.values(await client.pullSnapshot()), [erasure]);
+});
+
+test('an erasure removes what earlier edits of the same push wrote', async () => {
+    const [client] = await createClients();
+    const patient = await client.createRecord('patients');
+
+    const results = await client.pushEdits([
+        buildUpdateEdit('patients', patient, { notes: 'Last' }),
+        buildCreateEdit('appointments', { patientId: patient.id }),
+        buildCreateEdit('patientErasures', { patientId: patient.id }),
+    ]);
+
+    assert.deepEqual(Object.values(await client.pullSnapshot()), [results[2].record]);
+});
+
+test("an erasure that names a disorder's id removes none of its records", async () => {
+    const [client] = await createClients();
+    const disorder = await client.createRecord('disorders');
+
+    await client.createRecord('patientErasures', { patientId: disorder.id });
+
+    assert.deepEqual(await client.pullTable('disorders'), [disorder]);
+});

@@ -1,0 +1,131 @@
+// Dump, keep working, restore: the devices put back what the server lost. Uses the real pg_dump and psql.
+
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { test } from 'node:test';
+
+import { removeDueAccounts } from '@/server/account/accountRemoval';
+import { createUniqueEmail, DAY_MS, startTestServer } from '@/test/support/server';
+import { createEmptyDatabase } from '@/test/support/serverDatabase';
+import { listTablesContaining } from '@/test/support/serverRows';
+import { createContractClient, setUpSyncServer } from '@/test/support/syncServer';
+
+const { getServer, openDevices } = setUpSyncServer();
+
+function dumpDatabase() {
+    return execFileSync('pg_dump', [getServer().testDatabase.url], { maxBuffer: Infinity });
+}
+
+/** Restores `dump` into a new database, starts a server on it, and points `devices` at that server. */
+async function restoreDatabase(context, dump, devices) {
+    const testDatabase = await createEmptyDatabase();
+    execFileSync('psql', ['--single-transaction', '--set=ON_ERROR_STOP=1', '--file=-', testDatabase.url], {
+        input: dump,
+    });
+    const server = await startTestServer({ testDatabase, dependencies: { clock: getServer().clock } });
+    context.after(async () => {
+        await server.close();
+        await testDatabase.drop();
+    });
+    for (const device of devices) {
+        device.options.baseUrl = server.url;
+        await device.restart();
+    }
+    return server;
+}
+
+async function syncInOrder(...devices) {
+    for (const device of devices) {
+        await device.sync();
+    }
+}
+
+test('devices put back what a restore lost, even once the server has issued later stamps', async (context) => {
+    const email = createUniqueEmail();
+    const [first, second] = await openDevices(email);
+    const oldId = await first.createRecord('patients', { notes: 'Before the dump' });
+    await syncInOrder(first, second);
+    const dump = dumpDatabase();
+    const newId = await first.createRecord('patients', { notes: 'Draft' });
+    await first.updateRecord('patients', oldId, { notes: 'Loser' });
+    await second.updateRecord('patients', oldId, { notes: 'Winner' });
+    await syncInOrder(first, second);
+    const expectedNotes = second.getRecord('patients', oldId).notes;
+    const expectedConflictIds = second.store.listRecords('conflicts').map(({ id }) => id);
+    getServer().clock.advanceTime(20 * DAY_MS);
+    await second.updateRecord('patients', newId, { notes: 'Corrected' });
+    const appointmentId = await second.createRecord('appointments', { patientId: newId });
+    await syncInOrder(second, first);
+
+    const server = await restoreDatabase(context, dump, [first, second]);
+    const client = createContractClient(await server.signIn(email));
+    await client.createRecord('disorders');
+    await syncInOrder(second, first, second, first);
+
+    const snapshot = await client.pullSnapshot();
+    assert.equal(snapshot[`patients/${oldId}`].notes, expectedNotes);
+    assert.equal(snapshot[`patients/${newId}`].notes, 'Corrected');
+    assert.ok(snapshot[`appointments/${appointmentId}`]);
+    assert.deepEqual(
+        (await client.pullTable('conflicts')).map(({ id }) => id),
+        expectedConflictIds,
+    );
+    for (const device of [first, second]) {
+        assert.deepEqual(device.getSnapshot(), snapshot);
+        assert.deepEqual([device.store.getQueuedEditCount(), device.restoreCount], [0, 1]);
+    }
+});
+
+test('any device that knew of an erasure repeats it after a restore', async (context) => {
+    const [erasingDevice, otherDevice] = await openDevices();
+    const patientId = await otherDevice.createRecord('patients', { lastName: 'Erased name' });
+    await syncInOrder(otherDevice, erasingDevice);
+    const dump = dumpDatabase();
+    await erasingDevice.createRecord('patientErasures', { patientId });
+    await syncInOrder(erasingDevice, otherDevice);
+
+    const server = await restoreDatabase(context, dump, [otherDevice]);
+    await otherDevice.sync();
+
+    assert.deepEqual(await listTablesContaining(server.testDatabase, 'Erased name'), []);
+});
+
+test('a device never brings a removed account back, with its old token or after signing up again', async (context) => {
+    const email = createUniqueEmail();
+    const [device] = await openDevices(email);
+    await device.createRecord('patients', { lastName: 'Removed sent' });
+    await device.sync();
+    await device.createRecord('patients', { lastName: 'Removed queued' });
+    await (await getServer().signIn(email)).request('POST', '/account/deletion');
+    const dump = dumpDatabase();
+    getServer().clock.advanceTime(15 * DAY_MS);
+
+    const server = await restoreDatabase(context, dump, [device]);
+    await removeDueAccounts(server.context);
+    await device.engine.syncNow();
+    assert.equal(device.engine.getStatus().failure, 'unauthorized');
+    const { ownerId, token } = await server.signIn(email);
+    Object.assign(device.options, { ownerId, token });
+    await device.restart();
+    await device.sync();
+
+    assert.deepEqual(await listTablesContaining(server.testDatabase, 'Removed '), []);
+    assert.deepEqual(device.getSnapshot(), {});
+});
+
+test("sent edits expire after 30 days on the server's clock, whatever the device's clock says", async () => {
+    const [device] = await openDevices();
+    const id = await device.createRecord('patients', { notes: 'Day 0' });
+    await device.sync();
+    device.clockOffsetMs = 365 * DAY_MS;
+
+    for (const dayCount of [16, 32]) {
+        getServer().clock.advanceTime(16 * DAY_MS);
+        await device.restart();
+        await device.updateRecord('patients', id, { notes: `Day ${dayCount}` });
+        await device.sync();
+    }
+
+    assert.doesNotMatch(await device.readStoredText(), /Day 0/);
+    assert.match(await device.readStoredText(), /Day 16/);
+});

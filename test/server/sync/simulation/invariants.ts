@@ -1,0 +1,140 @@
+// What must hold for the server's records once every device has synced.
+
+import assert from 'node:assert/strict';
+import { isDeepStrictEqual } from 'node:util';
+
+import { getTable, type TTableName } from '@/domain/tables';
+import {
+    readGroup,
+    type ISavedChange,
+    type ISavedValue,
+    type SaveHistory,
+} from '@/test/server/sync/simulation/saveHistory';
+
+type TSnapshot = Record<string, any>;
+
+function listTable(snapshot: TSnapshot, table: TTableName) {
+    return Object.entries(snapshot).flatMap(([key, record]) => (key.startsWith(`${table}/`) ? [record] : []));
+}
+
+function isErased(snapshot: TSnapshot, rootId: string) {
+    return listTable(snapshot, 'patientErasures').some(({ patientId }) => patientId === rootId);
+}
+
+/** False for a change that the person took back, by discarding it or by erasing its patient. */
+function isInEffect(change: ISavedChange, snapshot: TSnapshot, history: SaveHistory) {
+    const isErasedChange = change.table !== 'patientErasures' && isErased(snapshot, change.rootId);
+    return !history.discardedEditIds.has(change.editId) && !isErasedChange && change.table !== 'conflicts';
+}
+
+/** Such a value follows a rule of its own, which another invariant checks. */
+function hasOwnRule({ change: { table }, group: [field] }: ISavedValue) {
+    return (
+        (table === 'assignments' && ['status', 'deleted'].includes(field)) ||
+        (table === 'disorders' && field === 'deleted')
+    );
+}
+
+function listCheckedValues(snapshot: TSnapshot, history: SaveHistory) {
+    return history.values.filter((saved) => isInEffect(saved.change, snapshot, history) && !hasOwnRule(saved));
+}
+
+function listValuesOfField(history: SaveHistory, key: string, field: string) {
+    return history.values.filter(({ change, group }) => change.key === key && group.includes(field));
+}
+
+function describeValue({ change, group, value }: ISavedValue) {
+    return `${change.key} ${group} = ${JSON.stringify(value)}, saved on device ${change.deviceIndex},`;
+}
+
+function assertNoValueLost(snapshot: TSnapshot, history: SaveHistory) {
+    for (const saved of listCheckedValues(snapshot, history)) {
+        const { change, group, value } = saved;
+        const hasValue = (fields) =>
+            group[0] in fields && isDeepStrictEqual(readGroup(change.table, fields, group), value);
+        const isConflict = listTable(snapshot, 'conflicts').some(
+            ({ recordId, fields }) => recordId === change.id && hasValue(fields),
+        );
+        const isKnowinglyOverwritten = listValuesOfField(history, change.key, group[0])
+            .filter((other) => other.change.timeMs > change.timeMs)
+            .some(
+                (later) =>
+                    later.change.deviceIndex === change.deviceIndex ||
+                    (isInEffect(later.change, snapshot, history) && isDeepStrictEqual(later.replacedValue, value)),
+            );
+        const isBookkeeping = getTable(change.table).conflictFreeFields.includes(group[0]);
+        assert.ok(
+            hasValue(snapshot[change.key]) || isKnowinglyOverwritten || isConflict || isBookkeeping,
+            `${describeValue(saved)} was lost.`,
+        );
+    }
+}
+
+function assertLatestSaveWins(snapshot: TSnapshot, history: SaveHistory) {
+    for (const saved of listCheckedValues(snapshot, history)) {
+        const { change, group, value } = saved;
+        if (
+            listValuesOfField(history, change.key, group[0]).at(-1) === saved &&
+            !history.mistimedKeys.has(change.key)
+        ) {
+            const currentValue = readGroup(change.table, snapshot[change.key], group);
+            assert.deepEqual(currentValue, value, `${describeValue(saved)} is the latest, but is not current.`);
+        }
+    }
+}
+
+function assertNoCompletionUndone(snapshot: TSnapshot, history: SaveHistory) {
+    for (const change of history.changes) {
+        if (
+            change.table === 'assignments' &&
+            change.fields.status === 'completed' &&
+            isInEffect(change, snapshot, history)
+        ) {
+            const { status, deleted } = snapshot[change.key];
+            assert.ok(status === 'completed' && !deleted, `The completion of ${change.key} was undone.`);
+        }
+    }
+}
+
+function assertNoRecordLostOrDoubled(snapshot: TSnapshot, history: SaveHistory) {
+    for (const change of history.changes.filter((candidate) => isInEffect(candidate, snapshot, history))) {
+        assert.ok(snapshot[change.key], `${change.key} was lost.`);
+    }
+    for (const key of Object.keys(snapshot).filter((candidate) => !candidate.startsWith('conflicts/'))) {
+        assert.ok(
+            history.changes.some((change) => change.key === key),
+            `No one saved ${key}.`,
+        );
+    }
+    assert.deepEqual(history.reappliedEditIds, [], 'An edit was applied twice.');
+}
+
+function assertNoOrphans(snapshot: TSnapshot) {
+    for (const [key, record] of Object.entries(snapshot)) {
+        const table = key.split('/')[0] as TTableName;
+        const description = getTable(table);
+        const parent = table === 'conflicts' ? { table: record.table, field: 'recordId' } : description.parent;
+        for (const reference of description.references.filter(({ field }) => record[field] !== null)) {
+            assert.ok(snapshot[`${reference.table}/${record[reference.field]}`], `${key} has a broken reference.`);
+        }
+        const expectedRootId = parent ? snapshot[`${parent.table}/${record[parent.field]}`]?.rootId : record.id;
+        assert.equal(record.rootId, expectedRootId, `${key} is orphaned.`);
+        assert.ok(!isErased(snapshot, record.rootId), `${key} outlived the erasure of its patient.`);
+    }
+}
+
+function assertAssignedDisordersExist(snapshot: TSnapshot) {
+    for (const { patientId, disorderId, status, deleted } of listTable(snapshot, 'patientDisorders')) {
+        const isCounted = status === 'active' && !deleted && !snapshot[`patients/${patientId}`].deleted;
+        assert.ok(!isCounted || !snapshot[`disorders/${disorderId}`].deleted, 'An assigned disorder is deleted.');
+    }
+}
+
+export function assertInvariants(snapshot: TSnapshot, history: SaveHistory) {
+    assertNoRecordLostOrDoubled(snapshot, history);
+    assertNoOrphans(snapshot);
+    assertNoValueLost(snapshot, history);
+    assertLatestSaveWins(snapshot, history);
+    assertNoCompletionUndone(snapshot, history);
+    assertAssignedDisordersExist(snapshot);
+}

@@ -1,0 +1,15 @@
+// Devices that sync with the in-memory API.
+
+import { MemoryApi } from '@/dev/memoryApi/memoryApi';
+import { SyncDevice } from '@/test/support/syncDevice';
+
+export function openMemoryDevice(api = new MemoryApi(), email = 'clinician@clinic.example') {
+    const { token, clinician } = api.accounts.createSession(email);
+    const changeFeed = api.createChangeFeed({ baseUrl: '', token, onAccountChanged() {} });
+    return new SyncDevice({ ownerId: clinician.id, token, baseUrl: '', adapter: api.adapter, changeFeed }).restart();
+}
+
+/** Returns the kind of each key, such as `queue` or `summary`. */
+export function listKeyKinds(keys: Iterable<string>) {
+    return [...keys].map((key) => key.split('/')[2]);
+}
