@@ -4,6 +4,7 @@ import { isAssignmentAvailable } from '@/domain/assignments/status';
 import type { IRecordReader } from '@/domain/records';
 import { getResourceContent, type IResourceContent } from '@/domain/resources/content';
 import { getResourceFormat, type TResourceFormat } from '@/domain/resources/format';
+import { findLiveResource } from '@/domain/resources/liveResource';
 import type { TRecord } from '@/domain/tables';
 
 export interface IPatientTask {
@@ -53,8 +54,8 @@ function listAvailableTasks({ patientId, today }: ITaskFilter, records: IRecordR
         .listByRoot('assignments', patientId)
         .filter((assignment) => isAssignmentAvailable(assignment, today))
         .flatMap((assignment) => {
-            const resource = records.getRecord('resources', assignment.resourceId);
-            if (!resource || resource.deleted || records.getRecord('disorders', resource.disorderId)?.deleted) {
+            const resource = findLiveResource(assignment.resourceId, records);
+            if (!resource) {
                 return [];
             }
             return [

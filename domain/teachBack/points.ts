@@ -2,6 +2,7 @@
 
 import { memoizeByRoot } from '@/domain/memoizeByRoot';
 import type { IRecordReader } from '@/domain/records';
+import { findLiveResource } from '@/domain/resources/liveResource';
 import type { TRecord } from '@/domain/tables';
 
 export type TPoint = TRecord<'teachBackPoints'>;
@@ -44,9 +45,7 @@ const listUnresolvedPoints = memoizeByRoot((patientId, records) =>
 
 function findCurrentQuestion(point: TPoint, records: IRecordReader): TRecord<'questions'> | undefined {
     const question = records.getRecord('questions', point.question.id);
-    const resource = records.getRecord('resources', point.resourceId);
-    const disorder = resource && records.getRecord('disorders', resource.disorderId);
-    return [question, resource, disorder].every((record) => record && !record.deleted) ? question : undefined;
+    return !question?.deleted && findLiveResource(point.resourceId, records) ? question : undefined;
 }
 
 /** Oldest first. A question that has left the library is no longer taught, so its point is left out. */

@@ -2,6 +2,7 @@
 
 import { isValidResult, listResults, type TResult } from '@/domain/activities/results';
 import type { IRecordReader } from '@/domain/records';
+import { getResourceFormat } from '@/domain/resources/format';
 import type { TRecord } from '@/domain/tables';
 import { isAnsweredCorrectly, selectLatestPoints, type TPoint } from '@/domain/teachBack/points';
 
@@ -18,22 +19,22 @@ export interface IVisitOverview {
 export interface IFinishedItem {
     assignmentId: string;
     resource: TRecord<'resources'>;
-    disorder: TRecord<'disorders'> | undefined;
-    /** The visit's results for the assignment, oldest first, without those entered in error. */
-    results: TResult[];
+    /** The visit's results, oldest first, without those entered in error. Empty unless the resource is a quiz. */
+    quizResults: TResult[];
     /** The visit has results for the assignment, and all of them were entered in error. */
     isEnteredInError: boolean;
 }
 
 export interface IVisitPoint {
     point: TPoint;
-    /** The patient's last attempt in the visit answered the missed question correctly. */
-    isCorrectOnRetry: boolean;
+    answerStatus: 'missed' | 'correct_on_retry' | 'missed_in_review' | 'correct_in_review';
 }
 
 export interface IVisitSummary {
     visit: TVisit;
     patient: TRecord<'patients'>;
+    /** The disorders of what was finished or reviewed. */
+    disorders: TRecord<'disorders'>[];
     finishedItems: IFinishedItem[];
     points: IVisitPoint[];
 }
@@ -81,21 +82,30 @@ function listFinishedItems(visit: TVisit, records: IRecordReader): IFinishedItem
             return [];
         }
         const visitResults = listResults(assignmentId, records).filter(({ id }) => visit.resultIds.includes(id));
-        const results = visitResults.filter(isValidResult);
-        const isEnteredInError = visitResults.length > 0 && results.length === 0;
-        const disorder = records.getRecord('disorders', resource.disorderId);
-        return [{ assignmentId, resource, disorder, results, isEnteredInError }];
+        const validResults = visitResults.filter(isValidResult);
+        const isEnteredInError = visitResults.length > 0 && validResults.length === 0;
+        const quizResults = getResourceFormat(resource) === 'quiz' ? validResults : [];
+        return [{ assignmentId, resource, quizResults, isEnteredInError }];
     });
 }
 
-function isCorrectOnRetry(point: TPoint, finishedItems: IFinishedItem[]): boolean {
-    const lastResult = finishedItems.find(({ resource }) => resource.id === point.resourceId)?.results.at(-1);
-    if (!lastResult || isAnsweredCorrectly(point)) {
-        return false;
+function getAnswerStatus(point: TPoint, finishedItems: IFinishedItem[]): IVisitPoint['answerStatus'] {
+    if (isAnsweredCorrectly(point)) {
+        return 'correct_in_review';
     }
-    return lastResult.questions.some(
+    const lastResult = finishedItems.find(({ resource }) => resource.id === point.resourceId)?.quizResults.at(-1);
+    const isCorrectOnRetry = lastResult?.questions.some(
         ({ id, correctIndex }, index) => id === point.question.id && lastResult.answers[index] === correctIndex,
     );
+    if (isCorrectOnRetry) {
+        return 'correct_on_retry';
+    }
+    return point.isReview ? 'missed_in_review' : 'missed';
+}
+
+function listDisorders(resourceIds: string[], records: IRecordReader): TRecord<'disorders'>[] {
+    const disorderIds = new Set(resourceIds.flatMap((id) => records.getRecord('resources', id)?.disorderId ?? []));
+    return [...disorderIds].flatMap((id) => records.getRecord('disorders', id) ?? []);
 }
 
 /** Returns undefined when the visit does not exist or its patient is deleted. */
@@ -106,9 +116,16 @@ export function getVisitSummary(visitId: string, records: IRecordReader): IVisit
         return undefined;
     }
     const finishedItems = listFinishedItems(visit, records);
-    const points = listVisitPoints(visit, records).map((point) => ({
-        point,
-        isCorrectOnRetry: isCorrectOnRetry(point, finishedItems),
-    }));
-    return { visit, patient, finishedItems, points };
+    const points = listVisitPoints(visit, records);
+    const resourceIds = [
+        ...finishedItems.filter((item) => !item.isEnteredInError).map((item) => item.resource.id),
+        ...points.map((point) => point.resourceId),
+    ];
+    return {
+        visit,
+        patient,
+        disorders: listDisorders(resourceIds, records),
+        finishedItems,
+        points: points.map((point) => ({ point, answerStatus: getAnswerStatus(point, finishedItems) })),
+    };
 }

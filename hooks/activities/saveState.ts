@@ -3,14 +3,15 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 
 export interface ISaveState {
-    isPending: boolean;
+    /** No save is in progress or has failed. */
+    isSaved: boolean;
     isFailed: boolean;
     retrySave: () => void;
 }
 
 export function toSaveState<TData, TInput>(mutation: UseMutationResult<TData, Error, TInput>): ISaveState {
     return {
-        isPending: mutation.isPending,
+        isSaved: mutation.isIdle || mutation.isSuccess,
         isFailed: mutation.isError,
         retrySave: () => {
             if (mutation.isError) {

@@ -1,0 +1,3 @@
+// The summary of one run of Patient mode.
+
+export { VisitScreen as default } from '@/components/teach-back/VisitScreen';

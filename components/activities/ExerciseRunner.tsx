@@ -1,0 +1,123 @@
+// Runs an exercise: a checklist that completes when every step is ticked.
+
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { tv } from 'tailwind-variants';
+
+import { FinishButtons } from '@/components/activities/FinishButtons';
+import { Medal } from '@/components/activities/Medal';
+import type { IRunnerProps } from '@/components/activities/runner.types';
+import { RunnerLayout } from '@/components/activities/RunnerLayout';
+import { AppText } from '@/components/ui/AppText';
+import { Checkable } from '@/components/ui/Checkable';
+import { Icon } from '@/components/ui/Icon';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { isExerciseFinished } from '@/domain/activities/exerciseAttempt';
+import { localizeRecord } from '@/domain/resources/content';
+import { useExerciseAttempt } from '@/hooks/activities/useExerciseAttempt';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+interface IStepCardProps {
+    stepNumber: number;
+    text: string;
+    isTicked: boolean;
+    isDisabled: boolean;
+    onPress: () => void;
+}
+
+const getStepStyles = tv({
+    slots: {
+        card: 'min-h-16 flex-row items-center gap-3 rounded-2xl border-2 px-4 py-3 active:opacity-70',
+        box: 'size-8 items-center justify-center rounded-lg border-2',
+    },
+    variants: {
+        isTicked: {
+            true: { card: 'border-success bg-success-soft', box: 'border-success bg-success' },
+            false: { card: 'border-border bg-surface hover:border-field-border', box: 'border-field-border' },
+        },
+    },
+});
+
+function StepCard({ stepNumber, text, isTicked, isDisabled, onPress }: IStepCardProps): ReactNode {
+    const { t } = useTranslation('activities');
+    const styles = getStepStyles({ isTicked });
+    return (
+        <Checkable
+            role="checkbox"
+            isChecked={isTicked}
+            disabled={isDisabled}
+            onPress={onPress}
+            className={styles.card()}
+        >
+            <View className={styles.box()}>{isTicked && <Icon icon={Check} color="surface" size={22} />}</View>
+            <View className="flex-1">
+                <AppText variant="label" tone="muted">
+                    {t('exercise.step', { number: stepNumber })}
+                </AppText>
+                <AppText variant="large">{text}</AppText>
+            </View>
+        </Checkable>
+    );
+}
+
+export function ExerciseRunner({ content, target, isCalmMode, onClose }: IRunnerProps): ReactNode {
+    const { t } = useTranslation('activities');
+    const language = useLanguage();
+    const { attempt, save, toggleTick, restartExercise } = useExerciseAttempt(content, target);
+    const { description } = localizeRecord(content.resource, language);
+    const tickedCount = attempt.tickedStepIds.length;
+    const isFinished = isExerciseFinished(attempt);
+    useAnnouncement(isFinished ? t('exercise.finished') : undefined);
+
+    const header = (
+        <>
+            <AppText variant="label" tone="muted">
+                {t('exercise.position', { value: tickedCount, total: content.steps.length })}
+            </AppText>
+            <ProgressBar label={t('exercise.progress')} value={tickedCount} max={content.steps.length} size="lg" />
+        </>
+    );
+    const congratulation = (
+        <View role="alert" className="items-center">
+            <Medal badge="gold" size={144} isAnimated={!isCalmMode} />
+            <AppText variant="title" headingLevel={2} className="text-center">
+                {t('exercise.finished')}
+            </AppText>
+        </View>
+    );
+    const hint = (
+        <AppText tone="muted" className="text-center">
+            {t('exercise.hint')}
+        </AppText>
+    );
+    const finishButtons = save.isSaved && (
+        <FinishButtons restartLabel={t('exercise.restart')} onRestart={restartExercise} onClose={onClose} />
+    );
+
+    return (
+        <RunnerLayout
+            header={header}
+            scrollKey={attempt.id}
+            save={save}
+            feedback={isFinished && congratulation}
+            footer={isFinished ? finishButtons : hint}
+        >
+            {description ? <AppText variant="large">{description}</AppText> : null}
+            <View className="gap-3">
+                {content.steps.map((step, index) => (
+                    <StepCard
+                        key={step.id}
+                        stepNumber={index + 1}
+                        text={localizeRecord(step, language).text}
+                        isTicked={attempt.tickedStepIds.includes(step.id)}
+                        isDisabled={isFinished}
+                        onPress={() => toggleTick(step.id)}
+                    />
+                ))}
+            </View>
+        </RunnerLayout>
+    );
+}

@@ -1,0 +1,119 @@
+// Asks questions one at a time, with feedback after each answer. A quiz and a review both run on it.
+
+import Flame from 'lucide-react-native/icons/flame';
+import Star from 'lucide-react-native/icons/star';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AnswerFeedback } from '@/components/activities/AnswerFeedback';
+import { AnswerOption } from '@/components/activities/AnswerOption';
+import { QuestionPrompt } from '@/components/activities/QuestionPrompt';
+import { RunnerLayout } from '@/components/activities/RunnerLayout';
+import { AppText } from '@/components/ui/AppText';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { scoreAnswers } from '@/domain/activities/scoring';
+import { localizeRecord } from '@/domain/resources/content';
+import type { TQuestionSnapshot } from '@/domain/tables/libraryTables';
+import type { ISaveState } from '@/hooks/activities/saveState';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { playSuccessHaptic } from '@/native/haptics';
+
+interface IQuestionSequenceProps {
+    questions: TQuestionSnapshot[];
+    /** The sequence opens on the first unanswered question, so there must be one at mount. */
+    answers: number[];
+    /** Shown above the first question. */
+    introduction: string;
+    /** Shows points and the streak. */
+    hasPoints: boolean;
+    finishLabel: string;
+    save: ISaveState;
+    onAnswer: (answerIndex: number) => void;
+    onFinish: () => void;
+}
+
+export function QuestionSequence(props: IQuestionSequenceProps): ReactNode {
+    const { questions, answers, introduction, hasPoints, finishLabel, save, onAnswer, onFinish } = props;
+    const { t } = useTranslation(['activities', 'common']);
+    const language = useLanguage();
+    const [questionIndex, setQuestionIndex] = useState(answers.length);
+    const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+
+    const question = questions[questionIndex];
+    const { prompt, options } = localizeRecord(question, language);
+    const { points, streak } = scoreAnswers(questions, answers);
+    const isAnswered = questionIndex < answers.length;
+    const isLastQuestion = questionIndex === questions.length - 1;
+
+    function checkAnswer(): void {
+        if (selectedIndex === null) {
+            return;
+        }
+        onAnswer(selectedIndex);
+        if (hasPoints && selectedIndex === question.correctIndex) {
+            playSuccessHaptic();
+        }
+    }
+
+    function showNextQuestion(): void {
+        setQuestionIndex(questionIndex + 1);
+        setSelectedIndex(null);
+    }
+
+    const checkAction = { label: t('quiz.check'), onPress: checkAnswer, isDisabled: selectedIndex === null };
+    const continueAction = isLastQuestion
+        ? { label: finishLabel, onPress: onFinish }
+        : { label: t('common:actions.next'), onPress: showNextQuestion };
+
+    const header = (
+        <>
+            <View className="flex-row flex-wrap items-center gap-2">
+                <AppText variant="label" tone="muted" className="grow">
+                    {t('quiz.position', { number: questionIndex + 1, total: questions.length })}
+                </AppText>
+                {hasPoints && (
+                    <View className="max-w-full flex-row flex-wrap gap-2">
+                        <Badge icon={Star} tone="accent" label={t('quiz.points', { count: points })} />
+                        <Badge
+                            icon={Flame}
+                            tone={streak > 1 ? 'warning' : 'neutral'}
+                            label={t('quiz.streak', { streak })}
+                        />
+                    </View>
+                )}
+            </View>
+            <ProgressBar label={t('quiz.progress')} value={answers.length} max={questions.length} size="lg" />
+        </>
+    );
+
+    return (
+        <RunnerLayout
+            header={header}
+            scrollKey={questionIndex}
+            save={save}
+            feedback={
+                isAnswered && (
+                    <AnswerFeedback question={question} answerIndex={answers[questionIndex]} hasPoints={hasPoints} />
+                )
+            }
+            footer={<Button size="lg" {...(isAnswered ? continueAction : checkAction)} />}
+        >
+            {questionIndex === 0 && introduction ? <AppText tone="muted">{introduction}</AppText> : null}
+            <QuestionPrompt text={prompt} />
+            <View role="radiogroup" aria-label={prompt} className="gap-3">
+                {options.map((option, index) => (
+                    <AnswerOption
+                        key={index}
+                        label={option}
+                        isSelected={index === selectedIndex}
+                        isCorrect={isAnswered ? index === question.correctIndex : undefined}
+                        onPress={() => setSelectedIndex(index)}
+                    />
+                ))}
+            </View>
+        </RunnerLayout>
+    );
+}

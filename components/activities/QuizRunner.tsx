@@ -1,0 +1,49 @@
+// Runs a quiz from its first unanswered question to its result, as often as the patient retries it.
+
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FinishButtons } from '@/components/activities/FinishButtons';
+import { QuestionSequence } from '@/components/activities/QuestionSequence';
+import { QuizResult } from '@/components/activities/QuizResult';
+import type { IRunnerProps } from '@/components/activities/runner.types';
+import { RunnerLayout } from '@/components/activities/RunnerLayout';
+import { localizeRecord } from '@/domain/resources/content';
+import { useBestResult } from '@/hooks/activities/useBestResult';
+import { useQuizAttempt } from '@/hooks/activities/useQuizAttempt';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+
+export function QuizRunner({ content, target, isCalmMode, onClose }: IRunnerProps): ReactNode {
+    const { t } = useTranslation('activities');
+    const language = useLanguage();
+    const { attempt, save, addAnswer, restartQuiz } = useQuizAttempt(content, target);
+    const bestResult = useBestResult(target?.assignmentId);
+    const [finishedAttemptId, setFinishedAttemptId] = useState<string | null>(null);
+
+    if (finishedAttemptId === attempt.id) {
+        return (
+            <RunnerLayout
+                save={save}
+                footer={
+                    save.isSaved && (
+                        <FinishButtons restartLabel={t('result.retry')} onRestart={restartQuiz} onClose={onClose} />
+                    )
+                }
+            >
+                <QuizResult attempt={attempt} bestScorePct={bestResult?.scorePct} isCalmMode={isCalmMode} />
+            </RunnerLayout>
+        );
+    }
+    return (
+        <QuestionSequence
+            questions={attempt.questions}
+            answers={attempt.answers}
+            introduction={localizeRecord(content.resource, language).description}
+            hasPoints={!isCalmMode}
+            finishLabel={t('quiz.seeScore')}
+            save={save}
+            onAnswer={addAnswer}
+            onFinish={() => setFinishedAttemptId(attempt.id)}
+        />
+    );
+}

@@ -1,0 +1,130 @@
+// A resource as a patient would see it, in either language. It changes no status and writes no result.
+
+import { useLocalSearchParams, useRouter } from 'expo-router';
+import ChartBar from 'lucide-react-native/icons/chart-bar';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LoadingState } from '@/components/feedback/LoadingState';
+import { NotFoundPage } from '@/components/feedback/NotFoundPage';
+import { MissedQuestions } from '@/components/teach-back/MissedQuestions';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { LanguageProvider } from '@/components/ui/LanguageProvider';
+import { Page } from '@/components/ui/layout/Page';
+import { Sheet } from '@/components/ui/overlay/Sheet';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { LazyResourceViewer } from '@/components/viewer/LazyResourceViewer';
+import { ResourceInfoButton } from '@/components/viewer/ResourceInfoButton';
+import { LANGUAGES } from '@/domain/languages';
+import { getResourceContent, localizeRecord, type IResourceContent } from '@/domain/resources/content';
+import { getResourceFormat } from '@/domain/resources/format';
+import { findLiveResource } from '@/domain/resources/liveResource';
+import { useIsTierComplete } from '@/hooks/records/useIsTierComplete';
+import { useRecordQuery } from '@/hooks/records/useRecordQuery';
+import { useGoBack } from '@/hooks/ui/useGoBack';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+
+/** Changes with every edit of the resource or its items, so that the preview then starts again. */
+function getContentVersion({ resource, questions, steps }: IResourceContent): string {
+    return [resource, ...questions, ...steps].map((record) => record.updatedAt).join();
+}
+
+function MissedQuestionsButton({ resourceId }: { resourceId: string }): ReactNode {
+    const { t } = useTranslation('teachBack');
+    const [isOpen, setIsOpen] = useState(false);
+    return (
+        <>
+            <Button
+                variant="ghost"
+                size="sm"
+                icon={ChartBar}
+                label={t('missed.title')}
+                onPress={() => setIsOpen(true)}
+                className="-mr-2"
+            />
+            {isOpen && (
+                <Sheet title={t('missed.title')} description={t('missed.description')} onClose={() => setIsOpen(false)}>
+                    <MissedQuestions resourceId={resourceId} />
+                </Sheet>
+            )}
+        </>
+    );
+}
+
+function ResourcePreview({ content }: { content: IResourceContent }): ReactNode {
+    const { t } = useTranslation(['activities', 'common']);
+    const router = useRouter();
+    const [language, setLanguage] = useState(useLanguage());
+    const resource = localizeRecord(content.resource, language);
+    const backHref = `/disorders/${resource.disorderId}` as const;
+    const goBack = useGoBack(backHref);
+    const languageOptions = LANGUAGES.map((value) => ({ value, label: t(`common:languages.${value}`) }));
+
+    const actions = (
+        <>
+            <ResourceInfoButton resource={resource} />
+            <IconButton
+                icon={Pencil}
+                variant="secondary"
+                label={t('common:actions.edit')}
+                onPress={() => router.push(`/resources/${resource.id}/edit`)}
+            />
+        </>
+    );
+    return (
+        <Page
+            title={resource.title}
+            subtitle={t('preview.subtitle')}
+            backHref={backHref}
+            actions={actions}
+            layout="fill"
+        >
+            <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 pb-3">
+                <SegmentedControl
+                    label={t('preview.language')}
+                    options={languageOptions}
+                    value={language}
+                    onChange={setLanguage}
+                />
+                {getResourceFormat(resource) === 'quiz' && <MissedQuestionsButton resourceId={resource.id} />}
+            </View>
+            <LanguageProvider language={language}>
+                <LazyResourceViewer
+                    key={getContentVersion(content)}
+                    content={content}
+                    target={null}
+                    isCalmMode={false}
+                    onClose={goBack}
+                />
+            </LanguageProvider>
+        </Page>
+    );
+}
+
+export function ResourcePreviewScreen(): ReactNode {
+    const { t } = useTranslation('activities');
+    const { resourceId } = useLocalSearchParams<{ resourceId: string }>();
+    const isLibraryLoaded = useIsTierComplete('summary');
+    const content = useRecordQuery(
+        ['previewContent', resourceId],
+        (records) => {
+            const resource = findLiveResource(resourceId, records);
+            return resource && getResourceContent(resource, records);
+        },
+        { tables: ['disorders', 'resources', 'questions', 'exerciseSteps'] },
+    );
+    if (content) {
+        return <ResourcePreview content={content} />;
+    }
+    if (isLibraryLoaded) {
+        return <NotFoundPage title={t('preview.notFoundTitle')} />;
+    }
+    return (
+        <Page title={t('preview.title')}>
+            <LoadingState />
+        </Page>
+    );
+}

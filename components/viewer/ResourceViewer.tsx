@@ -1,0 +1,45 @@
+// Opens a resource in the runner for its format. Patient mode and the clinician's preview both use it.
+
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ExerciseRunner } from '@/components/activities/ExerciseRunner';
+import { QuizRunner } from '@/components/activities/QuizRunner';
+import type { IRunnerProps } from '@/components/activities/runner.types';
+import { Badge } from '@/components/ui/Badge';
+import { LanguageFallbackBadge } from '@/components/viewer/LanguageFallbackBadge';
+import { MediaRunner } from '@/components/viewer/MediaRunner';
+import { getResourceFormat } from '@/domain/resources/format';
+
+function FormatRunner(props: IRunnerProps): ReactNode {
+    const format = getResourceFormat(props.content.resource);
+    switch (format) {
+        case 'quiz':
+            return <QuizRunner {...props} />;
+        case 'exercise':
+            return <ExerciseRunner {...props} />;
+        case 'questionnaire':
+            return null;
+        default:
+            return <MediaRunner format={format} {...props} />;
+    }
+}
+
+/** Fills its parent, and renders in the language of the nearest LanguageProvider. */
+export function ResourceViewer(props: IRunnerProps): ReactNode {
+    const { t } = useTranslation('activities');
+    const { content } = props;
+    return (
+        <View className="flex-1">
+            <View className="flex-row flex-wrap gap-x-2 px-4">
+                {content.resource.isGuideline && (
+                    <Badge tone="accent" icon={BadgeCheck} label={t('viewer.guideline')} className="mb-2" />
+                )}
+                <LanguageFallbackBadge content={content} className="mb-2" />
+            </View>
+            <FormatRunner {...props} />
+        </View>
+    );
+}
