@@ -1,12 +1,3 @@
-import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+// The layout of Patient mode.
 
-import { OverlayProvider } from '@/components/ui/overlay/OverlayProvider';
-
-export default function PatientLayout(): ReactNode {
-    return (
-        <OverlayProvider>
-            <Stack screenOptions={{ headerShown: false }} />
-        </OverlayProvider>
-    );
-}
+export { PatientModeLayout as default } from '@/components/patient-mode/PatientModeLayout';

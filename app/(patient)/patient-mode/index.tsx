@@ -1,10 +1,3 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+// The patient's list of tasks.
 
-import { ExitPatientModeButton } from '@/components/lock/ExitPatientModeButton';
-import { PageHeader } from '@/components/ui/layout/PageHeader';
-
-export default function PatientModeRoute(): ReactNode {
-    const { t } = useTranslation();
-    return <PageHeader title={t('appName')} leading={null} actions={<ExitPatientModeButton />} />;
-}
+export { TaskListScreen as default } from '@/components/patient-mode/TaskListScreen';

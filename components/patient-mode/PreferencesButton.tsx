@@ -1,0 +1,69 @@
+// Lets the patient change their language, text size and calm setting. Each choice is saved on their record at once.
+
+import Languages from 'lucide-react-native/icons/languages';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { ChoiceGroup } from '@/components/ui/fields/ChoiceGroup';
+import { Switch } from '@/components/ui/fields/Switch';
+import { Sheet } from '@/components/ui/overlay/Sheet';
+import { LANGUAGES } from '@/domain/languages';
+import { buildPreferencesUpdate, type TPatientPreferences } from '@/domain/patientMode/preferences';
+import { TEXT_SIZES } from '@/domain/tables/patientTables';
+import { usePatientSession } from '@/hooks/patientMode/usePatientSession';
+import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useErrorToast } from '@/hooks/useErrorToast';
+
+export function PreferencesButton(): ReactNode {
+    const { t } = useTranslation(['patientMode', 'common']);
+    const { patientId, preferredLanguage, textSize, isCalmMode } = usePatientSession();
+    const { mutate } = useRecordMutation(buildPreferencesUpdate);
+    const onError = useErrorToast();
+    const [isOpen, setIsOpen] = useState(false);
+
+    function savePreferences(preferences: Partial<TPatientPreferences>): void {
+        mutate({ patientId, preferences }, { onError });
+    }
+
+    return (
+        <>
+            <Button
+                variant="outline"
+                size="sm"
+                icon={Languages}
+                label={t('preferences.button')}
+                onPress={() => setIsOpen(true)}
+                className="bg-surface"
+            />
+            {isOpen && (
+                <Sheet
+                    title={t('preferences.title')}
+                    onClose={() => setIsOpen(false)}
+                    footer={<Button label={t('common:actions.done')} onPress={() => setIsOpen(false)} />}
+                >
+                    <ChoiceGroup
+                        variant="segmented"
+                        label={t('preferences.language')}
+                        options={LANGUAGES.map((value) => ({ value, label: t(`preferences.languageNames.${value}`) }))}
+                        value={preferredLanguage}
+                        onChange={(value) => savePreferences({ preferredLanguage: value })}
+                    />
+                    <ChoiceGroup
+                        variant="segmented"
+                        label={t('preferences.textSize')}
+                        options={TEXT_SIZES.map((value) => ({ value, label: t(`preferences.textSizes.${value}`) }))}
+                        value={textSize}
+                        onChange={(value) => savePreferences({ textSize: value })}
+                    />
+                    <Switch
+                        label={t('preferences.calm')}
+                        description={t('preferences.calmDescription')}
+                        value={isCalmMode}
+                        onChange={(value) => savePreferences({ isCalmMode: value })}
+                    />
+                </Sheet>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,65 @@
+// The card of one thing to do. The next one is larger and has the screen's only filled button.
+
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon, IconTile, type TIcon } from '@/components/ui/Icon';
+import type { TTone } from '@/styles/tones';
+
+interface ITaskCardFrameProps {
+    icon: TIcon;
+    tone?: TTone;
+    title: string;
+    detail: string;
+    /** Shown on the next task only. */
+    description: string;
+    badges?: ReactNode;
+    isNext: boolean;
+    actionLabel: string;
+    /** Absent for a task that cannot be opened again. */
+    onPress?: () => void;
+}
+
+export function TaskCardFrame(props: ITaskCardFrameProps): ReactNode {
+    const { icon, tone, title, detail, description, badges, isNext, actionLabel, onPress } = props;
+    const { t } = useTranslation();
+    const summary = (
+        <View className="flex-row items-center gap-3">
+            <View className="self-start">
+                <IconTile icon={icon} tone={tone} size="lg" />
+            </View>
+            <View className="flex-1">
+                <AppText variant="heading">{title}</AppText>
+                <AppText tone="muted">{detail}</AppText>
+                {badges ? <View className="mt-1.5 flex-row flex-wrap gap-1.5">{badges}</View> : null}
+            </View>
+            {!isNext && onPress && <Icon icon={ChevronRight} size={24} />}
+        </View>
+    );
+    if (!isNext || !onPress) {
+        return <Card onPress={onPress}>{summary}</Card>;
+    }
+    return (
+        <Card className="gap-4 border-2 border-accent">
+            {summary}
+            {description ? (
+                <AppText variant="large" numberOfLines={4}>
+                    {description}
+                </AppText>
+            ) : null}
+            <Button
+                size="lg"
+                icon={ArrowRight}
+                label={actionLabel}
+                accessibilityLabel={t('fields.labelWithValue', { label: actionLabel, value: title })}
+                onPress={onPress}
+            />
+        </Card>
+    );
+}
