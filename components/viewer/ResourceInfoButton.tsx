@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import type { TRecord } from '@/domain/tables';
 
@@ -23,7 +22,7 @@ export function ResourceInfoButton({ resource }: { resource: TRecord<'resources'
             {isOpen && (
                 <Sheet title={title} onClose={() => setIsOpen(false)}>
                     {description ? <AppText variant="large">{description}</AppText> : null}
-                    {sourceNote ? <LabeledValue label={t('viewer.source')} value={sourceNote} /> : null}
+                    {sourceNote ? <AppText tone="muted">{t('viewer.source', { sourceNote })}</AppText> : null}
                 </Sheet>
             )}
         </>
