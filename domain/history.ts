@@ -1,8 +1,15 @@
-// Builds the events of a patient's History timeline.
+// Builds and lists the events of a patient's History timeline.
 
 import { deriveId } from '@/domain/ids';
-import { buildCreateIfAbsent, buildUpdate, type IChange, type IChangeContext } from '@/domain/records';
-import type { TFields } from '@/domain/tables';
+import {
+    buildCreateIfAbsent,
+    buildUpdate,
+    type IChange,
+    type IChangeContext,
+    type IRecordReader,
+} from '@/domain/records';
+import { compareDescending } from '@/domain/sorting';
+import type { TFields, TRecord } from '@/domain/tables';
 
 type THistoryFields = TFields<'historyEvents'>;
 
@@ -68,4 +75,13 @@ export function buildHistoryCorrections(
         .listByRoot('historyEvents', patientId)
         .filter((event) => event.sourceId === sourceId)
         .map((event) => buildUpdate('historyEvents', event, { enteredInError }));
+}
+
+export function buildHistoryErrorToggle(event: TRecord<'historyEvents'>): IChange[] {
+    return [buildUpdate('historyEvents', event, { enteredInError: !event.enteredInError })];
+}
+
+/** Lists a patient's events from the latest. */
+export function listHistory(patientId: string, records: IRecordReader): TRecord<'historyEvents'>[] {
+    return records.listByRoot('historyEvents', patientId).sort(compareDescending(({ at, id }) => `${at} ${id}`));
 }

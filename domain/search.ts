@@ -24,3 +24,9 @@ export function createSearchMatcher(query: string): (normalizedText: string) => 
     const words = normalizeSearchText(query).split(' ');
     return (normalizedText) => words.every((word) => normalizedText.includes(word));
 }
+
+/** Selects the entries whose `searchText`, an output of `normalizeSearchText`, matches `query`. */
+export function searchEntries<TEntry extends { searchText: string }>(entries: TEntry[], query: string): TEntry[] {
+    const isMatch = createSearchMatcher(query);
+    return entries.filter((entry) => isMatch(entry.searchText));
+}

@@ -1,0 +1,91 @@
+// Books, moves, settles and removes appointments, each with its history event.
+
+import { listSeriesStarts, toInstant, toLocalTime, type ISeriesInput } from '@/domain/appointments/schedule';
+import { toCalendarDate } from '@/domain/dates';
+import { buildHistoryCorrections, buildHistoryEvent, type THistoryAction } from '@/domain/history';
+import { buildCreate, buildUpdate, type IChange, type IChangeContext } from '@/domain/records';
+import type { TRecord } from '@/domain/tables';
+
+type TAppointment = TRecord<'appointments'>;
+
+export type TAppointmentStatus = TAppointment['status'];
+
+interface IAppointmentValues extends Pick<ISeriesInput, 'date' | 'time'> {
+    durationMin: number;
+    purpose: string;
+}
+
+function buildAppointmentEvent(
+    { id, patientId, startsAt, purpose }: Pick<TAppointment, 'id' | 'patientId' | 'startsAt' | 'purpose'>,
+    action: THistoryAction,
+    context: IChangeContext,
+): IChange {
+    return buildHistoryEvent({ patientId, sourceId: id, detail: { action, title: purpose, startsAt } }, context);
+}
+
+/** A series has one history event, for its first appointment. */
+export function buildBooking(
+    input: IAppointmentValues & ISeriesInput & { patientId: string },
+    context: IChangeContext,
+): IChange[] {
+    const { patientId, durationMin, purpose } = input;
+    const starts = listSeriesStarts(input);
+    const seriesId = starts.length > 1 ? context.createId() : null;
+    const creations = starts.map((startsAt) =>
+        buildCreate('appointments', context.createId(), { patientId, startsAt, durationMin, purpose, seriesId }),
+    );
+    const first = { id: creations[0].id, patientId, startsAt: starts[0], purpose };
+    return [...creations, buildAppointmentEvent(first, 'appointment_scheduled', context)];
+}
+
+export function buildAppointmentUpdate(
+    { original, date, time, durationMin, purpose }: IAppointmentValues & { original: TAppointment },
+    context: IChangeContext,
+): IChange[] {
+    if (date === toCalendarDate(original.startsAt) && time === toLocalTime(original.startsAt)) {
+        return [buildUpdate('appointments', original, { durationMin, purpose })];
+    }
+    const fields = { startsAt: toInstant(date, time), durationMin, purpose };
+    return [
+        buildUpdate('appointments', original, fields),
+        buildAppointmentEvent({ ...original, ...fields }, 'appointment_moved', context),
+    ];
+}
+
+/** Replacing an outcome corrects it, so the event of the replaced outcome is marked as entered in error. */
+export function buildAppointmentStatus(
+    { appointment, status }: { appointment: TAppointment; status: TAppointmentStatus },
+    context: IChangeContext,
+): IChange[] {
+    const replacedEvents =
+        appointment.status === 'scheduled'
+            ? []
+            : context.records
+                  .listByRoot('historyEvents', appointment.patientId)
+                  .filter((event) => event.sourceId === appointment.id)
+                  .filter((event) => event.detail?.action === `appointment_${appointment.status}`);
+    return [
+        buildUpdate('appointments', appointment, { status }),
+        ...replacedEvents.map((event) => buildUpdate('historyEvents', event, { enteredInError: true })),
+        ...(status === 'scheduled' ? [] : [buildAppointmentEvent(appointment, `appointment_${status}`, context)]),
+    ];
+}
+
+/** Cancels `first` and the scheduled appointments that follow it in its series. */
+export function buildSeriesCancellation(first: TAppointment, context: IChangeContext): IChange[] {
+    const laterAppointments = context.records
+        .listByRoot('appointments', first.patientId)
+        .filter(({ seriesId }) => seriesId !== null && seriesId === first.seriesId)
+        .filter(({ status, startsAt }) => status === 'scheduled' && startsAt > first.startsAt);
+    return [first, ...laterAppointments].flatMap((appointment) =>
+        buildAppointmentStatus({ appointment, status: 'cancelled' }, context),
+    );
+}
+
+export function buildAppointmentRemoval(appointment: TAppointment, context: IChangeContext): IChange[] {
+    const { patientId, id } = appointment;
+    return [
+        buildUpdate('appointments', appointment, { deleted: true }),
+        ...buildHistoryCorrections({ patientId, sourceId: id, enteredInError: true }, context),
+    ];
+}

@@ -1,0 +1,68 @@
+// A patient's assignments as the clinician manages them: their order, due dates, and removal of a mistaken one.
+
+import { buildResourceAssignment } from '@/domain/assignments/assign';
+import { isAssignmentActive } from '@/domain/assignments/status';
+import { buildHistoryCorrections } from '@/domain/history';
+import { buildUpdate, type IChange, type IChangeContext, type IRecordReader } from '@/domain/records';
+import { compareAscending, compareDescending } from '@/domain/sorting';
+import type { TRecord } from '@/domain/tables';
+
+/** Sorts after every calendar date. */
+const NO_DUE_DATE_KEY = '9999';
+
+export interface IAssignedResource {
+    assignment: TRecord<'assignments'>;
+    resource: TRecord<'resources'>;
+}
+
+/** Lists open assignments by due date, then completed ones from the latest. */
+export function listAssignedResources(patientId: string, records: IRecordReader): IAssignedResource[] {
+    const assignments = records.listByRoot('assignments', patientId);
+    const openAssignments = assignments
+        .filter(isAssignmentActive)
+        .sort(compareAscending(({ dueDate, assignedAt, id }) => `${dueDate ?? NO_DUE_DATE_KEY} ${assignedAt} ${id}`));
+    const completedAssignments = assignments
+        .filter((assignment) => !isAssignmentActive(assignment))
+        .sort(compareDescending(({ completedAt, assignedAt }) => completedAt ?? assignedAt));
+    return [...openAssignments, ...completedAssignments].flatMap((assignment) => {
+        const resource = records.getRecord('resources', assignment.resourceId);
+        return resource ? [{ assignment, resource }] : [];
+    });
+}
+
+/** Returns one change for each resource that the patient does not already have open with `dueDate`. */
+export function buildResourceAssignments(
+    { patientId, resourceIds, dueDate }: { patientId: string; resourceIds: string[]; dueDate: string | null },
+    context: IChangeContext,
+): IChange[] {
+    return resourceIds.flatMap((resourceId) => buildResourceAssignment({ patientId, resourceId, dueDate }, context));
+}
+
+/** An assignment cannot fall due before Patient mode offers it, so an earlier `dueDate` moves `availableFrom` too. */
+export function buildDueDateUpdate({
+    original,
+    dueDate,
+}: {
+    original: TRecord<'assignments'>;
+    dueDate: string | null;
+}): IChange[] {
+    const isBeforeAvailable = dueDate !== null && original.availableFrom !== null && dueDate < original.availableFrom;
+    const availableFrom = isBeforeAvailable ? dueDate : original.availableFrom;
+    return [buildUpdate('assignments', original, { dueDate, availableFrom })];
+}
+
+/** Removes a completed assignment, and marks its results, assessments and history as entered in error. */
+export function buildAssignmentRemoval(assignment: TRecord<'assignments'>, context: IChangeContext): IChange[] {
+    const { id, patientId } = assignment;
+    const isOfAssignment = ({ assignmentId }: { assignmentId: string | null }): boolean => assignmentId === id;
+    const results = context.records.listByRoot('activityResults', patientId).filter(isOfAssignment);
+    const assessments = context.records.listByRoot('assessments', patientId).filter(isOfAssignment);
+    return [
+        buildUpdate('assignments', assignment, { deleted: true }),
+        ...results.map((result) => buildUpdate('activityResults', result, { enteredInError: true })),
+        ...assessments.map((assessment) => buildUpdate('assessments', assessment, { enteredInError: true })),
+        ...[assignment, ...results, ...assessments].flatMap((source) =>
+            buildHistoryCorrections({ patientId, sourceId: source.id, enteredInError: true }, context),
+        ),
+    ];
+}

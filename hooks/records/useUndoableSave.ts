@@ -1,0 +1,28 @@
+// Saves a one-tap action, and confirms it with a toast that offers Undo for 5 seconds.
+
+import type { TChangeBuilder } from '@/domain/records';
+import { buildUndo } from '@/domain/undo';
+import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useToast } from '@/hooks/ui/useToast';
+import { useErrorToast } from '@/hooks/useErrorToast';
+
+/** The returned function resolves to whether the changes were saved. It reports a failure in a toast. */
+export function useUndoableSave<TInput>(
+    buildChanges: TChangeBuilder<TInput>,
+): (input: TInput, message: string) => Promise<boolean> {
+    const save = useRecordMutation(buildChanges);
+    const undo = useRecordMutation(buildUndo);
+    const showToast = useToast();
+    const showError = useErrorToast();
+
+    return async (input, message) => {
+        try {
+            const changes = await save.mutateAsync(input);
+            showToast({ message, onUndo: () => void undo.mutateAsync(changes).catch(showError) });
+            return true;
+        } catch (error) {
+            showError(error);
+            return false;
+        }
+    };
+}
