@@ -33,6 +33,8 @@ export async function runExpoServer(settings: IDevSettings, options: IExpoOption
             ...process.env,
             EXPO_PUBLIC_API_URL: `http://${hostname}:${apiPort}`,
             REACT_NATIVE_PACKAGER_HOSTNAME: hostname,
+            // There is no service worker here, so a screen opens offline only if it is in the first bundle.
+            EXPO_NO_METRO_LAZY: '1',
             // The project uses none of Expo's hosted services.
             EXPO_OFFLINE: '1',
             EXPO_NO_TELEMETRY: '1',

@@ -1,4 +1,4 @@
-// Generates the service worker that precaches the whole browser app, and names it in index.html.
+// Generates the service worker that precaches the browser app, and names it in index.html.
 
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -25,9 +25,12 @@ export async function addServiceWorker(webDirectory: string): Promise<void> {
         globDirectory: webDirectory,
         globPatterns: ['**/*'],
         // Replaces the default, which would omit the fonts and images that Metro writes to assets/node_modules.
-        globIgnores: ['metadata.json', '**/LICENSE*'],
+        globIgnores: ['metadata.json', '**/LICENSE*', 'pdfjs/cmaps/*'],
         maximumFileSizeToCacheInBytes: MAX_PRECACHED_FILE_BYTES,
         dontCacheBustURLsMatching: CONTENT_HASH_PATTERN,
+        // Only PDFs in some Chinese, Japanese and Korean encodings use a character map. Workbox precaches one file
+        // at a time, so the 168 maps would more than triple the number of requests before the app works offline.
+        runtimeCaching: [{ urlPattern: /\/pdfjs\/cmaps\/[\w-]+\.bcmap$/, handler: 'CacheFirst' }],
         navigateFallback: '/index.html',
         navigateFallbackDenylist: [API_PATH_PATTERN],
         // The first version controls the open page at once. A later one waits until the clinician accepts it.
