@@ -3,6 +3,7 @@
 import { getAgenda, type IAgenda } from '@/domain/home/agenda';
 import { getCaseload, type ICaseload } from '@/domain/home/caseload';
 import { getPatientSummary, type IPatientSummary } from '@/domain/home/patientSummary';
+import { needsTeachingAgain } from '@/domain/teachBack/points';
 import { useRecordQuery } from '@/hooks/records/useRecordQuery';
 import { useStoreSnapshot } from '@/hooks/records/useStoreSnapshot';
 import { useNow, useToday } from '@/hooks/ui/useNow';
@@ -24,4 +25,8 @@ export function useAgenda(): IAgenda {
 export function usePatientSummary(patientId: string): IPatientSummary {
     const today = useToday();
     return useStoreSnapshot((store) => getPatientSummary(patientId, store, today));
+}
+
+export function useNeedsTeachingAgain(patientId: string): boolean {
+    return useStoreSnapshot((store) => needsTeachingAgain(patientId, store));
 }

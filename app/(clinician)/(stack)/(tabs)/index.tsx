@@ -1,11 +1,3 @@
 // The Home tab.
 
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { TabPage } from '@/components/shell/TabPage';
-
-export default function HomeRoute(): ReactNode {
-    const { t } = useTranslation('shell');
-    return <TabPage title={t('destinations.home')}>{null}</TabPage>;
-}
+export { HomeScreen as default } from '@/components/home/HomeScreen';

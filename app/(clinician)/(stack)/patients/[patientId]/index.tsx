@@ -1,0 +1,3 @@
+// A patient's Profile.
+
+export { ProfileRouteScreen as default } from '@/components/profile/ProfilePage';

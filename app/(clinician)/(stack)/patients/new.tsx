@@ -1,0 +1,3 @@
+// The form that adds a patient.
+
+export { AddPatientScreen as default } from '@/components/patients/AddPatientScreen';

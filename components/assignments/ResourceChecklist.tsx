@@ -1,0 +1,68 @@
+// A searchable list of the library's resources, grouped by disorder, from which several are ticked.
+
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { EmptyNote } from '@/components/feedback/EmptyNote';
+import { AppText } from '@/components/ui/AppText';
+import { Checkbox } from '@/components/ui/fields/Checkbox';
+import { SearchField } from '@/components/ui/fields/SearchField';
+import { ResourceFormatIcon } from '@/components/ui/ResourceFormat';
+import type { IAssignableResource } from '@/domain/assignments/assignableResources';
+import { getResourceFormat } from '@/domain/resources/format';
+import { searchEntries } from '@/domain/search';
+
+interface IResourceChecklistProps {
+    entries: IAssignableResource[];
+    selectedIds: string[];
+    onChange: (selectedIds: string[]) => void;
+    /** Resources to mark as already assigned. */
+    assignedIds?: string[];
+}
+
+export function ResourceChecklist({ entries, selectedIds, onChange, assignedIds }: IResourceChecklistProps): ReactNode {
+    const { t } = useTranslation(['assignments', 'common']);
+    const [query, setQuery] = useState('');
+    const matches = searchEntries(entries, query);
+
+    function renderEntry({ disorder, resource }: IAssignableResource, index: number): ReactNode {
+        const format = getResourceFormat(resource);
+        const formatLabel = t(`common:resourceFormats.${format}`);
+        const otherIds = selectedIds.filter((id) => id !== resource.id);
+        return (
+            <>
+                {matches[index - 1]?.disorder !== disorder && (
+                    <AppText variant="label" tone="accent" headingLevel={3} className="px-4 pt-3 pb-1">
+                        {disorder.name}
+                    </AppText>
+                )}
+                <Checkbox
+                    className="px-4"
+                    label={resource.title}
+                    description={assignedIds?.includes(resource.id) ? t('alreadyOpen', { formatLabel }) : formatLabel}
+                    trailing={<ResourceFormatIcon format={format} />}
+                    value={selectedIds.includes(resource.id)}
+                    onChange={(isChecked) => onChange(isChecked ? [...otherIds, resource.id] : otherIds)}
+                />
+            </>
+        );
+    }
+
+    return (
+        <View className="flex-1 gap-1">
+            <View className="gap-3 px-4">
+                <SearchField label={t('search')} value={query} onChange={setQuery} />
+                {matches.length === 0 && <EmptyNote message={t('common:fields.noMatches')} />}
+            </View>
+            <FlashList
+                data={matches}
+                keyExtractor={({ resource }) => resource.id}
+                renderItem={({ item, index }) => <View>{renderEntry(item, index)}</View>}
+                keyboardShouldPersistTaps="handled"
+                maintainVisibleContentPosition={{ disabled: true }}
+            />
+        </View>
+    );
+}

@@ -1,0 +1,98 @@
+// The fields that identify a patient, shared by the add form and the Details sheet.
+
+import type { ReactNode } from 'react';
+import type { Control, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { FormChoiceGroup, FormDateField, FormTextField } from '@/components/ui/form/FormFields';
+import { LANGUAGES } from '@/domain/languages';
+import type { TRecord } from '@/domain/tables';
+import { findBirthDateIssue, patients, SEXES } from '@/domain/tables/patientTables';
+import { useAppForm } from '@/hooks/forms/useAppForm';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+import { useToday } from '@/hooks/ui/useNow';
+
+const detailsSchema = z.object(patients.fields).pick({
+    firstName: true,
+    lastName: true,
+    dob: true,
+    sex: true,
+    phone: true,
+    preferredLanguage: true,
+    notes: true,
+});
+
+type TDetailsInput = z.input<typeof detailsSchema>;
+
+export type TPatientDetails = z.output<typeof detailsSchema>;
+
+export function usePatientDetailsForm(
+    patient?: TRecord<'patients'>,
+): UseFormReturn<TDetailsInput, unknown, TPatientDetails> {
+    const today = useToday();
+    const preferredLanguage = useLanguage();
+    return useAppForm({
+        schema: detailsSchema,
+        defaultValues: patient ?? {
+            firstName: '',
+            lastName: '',
+            dob: null,
+            sex: 'unstated',
+            phone: null,
+            preferredLanguage,
+            notes: '',
+        },
+        findIssue: (values) => findBirthDateIssue(values, { today }),
+    });
+}
+
+export function PatientDetailsFields({
+    control,
+}: {
+    control: Control<TDetailsInput, unknown, TPatientDetails>;
+}): ReactNode {
+    const { t } = useTranslation(['patients', 'common']);
+    const today = useToday();
+    return (
+        <>
+            {(['firstName', 'lastName'] as const).map((name) => (
+                <FormTextField
+                    key={name}
+                    control={control}
+                    name={name}
+                    label={t(`fields.${name}`)}
+                    autoCapitalize="words"
+                    autoComplete="off"
+                    autoCorrect={false}
+                />
+            ))}
+            <FormDateField control={control} name="dob" label={t('fields.dob')} maxDate={today} />
+            <FormChoiceGroup
+                control={control}
+                name="sex"
+                label={t('fields.sex')}
+                variant="chips"
+                options={SEXES.map((value) => ({ value, label: t(`sexes.${value}`) }))}
+            />
+            <FormTextField
+                control={control}
+                name="phone"
+                label={t('fields.phone')}
+                inputMode="tel"
+                autoComplete="off"
+                isOptional
+                isNullable
+            />
+            <FormChoiceGroup
+                control={control}
+                name="preferredLanguage"
+                label={t('fields.preferredLanguage')}
+                hint={t('hints.preferredLanguage')}
+                variant="segmented"
+                options={LANGUAGES.map((value) => ({ value, label: t(`common:languages.${value}`) }))}
+            />
+            <FormTextField control={control} name="notes" label={t('fields.notes')} isOptional multiline />
+        </>
+    );
+}

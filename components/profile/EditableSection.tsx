@@ -1,0 +1,42 @@
+// A Profile section that shows a record's values in a card, and edits them in a sheet.
+
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
+
+interface IEditableSectionProps<TValue> {
+    title: string;
+    editLabel: string;
+    record: TValue;
+    /** `original` is `record` as it was when Edit was pressed, so a value that syncs meanwhile is not overwritten. */
+    renderSheet: (props: { original: TValue; onClose: () => void }) => ReactNode;
+    children: ReactNode;
+}
+
+export function EditableSection<TValue>({
+    title,
+    editLabel,
+    record,
+    renderSheet,
+    children,
+}: IEditableSectionProps<TValue>): ReactNode {
+    const { t } = useTranslation();
+    const [editing, setEditing] = useState<{ original: TValue } | null>(null);
+    return (
+        <Section
+            title={title}
+            action={{
+                label: t('actions.edit'),
+                accessibilityLabel: editLabel,
+                icon: Pencil,
+                onPress: () => setEditing({ original: record }),
+            }}
+        >
+            <Card>{children}</Card>
+            {editing && renderSheet({ original: editing.original, onClose: () => setEditing(null) })}
+        </Section>
+    );
+}

@@ -1,0 +1,59 @@
+// The body of a Profile: its header, then its sections in one column or, where they fit, two.
+
+import { memo, useDeferredValue, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppointmentsSection } from '@/components/appointments/AppointmentsSection';
+import { AssignmentsSection } from '@/components/assignments/AssignmentsSection';
+import { DetailsSection } from '@/components/profile/DetailsSection';
+import { DisordersSection } from '@/components/profile/DisordersSection';
+import { HealthRecordSection } from '@/components/profile/HealthRecordSection';
+import { HistorySection } from '@/components/profile/HistorySection';
+import { PatientModeSection } from '@/components/profile/PatientModeSection';
+import type { IPatientIdProps, IPatientProps } from '@/components/profile/profile.types';
+import { ProfileHeader } from '@/components/profile/ProfileHeader';
+import { TreatmentPlanSection } from '@/components/profile/TreatmentPlanSection';
+import { ConflictList } from '@/components/sync/ConflictList';
+import { UnderstandingSection } from '@/components/teach-back/UnderstandingSection';
+
+const COLUMN_CLASSES = 'max-w-full shrink grow basis-[400px] gap-6';
+
+const CareSections = memo(function CareSections({ patientId }: IPatientIdProps): ReactNode {
+    return (
+        <View className={COLUMN_CLASSES}>
+            <DisordersSection patientId={patientId} />
+            <AssignmentsSection patientId={patientId} />
+            <UnderstandingSection patientId={patientId} />
+            <AppointmentsSection patientId={patientId} />
+        </View>
+    );
+});
+
+function RecordSections({ patient }: IPatientProps): ReactNode {
+    return (
+        <View className={COLUMN_CLASSES}>
+            <TreatmentPlanSection patientId={patient.id} />
+            <HealthRecordSection patient={patient} />
+            <DetailsSection patient={patient} />
+            <PatientModeSection patient={patient} />
+            <HistorySection patientId={patient.id} />
+        </View>
+    );
+}
+
+export const ProfileContent = memo(function ProfileContent({ patient }: IPatientProps): ReactNode {
+    // The header paints in the tap's own render, and the sections follow in an interruptible one.
+    const areSectionsMounted = useDeferredValue(true, false);
+    return (
+        <>
+            <ProfileHeader patient={patient} />
+            <ConflictList rootId={patient.id} />
+            {areSectionsMounted && (
+                <View className="flex-row flex-wrap gap-6">
+                    <CareSections patientId={patient.id} />
+                    <RecordSections patient={patient} />
+                </View>
+            )}
+        </>
+    );
+});

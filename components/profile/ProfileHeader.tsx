@@ -1,0 +1,57 @@
+// Who the patient is, their allergies, and the Profile's main action.
+
+import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { IPatientProps } from '@/components/profile/profile.types';
+import { SyncStateIcon } from '@/components/sync/SyncStateIcon';
+import { AppText } from '@/components/ui/AppText';
+import { Avatar } from '@/components/ui/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { formatPatientName } from '@/domain/patients/name';
+import { useStartPatientMode } from '@/hooks/patientMode/useStartPatientMode';
+import { useBirthDateText } from '@/hooks/patients/useBirthDateText';
+
+export function ProfileHeader({ patient }: IPatientProps): ReactNode {
+    const { t } = useTranslation('patients');
+    const getBirthDateText = useBirthDateText();
+    const startPatientMode = useStartPatientMode();
+    const name = formatPatientName(patient);
+    const allergies = patient.allergies.trim();
+    return (
+        <Card className="flex-row flex-wrap items-center gap-4">
+            <View className="max-w-full shrink grow-[100] basis-72 gap-3">
+                <View className="flex-row items-center gap-4">
+                    <Avatar name={name} size="lg" />
+                    <View className="flex-1 gap-0.5">
+                        <AppText variant="title" headingLevel={2}>
+                            {name}
+                        </AppText>
+                        <AppText variant="small" tone="muted">
+                            {getBirthDateText(patient.dob)}
+                        </AppText>
+                    </View>
+                </View>
+                <View className="flex-row flex-wrap gap-2">
+                    {allergies ? (
+                        <Badge tone="warning" icon={TriangleAlert} label={t('header.allergies', { allergies })} />
+                    ) : (
+                        <Badge label={t('header.noAllergies')} />
+                    )}
+                    <SyncStateIcon rootId={patient.id} hasLabel />
+                </View>
+            </View>
+            <Button
+                icon={TabletSmartphone}
+                label={t('startPatientMode')}
+                className="grow"
+                onPress={() => startPatientMode(patient.id)}
+            />
+        </Card>
+    );
+}

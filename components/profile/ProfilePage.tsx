@@ -1,0 +1,50 @@
+// A patient's Profile as a page of its own, or as the detail beside the Client list.
+
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NotFoundPage } from '@/components/feedback/NotFoundPage';
+import { PatientsLoadingState } from '@/components/patients/PatientsLoadingState';
+import type { IPatientProps } from '@/components/profile/profile.types';
+import { ProfileContent } from '@/components/profile/ProfileContent';
+import { ProfileMenu } from '@/components/profile/ProfileMenu';
+import { Page } from '@/components/ui/layout/Page';
+import { usePatient, useRememberPatient } from '@/hooks/patients/usePatient';
+import { useIsTierComplete } from '@/hooks/records/useIsTierComplete';
+import { useGoBack } from '@/hooks/ui/useGoBack';
+
+export function ProfilePage({ patient, onDeleted }: IPatientProps & { onDeleted?: () => void }): ReactNode {
+    const { t } = useTranslation('shell');
+    useRememberPatient(patient.id);
+    return (
+        <Page
+            title={t('destinations.profile')}
+            backHref="/"
+            width="wide"
+            actions={<ProfileMenu patient={patient} onDeleted={onDeleted} />}
+        >
+            <ProfileContent patient={patient} />
+        </Page>
+    );
+}
+
+export function ProfileRouteScreen(): ReactNode {
+    const { t } = useTranslation(['patients', 'shell']);
+    const { patientId } = useLocalSearchParams<{ patientId: string }>();
+    const patient = usePatient(patientId);
+    const isLoaded = useIsTierComplete('summary');
+    const goBack = useGoBack('/clients');
+
+    if (patient) {
+        return <ProfilePage key={patient.id} patient={patient} onDeleted={goBack} />;
+    }
+    if (isLoaded) {
+        return <NotFoundPage title={t('missing.title')} message={t('missing.message')} />;
+    }
+    return (
+        <Page title={t('shell:destinations.profile')} backHref="/">
+            <PatientsLoadingState />
+        </Page>
+    );
+}
