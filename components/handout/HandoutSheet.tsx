@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/fields/Checkbox';
 import { Sheet } from '@/components/ui/overlay/Sheet';
-import { getFullHandout, type IHandout, type IHandoutResource } from '@/domain/handout/handout';
+import { getFullHandout, isHandoutEmpty, type IHandout, type IHandoutResource } from '@/domain/handout/handout';
 import { localizeRecord } from '@/domain/resources/content';
 import { getLanguageFallback } from '@/domain/resources/languageFallback';
 import { useHandoutPrint } from '@/hooks/printing/useHandoutPrint';
