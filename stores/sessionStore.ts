@@ -158,8 +158,7 @@ export class SessionStore {
         return this.runInOrder(async () => {
             try {
                 await transition();
-            } catch (error) {
-                console.error('Session transition failed.', error);
+            } catch {
                 await this.unloadSession('failed');
             }
         });

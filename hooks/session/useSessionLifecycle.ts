@@ -1,4 +1,4 @@
-// Starts the session at launch, and keeps the account and ended sessions in step with the server.
+// Starts the session at launch, and synchronizes the account and ended sessions with the server.
 
 import { useEffect } from 'react';
 
@@ -23,9 +23,8 @@ export function useSessionLifecycle(): void {
         }
         function contactServer(): void {
             void account.syncAccount();
-            sessionStore
-                .settleEndedSessions()
-                .catch((error: unknown) => console.error('settleEndedSessions failed.', error));
+            // An ended session stays listed until it is settled, so the next call retries after a failure.
+            sessionStore.settleEndedSessions().catch(() => undefined);
         }
         contactServer();
         return appState.subscribe((isForeground) => {

@@ -1,5 +1,5 @@
-// Sessions that have ended on this device, kept while the server still has something to learn or to tell:
-// a sign-out that has not reached it, or the removal of an account whose queued edits are still here.
+// The tokens of sessions that have ended on this device. A token is kept until the server has revoked it, and while
+// its clinician's queued edits are stored here, since only that token can detect the removal of the account.
 
 import type { AxiosInstance } from 'axios';
 

@@ -173,8 +173,7 @@ describe('signing out', () => {
         assert.deepEqual([device.storage.values.size, device.ciphersByKeyId.size], [0, 0]);
     });
 
-    test('resumes its removal after a crash', async (context) => {
-        context.mock.method(console, 'error', () => {});
+    test('resumes its removal after a crash', async () => {
         device.storage.remainingWriteCount = 1;
         await device.services.sessionStore.endSession('signed_out');
         assert.equal(device.state.status, 'failed');
