@@ -38,7 +38,7 @@ function TitledList<TItem>({ title, items, renderItem }: ITitledListProps<TItem>
             <AppText variant="label" tone="muted" headingLevel={3} className="-mb-1">
                 {title}
             </AppText>
-            <CappedList items={items} container={ListCard} renderItem={renderItem} />
+            <CappedList items={items} initialCount={3} container={ListCard} renderItem={renderItem} />
         </>
     );
 }

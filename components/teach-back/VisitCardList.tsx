@@ -20,6 +20,7 @@ export function VisitCardList(): ReactNode {
         <Section title={t('cards.title')}>
             <CappedList
                 items={overviews}
+                initialCount={3}
                 container={ListCard}
                 renderItem={(overview) => <VisitRow key={overview.visit.id} overview={overview} hasPatientName />}
             />

@@ -1,19 +1,18 @@
 // Adds a patient's results, appointments, assessments and plan to a seed, each with its history event at `seed.now`.
 
+import { randomUUID } from 'node:crypto';
+
 import type { ClinicSeed } from '@/dev/seed/clinicSeed';
-import { buildAssignmentCompletion } from '@/domain/assignments/progress';
+import { buildQuizSave, createQuizAttempt } from '@/domain/activities/quizAttempt';
 import { toCalendarDate } from '@/domain/dates';
 import { buildHistoryEvent, type IHistoryEventInput } from '@/domain/history';
 import { deriveId } from '@/domain/ids';
+import { DEFAULT_LANGUAGE } from '@/domain/languages';
 import { getResourceContent } from '@/domain/resources/content';
 import type { TFieldsInput, TRecord, TTableName } from '@/domain/tables';
-import { questionSnapshotSchema } from '@/domain/tables/libraryTables';
+import { buildVisitDismissal, buildVisitEnd, buildVisitStart } from '@/domain/teachBack/visits';
 
 type TPatientFields<TName extends TTableName> = Omit<TFieldsInput<TName>, 'patientId'>;
-
-function sumPoints(questions: TRecord<'questions'>[]): number {
-    return questions.reduce((total, { points }) => total + points, 0);
-}
 
 function addHistoryEvent(
     seed: ClinicSeed,
@@ -24,36 +23,22 @@ function addHistoryEvent(
     seed.applyBuilder((input, context) => [buildHistoryEvent(input, context)], event);
 }
 
-/** Completes `assignment` with the first `correctCount` questions answered correctly, and the rest incorrectly. */
+/** Adds a visit in which the first `correctCount` questions are answered correctly, and the rest incorrectly. */
 export function addQuizAttempt(
     seed: ClinicSeed,
     assignment: TRecord<'assignments'>,
     correctCount: number,
 ): TRecord<'activityResults'> {
-    const resource = seed.getRecord('resources', assignment.resourceId);
-    const { questions } = getResourceContent(resource, seed.records);
-    const points = sumPoints(questions.slice(0, correctCount));
-    const scorePct = Math.round((100 * points) / sumPoints(questions));
-    const result = seed.addRecord('activityResults', {
-        assignmentId: assignment.id,
-        title: resource.title,
-        passMarkPct: resource.passMarkPct,
-        questions: questions.map((question) => questionSnapshotSchema.parse(question)),
-        answers: questions.map(({ correctIndex, options }, index) =>
-            index < correctCount ? correctIndex : (correctIndex + 1) % options.length,
-        ),
-        points,
-        scorePct,
-        passed: scorePct >= (resource.passMarkPct ?? 0),
-        finishedAt: seed.now.toISOString(),
-    });
-    seed.applyBuilder(buildAssignmentCompletion, {
-        assignment: seed.getRecord('assignments', assignment.id),
-        resource,
-        attemptId: result.id,
-        scorePct,
-    });
-    return result;
+    const content = getResourceContent(seed.getRecord('resources', assignment.resourceId), seed.records);
+    const answers = content.questions.map(({ correctIndex, options }, index) =>
+        index < correctCount ? correctIndex : (correctIndex + 1) % options.length,
+    );
+    const attempt = { ...createQuizAttempt(content, randomUUID()), answers };
+    const [{ id: visitId }] = seed.applyBuilder(buildVisitStart, assignment.patientId);
+    seed.applyBuilder(buildQuizSave, { assignmentId: assignment.id, visitId, attempt, language: DEFAULT_LANGUAGE });
+    seed.applyBuilder(buildVisitEnd, visitId);
+    seed.applyBuilder(buildVisitDismissal, visitId);
+    return seed.getRecord('activityResults', attempt.id);
 }
 
 export function addAppointment(

@@ -2,13 +2,12 @@
 
 import { buildHistoryCorrections } from '@/domain/history';
 import { buildUpdate, type IChange, type IChangeContext, type IRecordReader } from '@/domain/records';
+import { compareAscending } from '@/domain/sorting';
 import type { TRecord } from '@/domain/tables';
 
 export type TResult = TRecord<'activityResults'>;
 
-export function compareByFinishTime(first: TResult, second: TResult): number {
-    return Date.parse(first.finishedAt) - Date.parse(second.finishedAt);
-}
+export const compareByFinishTime = compareAscending((result: TResult) => result.finishedAt);
 
 export function isValidResult(result: TResult): boolean {
     return !result.enteredInError;

@@ -1,5 +1,7 @@
 // What a patient's take-home handout can hold: articles, exercises, goals and the next appointment.
 
+import { selectUpcoming } from '@/domain/appointments/schedule';
+import { getTreatmentPlan } from '@/domain/patients/treatmentPlan';
 import type { IRecordReader } from '@/domain/records';
 import { getResourceContent, type IResourceContent } from '@/domain/resources/content';
 import { getResourceFormat } from '@/domain/resources/format';
@@ -53,18 +55,11 @@ export function getFullHandout(patientId: string, now: Date, records: IRecordRea
     if (!patient) {
         return undefined;
     }
-    const [nextAppointment] = records
-        .listByRoot('appointments', patientId)
-        .filter(({ status, startsAt }) => status === 'scheduled' && startsAt > now.toISOString())
-        .sort((first, second) => first.startsAt.localeCompare(second.startsAt));
-    const [plan] = records
-        .listByRoot('treatmentPlans', patientId)
-        .sort((first, second) => second.updatedAt.localeCompare(first.updatedAt));
     return {
         patient,
         resources: listHandoutResources(patientId, records),
-        goals: plan?.goals.trim() ?? '',
-        nextAppointment,
+        goals: getTreatmentPlan(patientId, records)?.goals.trim() ?? '',
+        nextAppointment: selectUpcoming(records.listByRoot('appointments', patientId), now)[0],
     };
 }
 

@@ -5,6 +5,7 @@ import type { IRecordReader } from '@/domain/records';
 import { getResourceContent, type IResourceContent } from '@/domain/resources/content';
 import { getResourceFormat, type TResourceFormat } from '@/domain/resources/format';
 import { findLiveResource } from '@/domain/resources/liveResource';
+import { compareDescending } from '@/domain/sorting';
 import type { TRecord } from '@/domain/tables';
 
 export interface IPatientTask {
@@ -42,9 +43,7 @@ function compareOpenTasks(first: IPatientTask, second: IPatientTask): number {
     );
 }
 
-function compareCompletedTasks(first: IPatientTask, second: IPatientTask): number {
-    return (second.assignment.completedAt ?? '').localeCompare(first.assignment.completedAt ?? '');
-}
+const compareCompletedTasks = compareDescending((task: IPatientTask) => task.assignment.completedAt ?? '');
 
 function listAvailableTasks({ patientId, today }: ITaskFilter, records: IRecordReader): IPatientTask[] {
     if (records.getRecord('patients', patientId)?.deleted) {

@@ -2,6 +2,7 @@
 
 import { deriveId } from '@/domain/ids';
 import { buildCreateIfAbsent, buildUpdate, type IChange, type IChangeContext } from '@/domain/records';
+import { compareAscending } from '@/domain/sorting';
 import type { TFields } from '@/domain/tables';
 import { questionSnapshotSchema, type TQuestionSnapshot } from '@/domain/tables/libraryTables';
 import { listOpenPoints, type IOpenPoint, type TPoint } from '@/domain/teachBack/points';
@@ -88,8 +89,8 @@ export function buildReviewAnswers(
 function findLastLearner({ patientId, visitId }: TPoint, { records }: IChangeContext): TLearner | null | undefined {
     return records
         .listByRoot('teachBackPoints', patientId)
-        .filter((point) => point.visitId === visitId && point.recordedAt !== null)
-        .sort((first, second) => Date.parse(first.recordedAt!) - Date.parse(second.recordedAt!))
+        .filter((point) => point.visitId === visitId)
+        .sort(compareAscending((point) => point.recordedAt ?? ''))
         .at(-1)?.learner;
 }
 

@@ -3,6 +3,7 @@
 import { isValidResult, listResults, type TResult } from '@/domain/activities/results';
 import type { IRecordReader } from '@/domain/records';
 import { getResourceFormat } from '@/domain/resources/format';
+import { compareDescending } from '@/domain/sorting';
 import type { TRecord } from '@/domain/tables';
 import { isAnsweredCorrectly, selectLatestPoints, type TPoint } from '@/domain/teachBack/points';
 
@@ -50,19 +51,17 @@ function listVisitPoints(visit: TVisit, records: IRecordReader): TPoint[] {
 
 /** Newest first, without the visits in which nothing was finished or answered. */
 function toOverviews(visits: TVisit[], records: IRecordReader): IVisitOverview[] {
-    return visits
-        .sort((first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt))
-        .flatMap((visit) => {
-            const patient = records.getRecord('patients', visit.patientId);
-            const points = listVisitPoints(visit, records);
-            const finishedCount = visit.completedAssignmentIds.length;
-            if (!patient || finishedCount + points.length === 0) {
-                return [];
-            }
-            const missedCount = points.filter((point) => !isAnsweredCorrectly(point)).length;
-            const reviewedCount = points.filter((point) => point.isReview).length;
-            return [{ visit, patient, finishedCount, missedCount, reviewedCount }];
-        });
+    return visits.sort(compareDescending((visit) => visit.startedAt)).flatMap((visit) => {
+        const patient = records.getRecord('patients', visit.patientId);
+        const points = listVisitPoints(visit, records);
+        const finishedCount = visit.completedAssignmentIds.length;
+        if (!patient || finishedCount + points.length === 0) {
+            return [];
+        }
+        const missedCount = points.filter((point) => !isAnsweredCorrectly(point)).length;
+        const reviewedCount = points.filter((point) => point.isReview).length;
+        return [{ visit, patient, finishedCount, missedCount, reviewedCount }];
+    });
 }
 
 export function listUnreviewedVisits(records: IRecordReader): IVisitOverview[] {

@@ -37,10 +37,10 @@ function renderAppointment(
     { startsAt, purpose }: TRecord<'appointments'>,
     { t, formatters }: IHandoutContext,
 ): SafeHtml {
-    const startText = `${formatters.formatWeekdayDate(startsAt)} · ${formatters.formatTime(startsAt)}`;
+    const startLines = html`${formatters.formatWeekdayDate(startsAt)}<br />${formatters.formatTime(startsAt)}`;
     return renderPanel(
         t('handout.appointment'),
-        html`<p><strong>${startText}</strong></p>
+        html`<p><strong>${startLines}</strong></p>
             ${renderParagraphs(purpose)}`,
     );
 }
@@ -108,7 +108,6 @@ export async function renderHandoutPage(handout: IHandout, context: IHandoutCont
         details: [clinicianName, formatters.formatLongDate(now)],
         body: html`<div class="columns">${panels}</div>
             ${sections}`,
-        footer: t('handout.footer'),
         css: createHandoutCss(patient.textSize),
     });
 }

@@ -22,9 +22,9 @@ html { font-size: ${FONT_SIZE_POINTS[textSize]}pt; }
 .exercise { break-inside: avoid; }
 .exercise table { margin-bottom: 0.5rem; }
 .exercise td { padding-top: 0.45rem; padding-bottom: 0.45rem; }
-.exercise th { color: ${muted}; font-size: 9pt; white-space: nowrap; }
+.exercise th { color: ${muted}; font-size: 9pt; font-weight: 400; white-space: nowrap; }
 .exercise .number { width: 1.6rem; color: ${accent}; font-weight: 700; vertical-align: top; white-space: nowrap; }
-.exercise .day { width: 31pt; min-width: 31pt; padding-right: 0; text-align: center; }
+.exercise .day { width: 34pt; min-width: 34pt; padding-right: 0; text-align: center; }
 .tick-box { width: 17pt; height: 17pt; margin: auto; border: 1.2pt solid ${muted}; border-radius: 3pt; }
 `;
 }
