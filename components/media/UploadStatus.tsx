@@ -22,6 +22,7 @@ export function UploadStatus({ mediaUrl }: { mediaUrl: string }): ReactNode {
     }
 
     const { status, progressPct, errorCode } = upload;
+    const canRetry = status === 'paused' || (status === 'refused' && errorCode !== 'unsupported_media_type');
     const statusText = t(`upload.statuses.${status}`, { percent: formatPercent(progressPct) });
     return (
         <View className="gap-2">
@@ -39,7 +40,7 @@ export function UploadStatus({ mediaUrl }: { mediaUrl: string }): ReactNode {
                     className="self-start"
                 />
             )}
-            {(status === 'paused' || status === 'refused') && (
+            {canRetry && (
                 <Button
                     label={t('upload.retry')}
                     variant="outline"
