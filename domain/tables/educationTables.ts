@@ -37,6 +37,8 @@ const progressStateSchema = z.object({
     tickedStepIds: z.array(idField).max(MAX_ITEM_COUNT).optional(),
     /** The option indexes of an unfinished quiz or questionnaire. Null is a skipped item. */
     answers: z.array(indexField.nullable()).max(MAX_ITEM_COUNT).optional(),
+    /** For each answer of a quiz, identifies its question as it stood when answered. */
+    questionKeys: z.array(idField).max(MAX_ITEM_COUNT).optional(),
     /** Identifies the unfinished attempt, and becomes the id of its result. */
     attemptId: idField.optional(),
     /** Identifies the file or questions that the other keys refer to. They are void once it changes. */
