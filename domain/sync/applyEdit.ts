@@ -4,12 +4,12 @@ import type { IEdit } from '@/domain/api/sync';
 import { getLatestCalendarDate } from '@/domain/dates';
 import type { ConflictRecorder } from '@/domain/sync/conflictRecorder';
 import { enforceDeleteGuard } from '@/domain/sync/deleteGuard';
-import { createReferenceError, EditError } from '@/domain/sync/editError';
+import { createFieldError, createReferenceError, EditError } from '@/domain/sync/editError';
 import { getDefaultFields, validateCreate, validateUpdate } from '@/domain/sync/editValidation';
 import { combineFields, listFieldGroups } from '@/domain/sync/fieldGroups';
 import { createVersion, orderAfterBase, setFieldVersions, type IPushContext } from '@/domain/sync/fieldVersions';
 import { mergeEdit } from '@/domain/sync/mergeEdit';
-import { listReferencedKeys } from '@/domain/sync/tableGraph';
+import { ERASABLE_TABLES, listReferencedKeys } from '@/domain/sync/tableGraph';
 import type { ISyncedRow, WorkingSet } from '@/domain/sync/workingSet';
 import { getTable } from '@/domain/tables';
 
@@ -37,10 +37,16 @@ function isDropped(edit: IEdit, rows: WorkingSet): boolean {
     );
 }
 
-function validateReferences({ table, fields }: IEdit, rows: WorkingSet): void {
-    const missingKey = listReferencedKeys(table, fields).find((key) => !rows.getRow(key));
-    if (missingKey) {
-        throw createReferenceError(missingKey);
+function validateReferences({ table, fields }: IEdit, rootId: string, rows: WorkingSet): void {
+    for (const key of listReferencedKeys(table, fields)) {
+        const referencedRow = rows.getRow(key);
+        if (!referencedRow) {
+            throw createReferenceError(key);
+        }
+        // A reference to a record of another patient would block that patient's erasure.
+        if (referencedRow.record.rootId !== rootId && ERASABLE_TABLES.includes(key.table)) {
+            throw createFieldError({ field: key.field, reason: 'invalid' });
+        }
     }
 }
 
@@ -60,13 +66,14 @@ function createRow(edit: IEdit, state: IPushState): IAppliedEdit {
         throw new EditError('record_missing', `"base" is not null, but "${table}" has no record with this id.`);
     }
     validateCreate(table, fields, { today: getLatestCalendarDate(now) });
-    validateReferences(edit, rows);
+    const rootId = getRootId(edit, rows);
+    validateReferences(edit, rootId, rows);
 
     const version = createVersion(edit, rows.issueStamp(), state.sentAt, state);
     const record = combineFields<ISyncedRow['record']>(getDefaultFields(table), fields, {
         id,
         ownerId,
-        rootId: getRootId(edit, rows),
+        rootId,
         updatedAt: new Date(version.timeMs).toISOString(),
         deleted: fields.deleted === true,
         stamp: version.stamp,
@@ -79,7 +86,7 @@ function createRow(edit: IEdit, state: IPushState): IAppliedEdit {
 function updateRow(row: ISyncedRow, edit: IEdit, state: IPushState): IAppliedEdit {
     const { rows, now } = state;
     validateUpdate(row.table, row.record, edit.fields, { today: getLatestCalendarDate(now) });
-    validateReferences(edit, rows);
+    validateReferences(edit, row.record.rootId, rows);
 
     const version = orderAfterBase(createVersion(edit, rows.issueStamp(), state.sentAt, state), row.versions);
     const { winningFields, losingValues } = mergeEdit(row, edit.fields, version);

@@ -30,6 +30,8 @@ export interface ICheckpoint {
 
 export class CheckpointStore {
     private checkpoint: ICheckpoint;
+    /** Changes that must not be stored before the records that they describe. */
+    private stagedChanges: Partial<ICheckpoint> | null = null;
     private isDirty = true;
     private isFormatStored = false;
 
@@ -62,13 +64,29 @@ export class CheckpointStore {
     }
 
     get value(): Readonly<ICheckpoint> {
-        return this.checkpoint;
+        return { ...this.checkpoint, ...this.stagedChanges };
     }
 
     /** Changes the checkpoint in memory. `flush` stores it. */
     update(changes: Partial<ICheckpoint>): void {
         this.checkpoint = { ...this.checkpoint, ...changes };
         this.isDirty = true;
+    }
+
+    /** Changes `value`, but not what `flush` stores until `commitStaged` is called. */
+    stage(changes: Partial<ICheckpoint>): void {
+        this.stagedChanges = { ...this.stagedChanges, ...changes };
+    }
+
+    commitStaged(): void {
+        if (this.stagedChanges) {
+            this.update(this.stagedChanges);
+            this.discardStaged();
+        }
+    }
+
+    discardStaged(): void {
+        this.stagedChanges = null;
     }
 
     async flush(): Promise<void> {

@@ -69,14 +69,21 @@ export class EditQueue {
     constructor(private readonly values: EncryptedValues) {}
 
     async load(): Promise<void> {
-        const keys = new Set(await this.values.listKeys(QUEUE_PREFIX));
-        const { entries, unreadableKeys } = await this.values.readByPrefix<IQueuedEdit[]>(QUEUE_PREFIX);
-        const isCommitted = (key: string): boolean => !keys.has(getUncommittedKey(parseKey(key).saveNumber));
+        const [keys, { entries, unreadableKeys }] = await Promise.all([
+            this.values.listKeys(QUEUE_PREFIX),
+            this.values.readByPrefix<IQueuedEdit[]>(QUEUE_PREFIX),
+        ]);
+        const valueKeys = new Set([...entries.map(([key]) => key), ...unreadableKeys]);
+        const isCommitted = (key: string): boolean => !valueKeys.has(getUncommittedKey(parseKey(key).saveNumber));
 
-        for (const saveNumber of new Set([...keys].map((key) => parseKey(key).saveNumber))) {
+        for (const key of keys) {
+            const { saveNumber } = parseKey(key);
             this.firstSaveNumber = Math.min(this.firstSaveNumber, saveNumber);
             this.lastSaveNumber = Math.max(this.lastSaveNumber, saveNumber);
-            if (keys.has(getUncommittedKey(saveNumber))) {
+            // A key without a value has only the parts of an interrupted write.
+            if (!valueKeys.has(key)) {
+                await this.values.removeMany([key]).catch(() => undefined);
+            } else if (key === getUncommittedKey(saveNumber)) {
                 await this.rollBackSave(saveNumber);
             }
         }

@@ -31,7 +31,7 @@ export class Inbox {
         return { since, tier, lastSeen: lastSeenStamp };
     }
 
-    /** Shows the page's records at once, then stores them, and stores the cursor last. */
+    /** Shows the page's records at once. `storePages` stores them, so a root that spans pages is written once. */
     applyPage(tier: TStorageTier | undefined, page: IPullResponse): Promise<void> {
         const { core } = this;
         return core.runExclusive(async () => {
@@ -52,11 +52,13 @@ export class Inbox {
             await core.erasePatients(
                 new Set(page.changes.patientErasures?.map(({ patientId }) => patientId as string)),
             );
-            await core.flushRecords();
             this.advanceCheckpoint(tier, page);
             core.emitChanges();
-            await core.checkpoint.flush();
         });
+    }
+
+    storePages(): Promise<void> {
+        return this.core.runExclusive(() => this.core.flushRecords());
     }
 
     /** Schedules the replay of the sent log and a pull of everything. */
@@ -72,13 +74,13 @@ export class Inbox {
     private advanceCheckpoint(tier: TStorageTier | undefined, { next, more }: IPullResponse): void {
         const { checkpoint, options } = this.core;
         const { cursors, pulledTiers } = checkpoint.value;
-        checkpoint.update({ cursors: tier ? { ...cursors, [tier]: next } : { summary: next, bulk: next } });
+        checkpoint.stage({ cursors: tier ? { ...cursors, [tier]: next } : { summary: next, bulk: next } });
         if (more) {
             return;
         }
-        checkpoint.update(tier ? { pulledTiers: [...pulledTiers, tier] } : { isResyncing: false });
+        checkpoint.stage(tier ? { pulledTiers: [...pulledTiers, tier] } : { isResyncing: false });
         if (this.isCaughtUp(next)) {
-            checkpoint.update({ lastSyncedAt: options.clock.getNow().toISOString() });
+            checkpoint.stage({ lastSyncedAt: options.clock.getNow().toISOString() });
         }
     }
 }

@@ -57,12 +57,11 @@ export class Outbox {
                 }
             }
             core.checkpoint.update({ lastSeenStamp: lastStamp, nextSequence: core.getNextSequence() });
-            await core.flushRecords();
             if (Object.values(core.checkpoint.value.cursors).every((cursor) => cursor === completeSince)) {
                 const lastSyncedAt = core.options.clock.getNow().toISOString();
-                core.checkpoint.update({ cursors: { summary: lastStamp, bulk: lastStamp }, lastSyncedAt });
-                await core.checkpoint.flush();
+                core.checkpoint.stage({ cursors: { summary: lastStamp, bulk: lastStamp }, lastSyncedAt });
             }
+            await core.flushRecords();
             await core.sentLog.append(acceptedEdits, lastStamp);
             await this.markRefused(new Map(results.flatMap(({ editId, error }) => (error ? [[editId, error]] : []))));
             await core.removeEdits(acceptedEdits);

@@ -51,10 +51,10 @@ export class StoreCore {
 
     /** Loads what Home needs. It requires no write to succeed, so a full device still opens. */
     async loadSummary(): Promise<void> {
-        const [checkpointStatus, { valueCount, unreadableCount }] = await Promise.all([
+        const [checkpointStatus, , { valueCount, unreadableCount }] = await Promise.all([
             this.checkpoint.load(),
-            this.cache.loadTier('summary'),
             this.queue.load(),
+            this.cache.loadTier('summary'),
         ]);
         const { isResyncing, schemaSignature, nextSequence } = this.checkpoint.value;
         this.isCheckpointNew = checkpointStatus !== 'loaded';
@@ -152,15 +152,18 @@ export class StoreCore {
         return this.replaceEdits(new Map([...edits].map(({ editId }) => [editId, null])));
     }
 
-    /** Stores the changed records. The checkpoint goes first, so no stored record is newer than `lastSeenStamp`. */
+    /** Stores `lastSeenStamp`, the changed records and then the cursors, so that none is ahead of the one before. */
     async flushRecords(): Promise<void> {
         await this.checkpoint.flush();
         await this.cache.flush();
+        this.checkpoint.commitStaged();
+        await this.checkpoint.flush();
     }
 
     /** Starts a pull from 0, after which the records that it did not bring are removed. */
     beginResync(): void {
         const cursors = { summary: 0, bulk: 0 };
+        this.checkpoint.discardStaged();
         this.checkpoint.update({ cursors, isResyncing: true, schemaSignature: SCHEMA_SIGNATURE });
         this.cache.markAllStale();
     }

@@ -1,4 +1,4 @@
-// Pulls pages of changed records. The next page downloads while the previous one is stored.
+// Pulls pages of changed records. The next page downloads while the previous one is indexed.
 
 import type { IPullQuery, IPullResponse } from '@/domain/api/sync';
 import { MAX_PAGE_RECORD_COUNT } from '@/domain/sync/requests';
@@ -21,11 +21,15 @@ export class Puller {
         const query = inbox.getNextQuery();
         const { tier } = query;
         let page = await this.fetchPage(query, signal);
-        while (page.more && outbox.listSendableEdits().length === 0) {
-            const nextQuery = { tier, since: page.next, lastSeen: page.lastStamp };
-            [page] = await Promise.all([this.fetchPage(nextQuery, signal), inbox.applyPage(tier, page)]);
+        try {
+            while (page.more && outbox.listSendableEdits().length === 0) {
+                const nextQuery = { tier, since: page.next, lastSeen: page.lastStamp };
+                [page] = await Promise.all([this.fetchPage(nextQuery, signal), inbox.applyPage(tier, page)]);
+            }
+            await inbox.applyPage(tier, page);
+        } finally {
+            await inbox.storePages();
         }
-        await inbox.applyPage(tier, page);
     }
 
     private async fetchPage(query: IPullQuery, signal: AbortSignal): Promise<IPullResponse> {

@@ -70,3 +70,18 @@ test("an erasure that names a disorder's id removes none of its records", async 
 
     assert.deepEqual(await client.pullTable('disorders'), [disorder]);
 });
+
+test("a record cannot refer to another patient's record, which an erasure could then not remove", async () => {
+    const [client] = await createClients();
+    const [patient, otherPatient] = [await client.createRecord('patients'), await client.createRecord('patients')];
+    const resource = await client.createRecord('resources', {
+        disorderId: (await client.createRecord('disorders')).id,
+    });
+    const assignment = await client.createRecord('assignments', { patientId: patient.id, resourceId: resource.id });
+
+    const [{ error }] = await client.pushEdits([
+        buildCreateEdit('assessments', { patientId: otherPatient.id, assignmentId: assignment.id }),
+    ]);
+
+    assert.deepEqual(error.issue, { field: 'assignmentId', reason: 'invalid' });
+});

@@ -64,7 +64,7 @@ export class SteppedSync {
             this.reportPause = resolve;
             proceed();
         });
-        // A page is stored while the next one is requested. Storage is in memory, so one turn of the event loop is enough.
+        // A page is applied while the next one is requested, and that takes one turn of the event loop.
         await new Promise(setImmediate);
         if (!this.device.engine.getStatus().isSyncing) {
             this.resume = null;

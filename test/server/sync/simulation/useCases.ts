@@ -5,6 +5,7 @@ import { buildAssignmentCompletion, buildAssignmentStart } from '@/domain/assign
 import { toCalendarDate } from '@/domain/dates';
 import { deriveId } from '@/domain/ids';
 import { buildCreate, buildUpdate, type IChange, type IChangeContext } from '@/domain/records';
+import { ERASABLE_TABLES } from '@/domain/sync/tableGraph';
 import { getTable, TABLE_NAMES, type TTableName } from '@/domain/tables';
 import { buildTestCreate } from '@/test/support/recordBuilders';
 
@@ -89,8 +90,16 @@ function createRecord(table: TTableName, context: IUseCaseContext) {
     const referenceIds = Object.fromEntries(
         [parent ?? [], references].flat().map((key) => [key.field, pickRecord(key.table, context)?.id]),
     );
+    const refersToOtherPatient = references.some(
+        (key) =>
+            ERASABLE_TABLES.includes(key.table) && pickRecord(key.table, context)?.rootId !== referenceIds.patientId,
+    );
     const id = table === 'treatmentPlans' ? deriveId(table, referenceIds.patientId) : context.createId();
-    if (Object.values(referenceIds).includes(undefined) || context.records.getRecord(table, id)) {
+    if (
+        refersToOtherPatient ||
+        Object.values(referenceIds).includes(undefined) ||
+        context.records.getRecord(table, id)
+    ) {
         return [];
     }
     return [buildTestCreate(table, { id, ...referenceIds, ...buildEditedFields(table, context) })];
