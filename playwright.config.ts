@@ -2,8 +2,8 @@
 
 import { defineConfig } from '@playwright/test';
 
-import { getChromiumLaunchOptions } from '@/scripts/chromium';
-import { loadEnvFile } from '@/scripts/loadEnvFile';
+import { getChromiumLaunchOptions } from './scripts/chromium';
+import { loadEnvFile } from './scripts/loadEnvFile';
 
 loadEnvFile();
 
