@@ -10,3 +10,7 @@ export type TInstrument = (typeof INSTRUMENTS)[number];
 export function findInstrument(instrumentId: string): TInstrument | undefined {
     return INSTRUMENTS.find(({ id }) => id === instrumentId);
 }
+
+export function listInstruments(): readonly TInstrument[] {
+    return INSTRUMENTS;
+}

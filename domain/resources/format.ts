@@ -3,10 +3,22 @@
 import type { TFields } from '@/domain/tables';
 
 export type TResourceFormat = 'quiz' | 'exercise' | 'questionnaire' | 'video' | 'pdf' | 'article';
+export type TResourceType = TFields<'resources'>['type'];
+export type TFormatFields = Pick<TFields<'resources'>, 'type' | 'activityKind' | 'mediaKind'>;
 
-export function getResourceFormat(
-    resource: Pick<TFields<'resources'>, 'type' | 'activityKind' | 'mediaKind'>,
-): TResourceFormat {
+/** The inverse of `getResourceFormat`. */
+export const FORMAT_FIELDS: Record<TResourceFormat, TFormatFields> = {
+    quiz: { type: 'activity', activityKind: 'quiz', mediaKind: 'none' },
+    exercise: { type: 'activity', activityKind: 'exercise', mediaKind: 'none' },
+    questionnaire: { type: 'activity', activityKind: 'questionnaire', mediaKind: 'none' },
+    video: { type: 'video', activityKind: null, mediaKind: 'video' },
+    pdf: { type: 'document', activityKind: null, mediaKind: 'pdf' },
+    article: { type: 'document', activityKind: null, mediaKind: 'none' },
+};
+
+export const RESOURCE_FORMATS = Object.keys(FORMAT_FIELDS) as TResourceFormat[];
+
+export function getResourceFormat(resource: TFormatFields): TResourceFormat {
     switch (resource.type) {
         case 'activity':
             return resource.activityKind ?? 'quiz';
