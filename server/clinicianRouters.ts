@@ -7,6 +7,8 @@ import { createArchiveRouter } from '@/server/archive/archiveRouter';
 import { createSessionRouter } from '@/server/auth/sessionRouter';
 import type { IServerContext } from '@/server/context';
 import { createMediaRouter } from '@/server/media/mediaRouter';
+import { createReferenceRouter } from '@/server/reference/referenceRouter';
+import { createStarterRouter } from '@/server/starter/starterRouter';
 import { createSyncRouter } from '@/server/sync/syncRouter';
 
 export const CLINICIAN_ROUTER_FACTORIES: ((context: IServerContext) => Router)[] = [
@@ -15,4 +17,6 @@ export const CLINICIAN_ROUTER_FACTORIES: ((context: IServerContext) => Router)[]
     createArchiveRouter,
     createSyncRouter,
     createMediaRouter,
+    createReferenceRouter,
+    createStarterRouter,
 ];

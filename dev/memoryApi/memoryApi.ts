@@ -36,7 +36,7 @@ export class MemoryApi {
     isUnauthorized = false;
 
     readonly accounts = new MemoryAccounts();
-    /** A test may add a route, such as `GET /reference`. A request that matches none gets a 404. */
+    /** A test may add or replace a route. A request that matches none gets a 404. */
     readonly routes = createClinicianRoutes(this.accounts);
     private readonly publicRoutes = createPublicRoutes(this.accounts);
     private readonly lock = pLimit(1);

@@ -1,9 +1,11 @@
-// The sign-in, account and sync endpoints of the stand-in. A handler returns the response body, or throws an HttpError.
+// The endpoints of the stand-in. A handler returns the response body, or throws an HttpError.
 
 import type { IMemoryAccount, IMemorySession, MemoryAccounts } from '@/dev/memoryApi/memoryAccounts';
 import type { IClinician, ICodeRequest, IDeviceSession, ISignInRequest } from '@/domain/api/account';
 import { pullQuerySchema, pushRequestSchema } from '@/domain/sync/requests';
 import { parseInput } from '@/server/http/parseInput';
+import { loadReferenceIndex } from '@/server/reference/referenceIndex';
+import { loadStarterCatalog } from '@/server/starter/starterCatalog';
 import type { TAccountChanges } from '@/services/api/accountApi';
 
 export interface IMemoryRequest {
@@ -58,6 +60,12 @@ export function createClinicianRoutes(accounts: MemoryAccounts): TClinicianRoute
                 .listSessions(account)
                 .filter((session) => session.id === id)
                 .forEach(revokeSession),
+        'GET /reference': ({ query }) => loadReferenceIndex().getInfo(query.code),
+        'GET /reference/suggestions': ({ query }) => ({ suggestions: loadReferenceIndex().suggestCodes(query.name) }),
+        'GET /starter': () => ({ topics: loadStarterCatalog().summaries }),
+        'GET /starter/:id': ({ id }) => loadStarterCatalog().getTopic(id),
+        // The stand-in stores no media files.
+        'POST /starter/videos': () => undefined,
         'GET /sync': ({ query }, { account }) => account.sync.pullPage(parseInput(pullQuerySchema, query)),
         'POST /sync': async ({ body }, { account, id }) => {
             const context = { ownerId: account.clinician.id, sessionId: id, now: new Date() };

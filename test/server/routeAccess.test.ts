@@ -60,6 +60,14 @@ const PROTECTED_ROUTES: Record<string, IProtectedRoute> = {
     'POST /media': { expectedStatus: 200, buildBody: ({ recordId }) => createUploadForm(createTestPdf(), recordId) },
     'GET /media': { expectedStatus: 200 },
     'GET /media/:id': { expectedStatus: 404, buildPath: ({ recordId }) => `/media/${recordId}` },
+    'GET /reference': { expectedStatus: 200, buildPath: () => '/reference?code=F41.1' },
+    'GET /reference/suggestions': { expectedStatus: 200, buildPath: () => '/reference/suggestions?name=asthma' },
+    'GET /starter': { expectedStatus: 200 },
+    'GET /starter/:slug': { expectedStatus: 200, buildPath: () => '/starter/asthma' },
+    'POST /starter/videos': {
+        expectedStatus: 204,
+        buildBody: ({ ownerId }) => ({ ownerId, videoSlugs: ['asthma-airways'] }),
+    },
 };
 
 /** Lists the routes of an Express router and of the routers that it mounts. */
