@@ -1,0 +1,3 @@
+// A disorder's details and resources.
+
+export { DisorderDetailScreen as default } from '@/components/disorders/DisorderDetail';

@@ -1,0 +1,3 @@
+// Creates a disorder.
+
+export { NewDisorderScreen as default } from '@/components/disorders/DisorderEditor';

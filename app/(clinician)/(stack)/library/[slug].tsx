@@ -1,0 +1,3 @@
+// Previews a starter topic.
+
+export { StarterTopicScreen as default } from '@/components/starter/StarterTopicScreen';

@@ -1,0 +1,3 @@
+// The starter library.
+
+export { StarterLibraryScreen as default } from '@/components/starter/StarterLibraryScreen';

@@ -1,0 +1,3 @@
+// Edits a resource.
+
+export { EditResourceScreen as default } from '@/components/resources/ResourceEditorScreens';

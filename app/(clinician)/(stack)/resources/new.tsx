@@ -1,0 +1,3 @@
+// Creates a resource under the `disorderId` parameter.
+
+export { NewResourceScreen as default } from '@/components/resources/ResourceEditorScreens';

@@ -1,0 +1,71 @@
+// The reference summary of a disorder's diagnosis code.
+
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
+import { Spinner } from '@/components/ui/Spinner';
+import { useReferenceInfo } from '@/hooks/disorders/useReference';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+function ReferenceSummary({ code }: { code: string }): ReactNode {
+    const { t } = useTranslation(['disorders', 'common']);
+    const isOnline = useIsOnline();
+    const { data: info, isPending, refetch } = useReferenceInfo(code);
+
+    if (info) {
+        return (
+            <>
+                <AppText variant="strong">{info.title}</AppText>
+                <AppText selectable>{info.summary}</AppText>
+                <AppText variant="small" tone="muted">
+                    {t('reference.note', { code: info.code })}
+                </AppText>
+            </>
+        );
+    }
+    if (isPending && isOnline) {
+        return (
+            <View className="flex-row items-center gap-3">
+                <Spinner />
+                <AppText tone="muted">{t('common:feedback.loading')}</AppText>
+            </View>
+        );
+    }
+    const failure = isOnline ? 'failed' : 'offline';
+    const cause = info === null ? 'unknownCode' : failure;
+    return (
+        <>
+            <AppText variant="strong">{t('reference.unavailable')}</AppText>
+            <AppText variant="small" tone="muted">
+                {t(`reference.${cause}`, { code })}
+            </AppText>
+            {cause === 'failed' && (
+                <Button
+                    variant="secondary"
+                    size="sm"
+                    icon={RefreshCw}
+                    label={t('common:actions.retry')}
+                    onPress={refetch}
+                    className="self-start"
+                />
+            )}
+        </>
+    );
+}
+
+export function ReferencePanel({ code }: { code: string }): ReactNode {
+    const { t } = useTranslation('disorders');
+    return (
+        <Section title={t('reference.title')}>
+            <Card className="gap-2">
+                <ReferenceSummary code={code} />
+            </Card>
+        </Section>
+    );
+}

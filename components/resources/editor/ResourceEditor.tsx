@@ -1,0 +1,87 @@
+// Creates or edits a resource of any format, with its translation.
+
+import { useMemo, useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/feedback/Notice';
+import { DraftLineField, DraftParagraphField } from '@/components/resources/editor/DraftTextFields';
+import { EditorContext } from '@/components/resources/editor/editorContext';
+import { FormatFields, InstrumentField } from '@/components/resources/editor/FormatFields';
+import { LanguageFields } from '@/components/resources/editor/LanguageFields';
+import { FormChoiceGroup } from '@/components/ui/form/FormFields';
+import { FormPage } from '@/components/ui/form/FormPage';
+import { RESOURCE_FORMAT_ICONS, ResourceFormatLabel } from '@/components/ui/ResourceFormat';
+import { getTranslationLanguage } from '@/domain/languages';
+import { buildResourceSave, type IResourceSaveInput } from '@/domain/resources/draft/draftSave';
+import { resourceDraftSchema } from '@/domain/resources/draft/draftValidation';
+import { createResourceDraft, toResourceDraft, type IResourceDraft } from '@/domain/resources/draft/resourceDraft';
+import { RESOURCE_FORMATS } from '@/domain/resources/format';
+import { useAppForm } from '@/hooks/forms/useAppForm';
+import { useRecord } from '@/hooks/records/useRecord';
+import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useGoBack } from '@/hooks/ui/useGoBack';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+
+export function ResourceEditor({ disorderId, original }: Omit<IResourceSaveInput, 'draft'>): ReactNode {
+    const { t } = useTranslation(['resources', 'common']);
+    const backHref = `/disorders/${disorderId}` as const;
+    const goBack = useGoBack(backHref);
+    const disorder = useRecord('disorders', disorderId);
+    const clinicianLanguage = useLanguage();
+    const save = useRecordMutation(buildResourceSave);
+    const [initialDraft] = useState(() =>
+        original ? toResourceDraft(original) : createResourceDraft('quiz', clinicianLanguage),
+    );
+    const form = useAppForm({ schema: resourceDraftSchema, defaultValues: initialDraft });
+    const { control, getValues, setValue, setFocus } = form;
+    const [format, language, hasTranslation] = useWatch({ control, name: ['format', 'language', 'hasTranslation'] });
+    const translationLanguage = hasTranslation ? getTranslationLanguage(language) : null;
+    const context = useMemo(
+        () => ({ control, getValues, setValue, setFocus, translationLanguage }),
+        [control, getValues, setValue, setFocus, translationLanguage],
+    );
+    const formatOptions = RESOURCE_FORMATS.map((value) => ({
+        value,
+        label: t(`common:resourceFormats.${value}`),
+        icon: RESOURCE_FORMAT_ICONS[value],
+    }));
+
+    async function saveDraft(draft: IResourceDraft): Promise<void> {
+        await save.mutateAsync({ disorderId, original, draft });
+        goBack();
+    }
+
+    return (
+        <FormPage
+            title={t(original ? 'editTitle' : 'newTitle')}
+            subtitle={disorder?.name}
+            actions={original && <ResourceFormatLabel format={format} />}
+            backHref={backHref}
+            form={form}
+            onSubmit={saveDraft}
+        >
+            <EditorContext value={context}>
+                {original?.isComplete === false && <Notice tone="warning" message={t('incomplete')} />}
+                {!original && (
+                    <FormChoiceGroup
+                        control={control}
+                        name="format"
+                        label={t('fields.format')}
+                        variant="chips"
+                        options={formatOptions}
+                    />
+                )}
+                {format === 'questionnaire' && !original && <InstrumentField />}
+                <DraftLineField
+                    name="title"
+                    label={t('fields.title')}
+                    onNext={() => setFocus('description.original')}
+                />
+                <DraftParagraphField name="description" label={t('fields.description')} isOptional />
+                <LanguageFields hasSavedTranslation={initialDraft.hasTranslation} />
+                <FormatFields key={format} format={format} figures={original?.resource.figures ?? []} />
+            </EditorContext>
+        </FormPage>
+    );
+}
