@@ -1,12 +1,13 @@
 // A modal layer on a phone: it closes the keyboard of the screen beneath, and Android's Back dismisses it.
 
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { BackHandler, TextInput } from 'react-native';
 
+import { useLatestRef } from '@/hooks/ui/useLatestRef';
 import type { IModalBehaviorOptions } from '@/hooks/ui/useModalBehavior.types';
 
 export function useModalBehavior({ isCovered, onDismiss }: IModalBehaviorOptions): void {
-    const dismiss = useEffectEvent(onDismiss);
+    const onDismissRef = useLatestRef(onDismiss);
     const [previousInput] = useState(() => TextInput.State.currentlyFocusedInput());
 
     useEffect(() => {
@@ -18,9 +19,9 @@ export function useModalBehavior({ isCovered, onDismiss }: IModalBehaviorOptions
             return undefined;
         }
         const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            dismiss();
+            onDismissRef.current();
             return true;
         });
         return (): void => subscription.remove();
-    }, [isCovered]);
+    }, [isCovered, onDismissRef]);
 }

@@ -1,14 +1,15 @@
 // A modal layer in a browser: it takes the focus, returns it on closing, and Escape dismisses it.
 
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { useLatestRef } from '@/hooks/ui/useLatestRef';
 import type { IModalBehaviorOptions } from '@/hooks/ui/useModalBehavior.types';
 
 /** The control outside any dialog that last opened one. It takes the focus when a layer's own opener is gone. */
 let pageOpener: HTMLElement | null = null;
 
 export function useModalBehavior({ dialogRef, isCovered, onDismiss }: IModalBehaviorOptions): void {
-    const dismiss = useEffectEvent(onDismiss);
+    const onDismissRef = useLatestRef(onDismiss);
     const [opener] = useState(() => document.activeElement as HTMLElement | null);
 
     useEffect(() => {
@@ -36,12 +37,12 @@ export function useModalBehavior({ dialogRef, isCovered, onDismiss }: IModalBeha
 
         function handleKeyDown(event: KeyboardEvent): void {
             if (event.key === 'Escape' && !event.isComposing && !dialog.closest('[inert]')) {
-                dismiss();
+                onDismissRef.current();
             }
         }
 
         // The capture phase is needed because react-native-web's TextInput stops key events from bubbling.
         document.addEventListener('keydown', handleKeyDown, true);
         return (): void => document.removeEventListener('keydown', handleKeyDown, true);
-    }, [dialogRef, isCovered]);
+    }, [dialogRef, isCovered, onDismissRef]);
 }
