@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { SuggestionChips } from '@/components/ui/fields/SuggestionChips';
 import { TextField, type ITextFieldProps } from '@/components/ui/fields/TextField';
 import { IconButton } from '@/components/ui/IconButton';
 import { normalizeSearchText } from '@/domain/search';
@@ -15,6 +16,7 @@ import { mergeClassNames } from '@/styles/classNames';
 export interface ITagFieldProps extends Omit<ITextFieldProps, 'value' | 'onChange'> {
     value: string[];
     onChange: (tags: string[]) => void;
+    suggestions?: string[];
 }
 
 function appendTag(tags: string[], text: string): string[] {
@@ -22,7 +24,7 @@ function appendTag(tags: string[], text: string): string[] {
     return text.trim() === '' || isDuplicate ? tags : [...tags, text.trim()];
 }
 
-export function TagField({ value, onChange, className, ...fieldProps }: ITagFieldProps): ReactNode {
+export function TagField({ value, onChange, suggestions = [], className, ...fieldProps }: ITagFieldProps): ReactNode {
     const { t } = useTranslation();
     // The draft is also the last item of `value`, so that saving the form without pressing Enter keeps it.
     const [draft, setDraft] = useState({ text: '', isInValue: false });
@@ -83,6 +85,12 @@ export function TagField({ value, onChange, className, ...fieldProps }: ITagFiel
                     ))}
                 </View>
             )}
+            <SuggestionChips
+                suggestions={suggestions}
+                query={draft.text}
+                excludedValues={chipTags}
+                onSelect={(tag) => updateTags(appendTag(chipTags, tag), '')}
+            />
         </View>
     );
 }
