@@ -6,6 +6,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { toCalendarDate } from '@/domain/dates';
+import { formatPatientName } from '@/domain/patients/name';
 import { findPatientTableIndex, matchColumns } from '@/domain/transfer/parsing/columns';
 import { isImportIssueReason, type IRowIssue, type TImportIssueReason } from '@/domain/transfer/parsing/parseRow';
 import { parseTable } from '@/domain/transfer/parsing/parseTable';
@@ -37,7 +38,7 @@ function describeIssue({ field, reason, limit, text }: IRowIssue): string {
 }
 
 function describeProblem({ row, status, duplicateRowNumber }: IPreviewRow): string {
-    const name = `${row.patient.firstName} ${row.patient.lastName}`;
+    const name = formatPatientName(row.patient);
     switch (status) {
         case 'deceased':
             return `${name} is deceased, and is left out unless ticked.`;

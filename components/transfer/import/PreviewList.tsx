@@ -16,12 +16,11 @@ const NO_SCROLL_ANCHORING = { disabled: true };
 
 interface IPreviewListProps {
     rows: IPreviewRow[];
-    header: ReactNode;
     onToggleRow: (row: IPreviewRow) => void;
     onEditRow: (row: IParsedRow) => void;
 }
 
-export function PreviewList({ rows, header, onToggleRow, onEditRow }: IPreviewListProps): ReactNode {
+export function PreviewList({ rows, onToggleRow, onEditRow }: IPreviewListProps): ReactNode {
     const { t } = useTranslation('transfer');
     const [chosenFilter, setChosenFilter] = useState<(typeof FILTERS)[number]>('all');
     const counts = useMemo(() => ({ all: rows.length, ...countByStatus(rows) }), [rows]);
@@ -44,8 +43,7 @@ export function PreviewList({ rows, header, onToggleRow, onEditRow }: IPreviewLi
             renderItem={({ item }) => <PreviewRow {...item} onToggle={onToggleRow} onEdit={onEditRow} />}
             maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
             ListHeaderComponent={
-                <View className="gap-3 px-4 pt-2 pb-4">
-                    {header}
+                <View className="px-4 pt-2 pb-4">
                     <FilterChips
                         label={t('preview.filter')}
                         options={filterOptions}

@@ -14,6 +14,7 @@ import { Checkbox } from '@/components/ui/fields/Checkbox';
 import { ChoiceLabel } from '@/components/ui/fields/ChoiceRow';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { formatPatientName } from '@/domain/patients/name';
 import type { IParsedRow } from '@/domain/transfer/parsing/parseRow';
 import { isSelectable, type IPreviewRow, type TRowStatus } from '@/domain/transfer/preview';
 import { useRowText } from '@/hooks/transfer/useRowText';
@@ -38,7 +39,7 @@ export const PreviewRow = memo(function PreviewRow({ onToggle, onEdit, ...previe
     const { row, status, isSelected } = previewRow;
     const { rowNumber } = row.source;
     const needsFix = status === 'needsFix';
-    const name = `${row.patient.firstName} ${row.patient.lastName}`.trim() || t('preview.noName');
+    const name = formatPatientName(row.patient).trim() || t('preview.noName');
     const details = describeDetails(row.patient);
     const healthRecord = describeHealthRecord(row.patient);
 

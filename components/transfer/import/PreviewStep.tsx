@@ -1,8 +1,9 @@
 // The step that shows every row with its status. Nothing is saved before Confirm.
 
+import Columns3 from 'lucide-react-native/icons/columns-3';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useCallback, useMemo, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { LoadingState } from '@/components/feedback/LoadingState';
 import { FixRowSheet } from '@/components/transfer/import/FixRowSheet';
@@ -11,6 +12,7 @@ import { StepFooter } from '@/components/transfer/import/StepFooter';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/layout/Page';
+import { ActionMenu } from '@/components/ui/overlay/ActionMenu';
 import type { IParsedRow, TImportedPatient } from '@/domain/transfer/parsing/parseRow';
 import { addFix, buildPreview, toggleSelection, type IPreviewRow, type IRowDecisions } from '@/domain/transfer/preview';
 import { usePatientIndex } from '@/hooks/transfer/usePatientIndex';
@@ -78,18 +80,30 @@ export function PreviewStep({
             />
         </StepFooter>
     );
-    const actions = (
-        <View className="flex-row flex-wrap gap-2">
-            {onChangeColumns && (
-                <Button label={t('preview.changeColumns')} variant="outline" size="sm" onPress={onChangeColumns} />
-            )}
-            <Button label={t('file.chooseAnother')} variant="outline" size="sm" onPress={onCloseFile} />
-        </View>
+    const menu = (
+        <ActionMenu
+            title={fileName}
+            actions={[
+                onChangeColumns !== undefined && {
+                    label: t('preview.changeColumns'),
+                    icon: Columns3,
+                    onPress: onChangeColumns,
+                },
+                { label: t('file.chooseAnother'), icon: FolderOpen, onPress: onCloseFile },
+            ]}
+        />
     );
 
     return (
-        <Page title={t('preview.title')} subtitle={fileName} backHref="/transfer" layout="fill" footer={footer}>
-            <PreviewList rows={rows} header={actions} onToggleRow={toggleRow} onEditRow={setEditedRow} />
+        <Page
+            title={t('preview.title')}
+            subtitle={fileName}
+            backHref="/transfer"
+            layout="fill"
+            actions={menu}
+            footer={footer}
+        >
+            <PreviewList rows={rows} onToggleRow={toggleRow} onEditRow={setEditedRow} />
             {editedRow && (
                 <FixRowSheet
                     row={editedRow}

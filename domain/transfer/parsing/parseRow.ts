@@ -55,7 +55,7 @@ export interface IRowContext extends IColumnConventions {
     today: string;
     surnameCount: number;
     isSurnameFirst: boolean;
-    languageHeader: string;
+    headers: string[];
 }
 
 export function isImportIssueReason(reason: string): reason is TImportIssueReason {
@@ -99,6 +99,16 @@ function readTextFields(
     };
 }
 
+/** Returns a line of notes for each value that has no field: a second phone number, or an unsupported language. */
+function listUnstoredValues({ cells }: ISourceRow, { mapping, headers }: IRowContext, phone: string | null): string[] {
+    return cells.flatMap((cell, index) => {
+        const isOtherPhone = mapping[index] === 'phone' && cell !== phone && parsePhone(cell) !== (phone ?? '');
+        const isOtherLanguage = mapping[index] === 'preferredLanguage' && parseLanguage(cell) === undefined;
+        const isUnstored = (isOtherPhone || isOtherLanguage) && !isAbsentValue(cell);
+        return isUnstored ? [[headers[index], cell.trim()].filter(Boolean).join(': ')] : [];
+    });
+}
+
 function readBirthDate(text: string, { dateOrder, today }: IRowContext): { dob: string; issue: IRowIssue | null } {
     if (text === '') {
         return { dob: '', issue: { field: 'dob', reason: 'required', text } };
@@ -128,8 +138,6 @@ export function parseRow(source: ISourceRow, context: IRowContext): IParsedRow {
     const { firstName, lastName, ...textFields } = readTextFields(getCells, context, isVerbatim);
     const birthDate = readBirthDate(getText('dob'), context);
     const sex = parseSex(getText('sex'), context.sexOfLetterM);
-    const languageText = getText('preferredLanguage');
-    const language = parseLanguage(languageText);
 
     const draft: TImportedPatient = {
         firstName,
@@ -137,15 +145,11 @@ export function parseRow(source: ISourceRow, context: IRowContext): IParsedRow {
         dob: birthDate.dob,
         sex: sex ?? 'unstated',
         ...textFields,
-        preferredLanguage: language ?? DEFAULT_LANGUAGE,
+        preferredLanguage: parseLanguage(getText('preferredLanguage')) ?? DEFAULT_LANGUAGE,
         textSize: parseTextSize(getText('textSize')) ?? 'standard',
         isCalmMode: isYes(getText('isCalmMode')),
     };
-    // The clinician still needs to know a language that the app does not offer.
-    if (!language && !isAbsentValue(languageText)) {
-        const languageNote = [context.languageHeader, languageText].filter(Boolean).join(': ');
-        draft.notes = `${draft.notes}\n${languageNote}`.trim();
-    }
+    draft.notes = [draft.notes, ...listUnstoredValues(source, context, draft.phone)].filter(Boolean).join('\n');
 
     const { data: patient = draft, error } = importedPatientSchema.safeParse(draft);
     const issues = listSchemaIssues(error, draft);
@@ -155,7 +159,7 @@ export function parseRow(source: ISourceRow, context: IRowContext): IParsedRow {
     if (!sex) {
         issues.push({ field: 'sex', reason: 'unknown_sex', text: getText('sex') });
     }
-    if (!isVerbatim && draft.phone !== null && isScientificNotation(draft.phone)) {
+    if (draft.phone !== null && isScientificNotation(draft.phone)) {
         issues.push({ field: 'phone', reason: 'rounded_phone', text: draft.phone });
     }
     if (source.isMalformed) {

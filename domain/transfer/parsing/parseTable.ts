@@ -51,7 +51,7 @@ export async function parseTable(
         sexOfLetterM: sexOfLetterM ?? answers?.sexOfLetterM ?? null,
         surnameCount: isSpanishHeader(getHeader('fullName')) ? 2 : 1,
         isSurnameFirst: SURNAME_FIRST_HEADER.test(getHeader('fullName')),
-        languageHeader: getHeader('preferredLanguage'),
+        headers: table.headers,
     };
     return {
         rows: await mapInSlices(table.rows, (row) => parseRow(row, context), signal),

@@ -95,6 +95,17 @@ describe('other values', () => {
         assert.deepEqual(await parseField(buildCsv('Phone', ['4.47701E+11']), 'phone'), ['rounded_phone']);
     });
 
+    test('a second phone number is kept in the notes', async () => {
+        const { rows } = await parseContent(buildCsv('Phone;Mobile', ['0100;0200', ';0200']));
+        assert.deepEqual(
+            rows.map(({ patient }) => [patient.phone, patient.notes]),
+            [
+                ['0100', 'Mobile: 0200'],
+                ['0200', ''],
+            ],
+        );
+    });
+
     test('a language that the app does not offer is kept in the notes', async () => {
         assert.deepEqual(await parseField(buildCsv('Language', ['Vietnamese', 'es-MX']), 'notes'), [
             'Language: Vietnamese',
