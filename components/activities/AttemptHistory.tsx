@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AttemptCard } from '@/components/activities/AttemptCard';
-import { CappedList } from '@/components/sync/CappedList';
+import { CappedList } from '@/components/ui/CappedList';
 import { Card } from '@/components/ui/Card';
 import { TrendChart } from '@/components/ui/charts/TrendChart';
 import { isValidResult, listResults, selectBestResult, type TResult } from '@/domain/activities/results';

@@ -29,12 +29,11 @@ export function PreferencesButton(): ReactNode {
     return (
         <>
             <Button
-                variant="outline"
+                variant="secondary"
                 size="sm"
                 icon={Languages}
                 label={t('preferences.button')}
                 onPress={() => setIsOpen(true)}
-                className="bg-surface"
             />
             {isOpen && (
                 <Sheet

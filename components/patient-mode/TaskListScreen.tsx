@@ -16,7 +16,7 @@ import { LoadingState } from '@/components/feedback/LoadingState';
 import { GreetingPanel } from '@/components/patient-mode/GreetingPanel';
 import { TaskCard } from '@/components/patient-mode/TaskCard';
 import { TaskCardFrame } from '@/components/patient-mode/TaskCardFrame';
-import { CappedList } from '@/components/sync/CappedList';
+import { CappedList } from '@/components/ui/CappedList';
 import { Section } from '@/components/ui/Section';
 import type { IPatientTask } from '@/domain/patientMode/tasks';
 import { usePatientTasks, useReviewPoints } from '@/hooks/patientMode/usePatientTasks';

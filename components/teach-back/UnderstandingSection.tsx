@@ -5,9 +5,9 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CappedList } from '@/components/sync/CappedList';
 import { VisitRow } from '@/components/teach-back/VisitRow';
 import { AppText } from '@/components/ui/AppText';
+import { CappedList } from '@/components/ui/CappedList';
 import { Card, ListCard } from '@/components/ui/Card';
 import { PairedBarChart } from '@/components/ui/charts/PairedBarChart';
 import { IconTile } from '@/components/ui/Icon';

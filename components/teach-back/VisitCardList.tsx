@@ -3,8 +3,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CappedList } from '@/components/sync/CappedList';
 import { VisitRow } from '@/components/teach-back/VisitRow';
+import { CappedList } from '@/components/ui/CappedList';
 import { ListCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 import { listUnreviewedVisits, VISIT_OVERVIEW_TABLES } from '@/domain/teachBack/visitSummary';

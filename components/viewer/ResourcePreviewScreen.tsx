@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { LoadingState } from '@/components/feedback/LoadingState';
 import { NotFoundPage } from '@/components/feedback/NotFoundPage';
 import { MissedQuestions } from '@/components/teach-back/MissedQuestions';
+import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { LanguageProvider } from '@/components/ui/LanguageProvider';
@@ -19,11 +20,10 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { LazyResourceViewer } from '@/components/viewer/LazyResourceViewer';
 import { ResourceInfoButton } from '@/components/viewer/ResourceInfoButton';
 import { LANGUAGES } from '@/domain/languages';
-import { getResourceContent, localizeRecord, type IResourceContent } from '@/domain/resources/content';
+import { localizeRecord, type IResourceContent } from '@/domain/resources/content';
 import { getResourceFormat } from '@/domain/resources/format';
-import { findLiveResource } from '@/domain/resources/liveResource';
+import { useResourceContent } from '@/hooks/disorders/useResourceContent';
 import { useIsTierComplete } from '@/hooks/records/useIsTierComplete';
-import { useRecordQuery } from '@/hooks/records/useRecordQuery';
 import { useGoBack } from '@/hooks/ui/useGoBack';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 
@@ -55,7 +55,7 @@ function MissedQuestionsButton({ resourceId }: { resourceId: string }): ReactNod
 }
 
 function ResourcePreview({ content }: { content: IResourceContent }): ReactNode {
-    const { t } = useTranslation(['activities', 'common']);
+    const { t } = useTranslation(['activities', 'common', 'starter']);
     const router = useRouter();
     const [language, setLanguage] = useState(useLanguage());
     const resource = localizeRecord(content.resource, language);
@@ -91,6 +91,9 @@ function ResourcePreview({ content }: { content: IResourceContent }): ReactNode 
                 />
                 {getResourceFormat(resource) === 'quiz' && <MissedQuestionsButton resourceId={resource.id} />}
             </View>
+            {resource.starterSlug !== null && (
+                <Badge tone="warning" label={t('starter:modelWritten.title')} className="mx-4 mb-3" />
+            )}
             <LanguageProvider language={language}>
                 <LazyResourceViewer
                     key={getContentVersion(content)}
@@ -108,14 +111,7 @@ export function ResourcePreviewScreen(): ReactNode {
     const { t } = useTranslation('activities');
     const { resourceId } = useLocalSearchParams<{ resourceId: string }>();
     const isLibraryLoaded = useIsTierComplete('summary');
-    const content = useRecordQuery(
-        ['previewContent', resourceId],
-        (records) => {
-            const resource = findLiveResource(resourceId, records);
-            return resource && getResourceContent(resource, records);
-        },
-        { tables: ['disorders', 'resources', 'questions', 'exerciseSteps'] },
-    );
+    const content = useResourceContent(resourceId);
     if (content) {
         return <ResourcePreview content={content} />;
     }
