@@ -1,4 +1,4 @@
-// What must hold for the server's records once every device has synced.
+// What must hold once every device has synced.
 
 import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
@@ -10,6 +10,7 @@ import {
     type ISavedValue,
     type SaveHistory,
 } from '@/test/server/sync/simulation/saveHistory';
+import type { SyncDevice } from '@/test/support/syncDevice';
 
 type TSnapshot = Record<string, any>;
 
@@ -83,6 +84,26 @@ function assertLatestSaveWins(snapshot: TSnapshot, history: SaveHistory) {
     }
 }
 
+function assertNoFalseConflict(snapshot: TSnapshot, history: SaveHistory) {
+    for (const { table, recordId, fields } of listTable(snapshot, 'conflicts')) {
+        const [[field, value]] = Object.entries(fields);
+        const savedValues = listValuesOfField(history, `${table}/${recordId}`, field);
+        const wasEditedInTurn = savedValues.slice(1).every(({ change, replacedValue }, index) => {
+            const previous = savedValues[index];
+            const hasSeenPrevious = change.isBasedOnServerRecord && isDeepStrictEqual(replacedValue, previous.value);
+            const isOwnPrevious =
+                change.deviceIndex === previous.change.deviceIndex &&
+                previous.change.timeMs > history.lastDisruptionTimeMs;
+            return change.timeMs > history.lastDisruptionTimeMs && (hasSeenPrevious || isOwnPrevious);
+        });
+        const isTraceable = String(value).startsWith('Value ') && typeof value === 'string';
+        assert.ok(
+            !isTraceable || !wasEditedInTurn,
+            `${table}/${recordId} ${field} has a conflict that did not happen.`,
+        );
+    }
+}
+
 function assertNoCompletionUndone(snapshot: TSnapshot, history: SaveHistory) {
     for (const change of history.changes) {
         if (
@@ -91,7 +112,13 @@ function assertNoCompletionUndone(snapshot: TSnapshot, history: SaveHistory) {
             isInEffect(change, snapshot, history)
         ) {
             const { status, deleted } = snapshot[change.key];
-            assert.ok(status === 'completed' && !deleted, `The completion of ${change.key} was undone.`);
+            const isKnowinglyDeleted = history.changes.some(
+                ({ key, fields, original }) => key === change.key && fields.deleted && original?.status === 'completed',
+            );
+            assert.ok(
+                status === 'completed' && (!deleted || isKnowinglyDeleted),
+                `The completion of ${change.key} was undone.`,
+            );
         }
     }
 }
@@ -130,11 +157,23 @@ function assertAssignedDisordersExist(snapshot: TSnapshot) {
     }
 }
 
+export async function assertDeviceAgrees(device: SyncDevice, snapshot: TSnapshot) {
+    assert.deepEqual(device.store.outbox.listEdits(), []);
+    assert.deepEqual(device.getSnapshot(), snapshot);
+    await device.restart();
+    assert.deepEqual(device.getSnapshot(), snapshot);
+    const storedText = await device.readStoredText();
+    for (const { patientId } of listTable(snapshot, 'patientErasures')) {
+        assert.ok(!storedText.includes(`"rootId":"${patientId}"`), 'A device has kept data of an erased patient.');
+    }
+}
+
 export function assertInvariants(snapshot: TSnapshot, history: SaveHistory) {
     assertNoRecordLostOrDoubled(snapshot, history);
     assertNoOrphans(snapshot);
     assertNoValueLost(snapshot, history);
     assertLatestSaveWins(snapshot, history);
+    assertNoFalseConflict(snapshot, history);
     assertNoCompletionUndone(snapshot, history);
     assertAssignedDisordersExist(snapshot);
 }

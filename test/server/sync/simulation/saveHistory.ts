@@ -6,7 +6,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { IPushRequest, IPushResponse } from '@/domain/api/sync';
 import type { IChange } from '@/domain/records';
 import { getTable, type TTableName } from '@/domain/tables';
-import type { IQueuedEdit } from '@/services/records/types';
+import type { ILocalStore } from '@/services/records/localStore';
 
 export interface ISavedChange extends IChange {
     key: string;
@@ -15,6 +15,8 @@ export interface ISavedChange extends IChange {
     deviceIndex: number;
     /** The true time of the save. */
     timeMs: number;
+    /** The person edited the server's version of the record, with no queued edit on top. */
+    isBasedOnServerRecord: boolean;
 }
 
 export interface ISavedValue {
@@ -54,13 +56,31 @@ export class SaveHistory {
     readonly mistimedKeys = new Set<string>();
     readonly reappliedEditIds: string[] = [];
     appliedEditIds = new Set<string>();
+    /** The latest restore, sign-out or corruption. Edits from before it may be kept as conflicts needlessly. */
+    lastDisruptionTimeMs = 0;
 
-    /** `edits` are those that the save added to the queue. */
-    recordSave(changes: IChange[], edits: IQueuedEdit[], deviceIndex: number, timeMs: number) {
+    /** Saves `changes` in `store`, and records them if the save succeeds. */
+    async recordSave(store: ILocalStore, changes: IChange[], deviceIndex: number, timeMs: number) {
+        const earlierIds = new Set(store.outbox.listEdits().map(({ editId }) => editId));
+        const serverBasedChanges = changes.filter(
+            ({ table, id, original }) =>
+                original === store.getRecord(table, id) && store.getSyncState(table, id).state === 'synced',
+        );
+        await store.saveChanges(changes);
+        const edits = store.outbox.listEdits().filter(({ editId }) => !earlierIds.has(editId));
+
         for (const change of changes) {
             const edit = edits.find(({ table, id }) => table === change.table && id === change.id);
             const key = `${change.table}/${change.id}`;
-            const savedChange = { ...change, key, editId: edit?.editId, rootId: edit?.rootId, deviceIndex, timeMs };
+            const savedChange = {
+                ...change,
+                key,
+                editId: edit?.editId,
+                rootId: edit?.rootId,
+                deviceIndex,
+                timeMs,
+                isBasedOnServerRecord: serverBasedChanges.includes(change),
+            };
             const values = change.ifAbsent ? [] : listSavedValues(savedChange);
             assert.ok(edit || values.length === 0, `A change to ${key} was reported as saved, but was not queued.`);
             if (edit) {

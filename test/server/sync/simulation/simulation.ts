@@ -7,7 +7,7 @@ import { buildUpdate, type IChange } from '@/domain/records';
 import { ApiError } from '@/services/api/apiError';
 import { StorageError } from '@/services/records/encryptedValues';
 import { backUpAccount } from '@/test/server/sync/simulation/accountBackup';
-import { assertInvariants } from '@/test/server/sync/simulation/invariants';
+import { assertDeviceAgrees, assertInvariants } from '@/test/server/sync/simulation/invariants';
 import { SaveHistory } from '@/test/server/sync/simulation/saveHistory';
 import { SteppedSync } from '@/test/server/sync/simulation/steppedSync';
 import * as useCases from '@/test/server/sync/simulation/useCases';
@@ -104,8 +104,11 @@ export class Simulation {
         return this.syncs[deviceIndex].advance({ fault });
     }
 
-    finishSync({ deviceIndex, pageSize }) {
-        return this.syncs[deviceIndex].finish({ pageSize });
+    async finishSync({ deviceIndex, pageSize }) {
+        // The first attempt may resume a request that has already met a fault.
+        if ((await this.syncs[deviceIndex].finish({ pageSize })) === 'server') {
+            assert.notEqual(await this.syncs[deviceIndex].finish({ pageSize }), 'server', 'The queue is blocked.');
+        }
     }
 
     async deliverLateRequest({ choice }) {
@@ -144,6 +147,7 @@ export class Simulation {
         );
         if (key) {
             storage.values.set(key, new Uint8Array(32));
+            this.history.lastDisruptionTimeMs = this.time.nowMs;
             await this.restartDevice(deviceIndex);
         }
     }
@@ -162,6 +166,7 @@ export class Simulation {
     }
 
     async signOutAndIn({ deviceIndex }) {
+        this.history.lastDisruptionTimeMs = this.time.nowMs;
         await this.syncs[deviceIndex].abort();
         await tryStorageAction(this.devices[deviceIndex].store.removeCopy());
         this.devices[deviceIndex].options.token = (await this.server.signIn(this.session.email)).token;
@@ -179,6 +184,7 @@ export class Simulation {
 
     restoreServer() {
         this.time.nowMs += SAVE_INTERVAL_MS;
+        this.history.lastDisruptionTimeMs = this.time.nowMs;
         return this.restoreBackup();
     }
 
@@ -222,11 +228,7 @@ export class Simulation {
         const { store, clock } = this.devices[deviceIndex];
         const { createId, saveCount: serial } = this;
         const changes = buildChanges({ records: store, now: clock.getNow(), createId, choice, variant, serial });
-        const earlierIds = new Set(store.outbox.listEdits().map(({ editId }) => editId));
-        if (await tryStorageAction(store.saveChanges(changes))) {
-            const edits = store.outbox.listEdits().filter(({ editId }) => !earlierIds.has(editId));
-            this.history.recordSave(changes, edits, deviceIndex, this.time.nowMs);
-        }
+        await tryStorageAction(this.history.recordSave(store, changes, deviceIndex, this.time.nowMs));
     }
 
     private async restartDevice(deviceIndex: number) {
@@ -238,13 +240,8 @@ export class Simulation {
     /** Syncs every device until all have seen the same stamp and none has anything left that it can send. */
     private async syncDevices() {
         for (let roundCount = 0; roundCount < MAX_SETTLE_ROUND_COUNT; roundCount += 1) {
-            for (const [deviceIndex, sync] of this.syncs.entries()) {
-                await sync.finish({});
-                assert.equal(
-                    this.devices[deviceIndex].engine.getStatus().failure,
-                    null,
-                    'A sync failed with no fault.',
-                );
+            for (const sync of this.syncs) {
+                assert.equal(await sync.finish({}), null, 'A sync failed with no fault.');
             }
             if (new Set(this.devices.map(({ store }) => store.inbox.getCheckpoint().lastSeenStamp)).size === 1) {
                 return;
@@ -267,7 +264,7 @@ export class Simulation {
         }
         await this.syncDevices();
         for (const [deviceIndex, { engine }] of this.devices.entries()) {
-            while (engine.getStatus().refusedEdits[0]?.error.code === 'invalid_field') {
+            while (engine.getStatus().refusedEdits[0]?.error.issue?.reason === 'date_in_future') {
                 await this.resolveRefusedEdit({ deviceIndex, choice: 0, shouldDiscard: true });
             }
         }
@@ -276,17 +273,7 @@ export class Simulation {
     private async assertOutcome() {
         const snapshot = await createContractClient(this.session).pullSnapshot();
         for (const device of this.devices) {
-            assert.deepEqual(device.store.outbox.listEdits(), []);
-            assert.deepEqual(device.getSnapshot(), snapshot);
-            await device.restart();
-            assert.deepEqual(device.getSnapshot(), snapshot);
-            const storedText = await device.readStoredText();
-            for (const { patientId } of device.store.listRecords('patientErasures')) {
-                assert.ok(
-                    !storedText.includes(`"rootId":"${patientId}"`),
-                    'A device has kept data of an erased patient.',
-                );
-            }
+            await assertDeviceAgrees(device, snapshot);
         }
         assertInvariants(snapshot, this.history);
     }

@@ -1,9 +1,13 @@
 // Pauses a device's sync before each request leaves and before each response arrives, so that a scenario decides
 // what happens in between, and a run is repeatable from its seed.
 
+import assert from 'node:assert/strict';
+
 import { ApiError } from '@/services/api/apiError';
 import type { TNetworkFault } from '@/test/server/sync/simulation/steps';
 import type { SyncDevice } from '@/test/support/syncDevice';
+
+const MAX_PAUSE_COUNT = 1_000;
 
 interface IResumeOptions {
     fault?: TNetworkFault;
@@ -47,10 +51,15 @@ export class SteppedSync {
         }
     }
 
+    /** Returns the failure with which the sync ended. */
     async finish(options: IResumeOptions) {
+        let pauseCount = 0;
         do {
             await this.advance(options);
+            pauseCount += 1;
+            assert.ok(pauseCount < MAX_PAUSE_COUNT, 'A sync does not end.');
         } while (this.resume);
+        return this.device.engine.getStatus().failure;
     }
 
     async abort() {
