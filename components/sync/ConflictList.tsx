@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CappedList } from '@/components/sync/CappedList';
 import { RecordHeading } from '@/components/sync/RecordHeading';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { CappedList } from '@/components/ui/CappedList';
 import { Card } from '@/components/ui/Card';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Section } from '@/components/ui/Section';

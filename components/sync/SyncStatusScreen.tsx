@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/feedback/Notice';
 import { UploadList } from '@/components/media/UploadList';
-import { CappedList } from '@/components/sync/CappedList';
 import { ConflictList } from '@/components/sync/ConflictList';
 import { PendingEditRow } from '@/components/sync/PendingEditRow';
 import { RefusedEditCard } from '@/components/sync/RefusedEditCard';
 import { SyncSummary } from '@/components/sync/SyncSummary';
 import { AppText } from '@/components/ui/AppText';
+import { CappedList } from '@/components/ui/CappedList';
 import { ListCard } from '@/components/ui/Card';
 import { Page } from '@/components/ui/layout/Page';
 import { Section } from '@/components/ui/Section';
