@@ -19,6 +19,8 @@ export const MAX_QUESTION_POINTS = 10;
 /** Questions in a quiz, steps in an exercise, or items in a programme. */
 export const MAX_ITEM_COUNT = 100;
 export const MAX_OCCURRENCE_COUNT = 52;
+/** Assignments that one use of a programme can make, over all the chosen patients. */
+export const MAX_ENROLLMENT_ASSIGNMENT_COUNT = 20_000;
 
 export const MIN_APPOINTMENT_MINUTES = 5;
 export const MAX_APPOINTMENT_MINUTES = 480;

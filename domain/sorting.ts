@@ -1,5 +1,7 @@
 // Comparators for keys that order as plain strings: instants, calendar dates and normalized names.
 
+import { normalizeSearchText } from '@/domain/search';
+
 type TComparator<TItem> = (first: TItem, second: TItem) => number;
 
 export function compareAscending<TItem>(getKey: (item: TItem) => string): TComparator<TItem> {
@@ -17,3 +19,5 @@ export function compareDescending<TItem>(getKey: (item: TItem) => string): TComp
     const compare = compareAscending(getKey);
     return (first, second) => compare(second, first);
 }
+
+export const compareNames = compareAscending(({ name }: { name: string }) => normalizeSearchText(name));

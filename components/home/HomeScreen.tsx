@@ -11,6 +11,7 @@ import { PatientCardList } from '@/components/home/PatientCardList';
 import { StarterLibraryOffer } from '@/components/home/StarterLibraryOffer';
 import { NoPatientsState } from '@/components/patients/NoPatientsState';
 import { PatientsLoadingState } from '@/components/patients/PatientsLoadingState';
+import { RiskFlagList } from '@/components/questionnaires/RiskFlagList';
 import { TabPage } from '@/components/shell/TabPage';
 import { VisitCardList } from '@/components/teach-back/VisitCardList';
 import { IconButton } from '@/components/ui/IconButton';
@@ -47,6 +48,7 @@ function CaseloadPage({ title }: { title: string }): ReactNode {
                 caseload={caseload}
                 header={
                     <>
+                        <RiskFlagList />
                         <Counters caseload={caseload} />
                         <VisitCardList />
                         <StarterLibraryOffer />

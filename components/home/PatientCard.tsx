@@ -3,8 +3,10 @@
 import { useRouter } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
+import Flag from 'lucide-react-native/icons/flag';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -23,6 +25,7 @@ import { selectUpcoming } from '@/domain/appointments/schedule';
 import type { IPatientSummary } from '@/domain/home/patientSummary';
 import type { IDirectoryEntry } from '@/domain/patients/directory';
 import type { TRecord } from '@/domain/tables';
+import { useOutcomeMarks } from '@/hooks/assessments/useAssessments';
 import { useNeedsTeachingAgain, usePatientSummary } from '@/hooks/home/useHome';
 import { useAppointmentText } from '@/hooks/patients/useAppointmentText';
 import { useRecord } from '@/hooks/records/useRecord';
@@ -35,9 +38,14 @@ function DisorderChip({ disorderId }: { disorderId: string }): ReactNode {
 
 function PatientLabels({ patientId, summary }: { patientId: string; summary: IPatientSummary }): ReactNode {
     const { t } = useTranslation('home');
+    const { hasOpenFlag, worsenedScaleNames } = useOutcomeMarks(patientId);
     const needsTeachingAgain = useNeedsTeachingAgain(patientId);
     return (
         <View className="flex-row flex-wrap gap-1.5 py-0.5">
+            {hasOpenFlag && <Badge tone="danger" icon={Flag} label={t('marks.riskFlag')} />}
+            {worsenedScaleNames.map((name) => (
+                <Badge key={name} tone="warning" icon={TrendingUp} label={t('marks.worsened', { name })} />
+            ))}
             {summary.overdueCount > 0 && <Badge tone="warning" icon={Clock} label={t('marks.overdue')} />}
             {needsTeachingAgain && (
                 <Badge tone="accent" icon={MessageCircleQuestionMark} label={t('marks.teachAgain')} />

@@ -4,6 +4,7 @@ import { memo, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppointmentsSection } from '@/components/appointments/AppointmentsSection';
+import { AssessmentsSection } from '@/components/assessments/AssessmentsSection';
 import { AssignmentsSection } from '@/components/assignments/AssignmentsSection';
 import { DetailsSection } from '@/components/profile/DetailsSection';
 import { DisordersSection } from '@/components/profile/DisordersSection';
@@ -13,6 +14,9 @@ import { PatientModeSection } from '@/components/profile/PatientModeSection';
 import type { IPatientIdProps, IPatientProps } from '@/components/profile/profile.types';
 import { ProfileHeader } from '@/components/profile/ProfileHeader';
 import { TreatmentPlanSection } from '@/components/profile/TreatmentPlanSection';
+import { EnrollmentsSection } from '@/components/programmes/EnrollmentsSection';
+import { PastRiskFlagsSection } from '@/components/questionnaires/PastRiskFlagsSection';
+import { RiskFlagList } from '@/components/questionnaires/RiskFlagList';
 import { ConflictList } from '@/components/sync/ConflictList';
 import { UnderstandingSection } from '@/components/teach-back/UnderstandingSection';
 
@@ -23,8 +27,10 @@ const CareSections = memo(function CareSections({ patientId }: IPatientIdProps):
         <View className={COLUMN_CLASSES}>
             <DisordersSection patientId={patientId} />
             <AssignmentsSection patientId={patientId} />
+            <EnrollmentsSection patientId={patientId} />
+            <AssessmentsSection patientId={patientId} />
+            <PastRiskFlagsSection patientId={patientId} />
             <UnderstandingSection patientId={patientId} />
-            <AppointmentsSection patientId={patientId} />
         </View>
     );
 });
@@ -32,6 +38,7 @@ const CareSections = memo(function CareSections({ patientId }: IPatientIdProps):
 function RecordSections({ patient }: IPatientProps): ReactNode {
     return (
         <View className={COLUMN_CLASSES}>
+            <AppointmentsSection patientId={patient.id} />
             <TreatmentPlanSection patientId={patient.id} />
             <HealthRecordSection patient={patient} />
             <DetailsSection patient={patient} />
@@ -46,6 +53,7 @@ export const ProfileContent = memo(function ProfileContent({ patient }: IPatient
     const areSectionsMounted = useDeferredValue(true, false);
     return (
         <>
+            <RiskFlagList patientId={patient.id} />
             <ProfileHeader patient={patient} />
             <ConflictList rootId={patient.id} />
             {areSectionsMounted && (

@@ -1,5 +1,6 @@
 // The Profile's less frequent actions.
 
+import FileChartLine from 'lucide-react-native/icons/file-chart-line';
 import Printer from 'lucide-react-native/icons/printer';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
@@ -10,22 +11,26 @@ import type { IPatientProps } from '@/components/profile/profile.types';
 import { ActionMenu } from '@/components/ui/overlay/ActionMenu';
 import { formatPatientName } from '@/domain/patients/name';
 import { buildPatientDeletion } from '@/domain/patients/patientChanges';
+import { useOutcomeMarks } from '@/hooks/assessments/useAssessments';
+import { usePrintProgressReport } from '@/hooks/assessments/usePrintProgressReport';
 import { useUndoableSave } from '@/hooks/records/useUndoableSave';
 import { useFhirExportAction } from '@/hooks/transfer/useFhirExportAction';
 import { useConfirm } from '@/hooks/ui/useConfirm';
 
 export function ProfileMenu({ patient, onDeleted }: IPatientProps & { onDeleted?: () => void }): ReactNode {
-    const { t } = useTranslation(['patients', 'print', 'common']);
+    const { t } = useTranslation(['patients', 'assessments', 'print', 'common']);
     const confirm = useConfirm();
     const saveDeletion = useUndoableSave(buildPatientDeletion);
     const fhirExportAction = useFhirExportAction(patient.id);
     const [isHandoutOpen, setIsHandoutOpen] = useState(false);
+    const printProgressReport = usePrintProgressReport(patient);
+    const { hasOpenFlag } = useOutcomeMarks(patient.id);
     const name = formatPatientName(patient);
 
     async function deletePatient(): Promise<void> {
         const isConfirmed = await confirm({
             title: t('deletion.title', { name }),
-            message: t('deletion.message'),
+            message: hasOpenFlag ? `${t('deletion.openFlag')} ${t('deletion.message')}` : t('deletion.message'),
             confirmLabel: t('common:actions.delete'),
             isDestructive: true,
         });
@@ -40,6 +45,7 @@ export function ProfileMenu({ patient, onDeleted }: IPatientProps & { onDeleted?
                 title={name}
                 actions={[
                     { label: t('print:handout.action'), icon: Printer, onPress: () => setIsHandoutOpen(true) },
+                    { label: t('assessments:report.title'), icon: FileChartLine, onPress: printProgressReport },
                     fhirExportAction,
                     {
                         label: t('deletion.action'),

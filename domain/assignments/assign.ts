@@ -2,7 +2,7 @@
 
 import { isAssignmentActive } from '@/domain/assignments/status';
 import { buildHistoryEvent } from '@/domain/history';
-import { deriveId } from '@/domain/ids';
+import { deriveId, deriveUnusedId } from '@/domain/ids';
 import {
     buildCreate,
     buildCreateIfAbsent,
@@ -30,16 +30,6 @@ function listMatchingAssignments(input: IAssignmentInput, records: IRecordReader
     return records
         .listByRoot('assignments', input.patientId, { includeDeleted: true })
         .filter(({ resourceId, dueDate }) => resourceId === input.resourceId && dueDate === input.dueDate);
-}
-
-/** Returns the first unused id of a sequence that every device derives identically from `input`. */
-function deriveAssignmentId({ patientId, resourceId, dueDate }: IAssignmentInput, records: IRecordReader): string {
-    for (let index = 0; ; index += 1) {
-        const id = deriveId('assignments', patientId, resourceId, dueDate, index);
-        if (!records.getRecord('assignments', id)) {
-            return id;
-        }
-    }
 }
 
 export function hasActiveDisorder({ patientId, disorderId }: IDisorderLink, records: IRecordReader): boolean {
@@ -80,7 +70,9 @@ export function buildResourceAssignment(input: IAssignmentInput, { records, now 
     if (hasOpenAssignment(input, records)) {
         return [];
     }
-    const id = deriveAssignmentId(input, records);
+    const id = deriveUnusedId(['assignments', input.patientId, input.resourceId, input.dueDate], (candidateId) =>
+        Boolean(records.getRecord('assignments', candidateId)),
+    );
     return [buildCreateIfAbsent('assignments', id, { ...input, assignedAt: now.toISOString() })];
 }
 

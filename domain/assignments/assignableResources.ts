@@ -2,7 +2,7 @@
 
 import type { IRecordReader } from '@/domain/records';
 import { normalizeSearchText } from '@/domain/search';
-import { compareAscending } from '@/domain/sorting';
+import { compareAscending, compareNames } from '@/domain/sorting';
 import type { TRecord } from '@/domain/tables';
 
 export interface IAssignableResource {
@@ -12,7 +12,7 @@ export interface IAssignableResource {
 }
 
 export function listDisordersByName(records: IRecordReader): TRecord<'disorders'>[] {
-    return records.listRecords('disorders').sort(compareAscending(({ name }) => normalizeSearchText(name)));
+    return records.listRecords('disorders').sort(compareNames);
 }
 
 /** Lists resources by disorder name and title, with those of `firstDisorderIds` before the others. */

@@ -2,7 +2,7 @@
 
 import type { Observation, ObservationComponent } from '@medplum/fhirtypes';
 
-import { findInstrument, type TInstrument } from '@/domain/instruments/instruments';
+import { findInstrument, type IInstrument } from '@/domain/instruments/instruments';
 import type { IRecordReader } from '@/domain/records';
 import type { TRecord } from '@/domain/tables';
 import {
@@ -16,7 +16,7 @@ import {
 
 const SCORE_UNIT = { unit: 'score', system: 'http://unitsofmeasure.org', code: '{score}' };
 
-function buildItemComponents(instrument: TInstrument, answers: (number | null)[]): ObservationComponent[] {
+function buildItemComponents(instrument: IInstrument, answers: (number | null)[]): ObservationComponent[] {
     return answers.slice(0, instrument.itemCount).map((answerIndex, itemIndex) => {
         const code = {
             coding: [{ system: LOINC_SYSTEM, code: instrument.loinc.itemCodes[itemIndex] }],

@@ -1,0 +1,3 @@
+// The clinician's own measures.
+
+export { MeasuresScreen as default } from '@/components/measures/MeasuresScreen';

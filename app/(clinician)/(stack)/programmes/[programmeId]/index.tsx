@@ -1,0 +1,3 @@
+// One programme.
+
+export { ProgrammeScreen as default } from '@/components/programmes/ProgrammeScreen';

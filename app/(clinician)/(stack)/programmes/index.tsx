@@ -1,0 +1,3 @@
+// The list of programmes.
+
+export { ProgrammesScreen as default } from '@/components/programmes/ProgrammesScreen';

@@ -1,0 +1,48 @@
+// Every programme in the clinician's library.
+
+import { useRouter } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Route from 'lucide-react-native/icons/route';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { LoadingState } from '@/components/feedback/LoadingState';
+import { ProgrammeList } from '@/components/programmes/ProgrammeList';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Page } from '@/components/ui/layout/Page';
+import { useProgrammes } from '@/hooks/programmes/useProgrammes';
+import { useIsTierComplete } from '@/hooks/records/useIsTierComplete';
+
+export function ProgrammesScreen(): ReactNode {
+    const { t } = useTranslation(['programmes', 'patients']);
+    const router = useRouter();
+    const programmes = useProgrammes();
+    const isLoaded = useIsTierComplete('summary');
+    const createAction = { label: t('create'), icon: Plus, onPress: (): void => router.push('/programmes/new') };
+    return (
+        <Page title={t('title')} backHref="/">
+            {!isLoaded && <LoadingState />}
+            {isLoaded && programmes.length === 0 && (
+                <EmptyState
+                    icon={Route}
+                    title={t('emptyTitle')}
+                    message={`${t('description')} ${t('emptyMessage')}`}
+                    action={createAction}
+                    secondaryAction={{
+                        label: t('patients:emptyLibrary.browse'),
+                        onPress: () => router.push('/library'),
+                    }}
+                />
+            )}
+            {programmes.length > 0 && (
+                <>
+                    <AppText tone="muted">{t('description')}</AppText>
+                    <Button {...createAction} className="self-start" />
+                    <ProgrammeList programmes={programmes} />
+                </>
+            )}
+        </Page>
+    );
+}

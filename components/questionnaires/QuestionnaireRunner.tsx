@@ -1,0 +1,110 @@
+// Asks a questionnaire one question at a time. It has no points or right answers, and shows the patient no score.
+
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AnswerOption } from '@/components/activities/AnswerOption';
+import { QuestionPrompt } from '@/components/activities/QuestionPrompt';
+import type { IRunnerProps } from '@/components/activities/runner.types';
+import { RunnerLayout } from '@/components/activities/RunnerLayout';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { ErrorState } from '@/components/feedback/ErrorState';
+import { CrisisMessage } from '@/components/questionnaires/CrisisMessage';
+import { listQuestions } from '@/components/questionnaires/questions';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { findInstrument, getInstrumentText, type IInstrument } from '@/domain/instruments/instruments';
+import { useQuestionnaireAttempt } from '@/hooks/assessments/useQuestionnaireAttempt';
+import { useLanguage } from '@/hooks/ui/useLanguage';
+
+function InstrumentRunner({ instrument, target, onClose }: IRunnerProps & { instrument: IInstrument }): ReactNode {
+    const { t } = useTranslation(['questionnaires', 'common']);
+    const text = getInstrumentText(instrument, useLanguage());
+    const questions = listQuestions(text);
+    const attempt = useQuestionnaireAttempt(instrument, questions.length, target);
+    const { questionIndex, hasRaisedFlag, save } = attempt;
+    const credit = (
+        <AppText variant="caption" tone="muted">
+            {text.credit}
+        </AppText>
+    );
+
+    if (questionIndex === questions.length) {
+        return (
+            <RunnerLayout
+                save={save}
+                footer={
+                    <Button size="lg" label={t('common:actions.done')} isDisabled={!save.isSaved} onPress={onClose} />
+                }
+            >
+                {hasRaisedFlag && <CrisisMessage />}
+                <EmptyState
+                    icon={CircleCheck}
+                    title={t('finished.title')}
+                    message={target ? t('finished.message') : t('finished.preview')}
+                />
+                {credit}
+            </RunnerLayout>
+        );
+    }
+
+    const { prompt, options, isScored } = questions[questionIndex];
+    const answer = attempt.answers[questionIndex] ?? null;
+    const positionText = t('position', { number: questionIndex + 1, total: questions.length });
+    const nextLabel = questionIndex === questions.length - 1 ? t('finish') : t('common:actions.next');
+    return (
+        <RunnerLayout
+            scrollKey={questionIndex}
+            save={save}
+            header={
+                <>
+                    <AppText variant="label" tone="muted">
+                        {positionText}
+                    </AppText>
+                    <ProgressBar size="lg" label={positionText} value={questionIndex} max={questions.length} />
+                </>
+            }
+            feedback={hasRaisedFlag && <CrisisMessage />}
+            footer={
+                <View className="flex-row flex-wrap gap-2">
+                    {questionIndex > 0 && (
+                        <Button size="lg" variant="outline" label={t('previous')} onPress={attempt.goToPrevious} />
+                    )}
+                    <Button
+                        size="lg"
+                        label={nextLabel}
+                        isDisabled={answer === null}
+                        className="grow"
+                        onPress={attempt.goToNext}
+                    />
+                </View>
+            }
+        >
+            {isScored && <AppText tone="muted">{text.instructions}</AppText>}
+            <QuestionPrompt text={prompt} />
+            <View role="radiogroup" aria-label={prompt} className="gap-3">
+                {options.map((label, index) => (
+                    <AnswerOption
+                        key={label}
+                        label={label}
+                        isSelected={answer === index}
+                        onPress={() => attempt.selectAnswer(index)}
+                    />
+                ))}
+            </View>
+            {answer === null && (
+                <Button variant="ghost" label={t('skip')} className="self-center" onPress={attempt.goToNext} />
+            )}
+            {questionIndex === 0 && credit}
+        </RunnerLayout>
+    );
+}
+
+export function QuestionnaireRunner(props: IRunnerProps): ReactNode {
+    const { t } = useTranslation('questionnaires');
+    const instrument = findInstrument(props.content.resource.instrumentId ?? '');
+    return instrument ? <InstrumentRunner instrument={instrument} {...props} /> : <ErrorState message={t('unknown')} />;
+}
