@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
     'culori',
     'heroui-native',
     'lucide-react-native',
+    'syllable',
     'uniwind',
     'uuid',
 ];

@@ -1,6 +1,13 @@
 // Replaces the native side of each library: with the library's own mock, or with a working one from mocks/.
 
+import { NativeModules } from 'react-native';
+
 process.env.EXPO_PUBLIC_API_URL = 'https://kenwell.test';
+
+// On Android, importing the date and time picker requires the native modules of its dialogs.
+for (const moduleName of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {
+    NativeModules[moduleName] = { open: jest.fn(async () => ({ action: 'dismissedAction' })), dismiss: jest.fn() };
+}
 
 jest.mock(
     '@react-native-community/netinfo/lib/commonjs/internal/nativeModule',
@@ -28,3 +35,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // Expo Router's testing library installs Reanimated's mock, which lacks `useReducedMotion`. The library itself runs here.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
+// Only Metro compiles the theme, so every theme variable resolves to one colour here.
+jest.mock('uniwind', () => ({
+    ...jest.requireActual('uniwind'),
+    useCSSVariable: (names) => (Array.isArray(names) ? names.map(() => '#0b4a48') : '#0b4a48'),
+}));
