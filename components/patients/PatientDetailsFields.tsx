@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { FormChoiceGroup, FormDateField, FormTextField } from '@/components/ui/form/FormFields';
 import { LANGUAGES } from '@/domain/languages';
 import type { TRecord } from '@/domain/tables';
-import { findBirthDateIssue, patients, SEXES } from '@/domain/tables/patientTables';
+import { createBirthDateField, patients, SEXES } from '@/domain/tables/patientTables';
 import { useAppForm } from '@/hooks/forms/useAppForm';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { useToday } from '@/hooks/ui/useNow';
@@ -33,7 +33,7 @@ export function usePatientDetailsForm(
     const today = useToday();
     const preferredLanguage = useLanguage();
     return useAppForm({
-        schema: detailsSchema,
+        schema: detailsSchema.extend({ dob: createBirthDateField({ today }) }),
         defaultValues: patient ?? {
             firstName: '',
             lastName: '',
@@ -43,7 +43,6 @@ export function usePatientDetailsForm(
             preferredLanguage,
             notes: '',
         },
-        findIssue: (values) => findBirthDateIssue(values, { today }),
     });
 }
 

@@ -14,7 +14,7 @@ import {
     personNameField,
     textField,
 } from '@/domain/validation/fields';
-import type { IFieldIssue } from '@/domain/validation/issues';
+import { reportIssue, type IFieldIssue } from '@/domain/validation/issues';
 
 export const SEXES = ['female', 'male', 'other', 'unstated'] as const;
 export const TEXT_SIZES = ['standard', 'large', 'largest'] as const;
@@ -30,6 +30,11 @@ export const HISTORY_KINDS = [
 
 export function findBirthDateIssue({ dob }: { dob: string }, { today }: IValidationContext): IFieldIssue | null {
     return dob > today ? { field: 'dob', reason: 'date_in_future' } : null;
+}
+
+/** For a form, where the error must show even while other fields are still invalid. */
+export function createBirthDateField(context: IValidationContext): typeof calendarDateField {
+    return calendarDateField.refine((dob) => !findBirthDateIssue({ dob }, context), reportIssue('date_in_future'));
 }
 
 export const patients = defineTable({
