@@ -3,6 +3,7 @@
 import dayjs from 'dayjs';
 
 import { DEMO_TOPICS, type IDemoTopic } from '@/dev/demo/demoLibrary';
+import { addDemoOutcomes } from '@/dev/demo/demoOutcomes';
 import { DEMO_PATIENTS, type IDemoPatient } from '@/dev/demo/demoPatients';
 import { addAppointment, addAssessment, addQuizAttempt, addTreatmentPlan } from '@/dev/seed/careRecords';
 import { ClinicSeed } from '@/dev/seed/clinicSeed';
@@ -96,5 +97,6 @@ export function buildDemoClinic(now: Date): ClinicSeed {
         addPlanAndAssessments(context, demo);
         addAppointments(context, demo);
     }
+    addDemoOutcomes(seed, now);
     return seed;
 }

@@ -51,13 +51,13 @@ export function addDemoOutcomes(seed: ClinicSeed, now: Date): void {
         .filter(({ firstName }) => firstName in WEEKLY_ANSWERS_BY_FIRST_NAME);
 
     for (const patient of patients) {
+        seed.assignDisorder(patient, disorder);
         const weeklyAnswers = WEEKLY_ANSWERS_BY_FIRST_NAME[patient.firstName];
         weeklyAnswers.forEach((answers, index) => {
             seed.now = dayjs(now)
                 .subtract(weeklyAnswers.length - 1 - index, 'week')
                 .subtract(1, 'day')
                 .toDate();
-            seed.assignDisorder(patient, disorder);
             const entry = { patientId: patient.id, instrument: phq9, attemptId: randomUUID(), answers };
             seed.applyBuilder(buildQuestionnaireEntry, { ...entry, date: toCalendarDate(seed.now) });
         });
