@@ -21,7 +21,7 @@ export function VideoContent({ uri, reporter, onFailure }: IMediaContentProps): 
                 aria-hidden
                 tabIndex={-1}
                 onPress={playback.togglePlayback}
-                className="min-h-52 grow items-center justify-center overflow-hidden rounded-2xl bg-surface-tertiary"
+                className="min-h-72 grow items-center justify-center overflow-hidden rounded-2xl bg-surface-tertiary"
             >
                 {/* Pointer events never reach the video element, so a browser shows no video menu. */}
                 <View className="pointer-events-none absolute inset-0">
