@@ -46,7 +46,7 @@ export default withAsyncStorageSize({
     },
     web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
     plugins: [
-        ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+        ['expo-router', { sitemap: false }],
         ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 200, backgroundColor: BRAND_COLOR }],
         ['expo-localization', { supportedLocales: ['en', 'es'] }],
         ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],

@@ -1,3 +1,5 @@
 // Any address that matches no route.
 
-export { NotFoundPage as default } from '@/components/feedback/NotFoundPage';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('NotFoundPage');

@@ -3,6 +3,7 @@
 import type { IServices } from '@/hooks/useServices';
 import { createPlatform } from '@/native/platform';
 import { createServices } from '@/providers/createServices';
+import { loadSignedInModule } from '@/providers/signedInRoute';
 
 let deviceServices: IServices | undefined;
 
@@ -11,8 +12,7 @@ export function getDeviceServices(): IServices {
     deviceServices ??= createServices({
         platform: createPlatform(),
         async createClinicianServices(context) {
-            // Imported on demand, so that a browser shows Sign-in without first loading the record store and sync.
-            const { createClinicianServices } = await import('@/providers/createClinicianServices');
+            const { createClinicianServices } = await loadSignedInModule();
             return createClinicianServices(context);
         },
     });

@@ -1,3 +1,5 @@
 // The drawer around every clinician screen.
 
-export { ClinicianDrawer as default } from '@/components/shell/ClinicianDrawer';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('ClinicianDrawer');

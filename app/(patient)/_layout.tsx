@@ -1,3 +1,5 @@
 // The layout of Patient mode.
 
-export { PatientModeLayout as default } from '@/components/patient-mode/PatientModeLayout';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('PatientModeLayout');

@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { LoadingState } from '@/components/feedback/LoadingState';
 import { Page } from '@/components/ui/layout/Page';
-import { LazyResourceViewer } from '@/components/viewer/LazyResourceViewer';
+import { ResourceViewer } from '@/components/viewer/ResourceViewer';
 import { ResourceInfoButton } from '@/components/viewer/ResourceInfoButton';
 import { buildAssignmentStart } from '@/domain/assignments/progress';
 import type { IPatientTask } from '@/domain/patientMode/tasks';
@@ -42,7 +42,7 @@ function StartedTask({ task, onClose }: { task: IPatientTask; onClose: () => voi
         return <LoadingState />;
     }
     return (
-        <LazyResourceViewer
+        <ResourceViewer
             content={content}
             target={{ assignmentId, visitId }}
             isCalmMode={isCalmMode}

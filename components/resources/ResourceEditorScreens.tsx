@@ -1,18 +1,14 @@
-// The two routes of the resource editor. They import it lazily, which keeps it out of the browser's first load.
+// The two routes of the resource editor.
 
 import { useLocalSearchParams } from 'expo-router';
-import { lazy, Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MissingRecordPage } from '@/components/disorders/LibraryStates';
-import { LoadingState } from '@/components/feedback/LoadingState';
+import { ResourceEditor } from '@/components/resources/editor/ResourceEditor';
 import { useDisorder } from '@/hooks/disorders/useDisorder';
 import { useResourceContent } from '@/hooks/disorders/useResourceContent';
 import { useFirstDefinedValue } from '@/hooks/forms/useFirstDefinedValue';
-
-const ResourceEditor = lazy(async () => ({
-    default: (await import('@/components/resources/editor/ResourceEditor')).ResourceEditor,
-}));
 
 export function NewResourceScreen(): ReactNode {
     const { t } = useTranslation('resources');
@@ -21,11 +17,7 @@ export function NewResourceScreen(): ReactNode {
     if (!disorder) {
         return <MissingRecordPage title={t('newTitle')} />;
     }
-    return (
-        <Suspense fallback={<LoadingState />}>
-            <ResourceEditor disorderId={disorder.id} original={null} />
-        </Suspense>
-    );
+    return <ResourceEditor disorderId={disorder.id} original={null} />;
 }
 
 export function EditResourceScreen(): ReactNode {
@@ -35,9 +27,5 @@ export function EditResourceScreen(): ReactNode {
     if (!original) {
         return <MissingRecordPage title={t('editTitle')} />;
     }
-    return (
-        <Suspense fallback={<LoadingState />}>
-            <ResourceEditor disorderId={original.resource.disorderId} original={original} />
-        </Suspense>
-    );
+    return <ResourceEditor disorderId={original.resource.disorderId} original={original} />;
 }

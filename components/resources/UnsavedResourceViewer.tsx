@@ -2,7 +2,7 @@
 
 import type { ReactNode } from 'react';
 
-import { LazyResourceViewer } from '@/components/viewer/LazyResourceViewer';
+import { ResourceViewer } from '@/components/viewer/ResourceViewer';
 import { getDefaultFields } from '@/domain/sync/editValidation';
 import type { TFieldsInput, TRecord } from '@/domain/tables';
 import { useLanguage } from '@/hooks/ui/useLanguage';
@@ -16,7 +16,7 @@ export function UnsavedResourceViewer({
     // Without a target, the article and video viewers read no record metadata and never call `onClose`.
     const resource = { ...getDefaultFields('resources'), ...fields, language: useLanguage() } as TRecord<'resources'>;
     return (
-        <LazyResourceViewer
+        <ResourceViewer
             content={{ resource, questions: [], steps: [], isComplete: true }}
             target={null}
             isCalmMode={false}

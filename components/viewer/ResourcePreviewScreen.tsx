@@ -17,7 +17,7 @@ import { LanguageProvider } from '@/components/ui/LanguageProvider';
 import { Page } from '@/components/ui/layout/Page';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { LazyResourceViewer } from '@/components/viewer/LazyResourceViewer';
+import { ResourceViewer } from '@/components/viewer/ResourceViewer';
 import { ResourceInfoButton } from '@/components/viewer/ResourceInfoButton';
 import { LANGUAGES } from '@/domain/languages';
 import { localizeRecord, type IResourceContent } from '@/domain/resources/content';
@@ -95,7 +95,7 @@ function ResourcePreview({ content }: { content: IResourceContent }): ReactNode 
                 <Badge tone="warning" label={t('starter:modelWritten.title')} className="mx-4 mb-3" />
             )}
             <LanguageProvider language={language}>
-                <LazyResourceViewer
+                <ResourceViewer
                     key={getContentVersion(content)}
                     content={content}
                     target={null}

@@ -1,6 +1,7 @@
 // Opens a resource in the runner for its format. Patient mode and the clinician's preview both use it.
 
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import { View } from 'react-native';
 import { ExerciseRunner } from '@/components/activities/ExerciseRunner';
 import { QuizRunner } from '@/components/activities/QuizRunner';
 import type { IRunnerProps } from '@/components/activities/runner.types';
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { Badge } from '@/components/ui/Badge';
 import { LanguageFallbackBadge } from '@/components/viewer/LanguageFallbackBadge';
 import { MediaRunner } from '@/components/viewer/MediaRunner';
@@ -31,6 +33,11 @@ function FormatRunner(props: IRunnerProps): ReactNode {
 export function ResourceViewer(props: IRunnerProps): ReactNode {
     const { t } = useTranslation('activities');
     const { content } = props;
+    if (!content.isComplete) {
+        return (
+            <EmptyState icon={Hourglass} title={t('viewer.incompleteTitle')} message={t('viewer.incompleteMessage')} />
+        );
+    }
     return (
         <View className="flex-1">
             <View className="flex-row flex-wrap gap-x-2 px-4">

@@ -1,3 +1,5 @@
 // The stack of clinician pages.
 
-export { ClinicianStack as default } from '@/components/shell/ClinicianStack';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('ClinicianStack');

@@ -1,3 +1,5 @@
 // The clinician's own measures.
 
-export { MeasuresScreen as default } from '@/components/measures/MeasuresScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('MeasuresScreen');

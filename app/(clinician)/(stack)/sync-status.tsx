@@ -1,1 +1,3 @@
-export { SyncStatusScreen as default } from '@/components/sync/SyncStatusScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('SyncStatusScreen');

@@ -1,3 +1,5 @@
 // One assigned resource in Patient mode.
 
-export { TaskScreen as default } from '@/components/patient-mode/TaskScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('TaskScreen');

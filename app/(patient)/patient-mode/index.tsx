@@ -1,3 +1,5 @@
 // The patient's list of tasks.
 
-export { TaskListScreen as default } from '@/components/patient-mode/TaskListScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('TaskListScreen');

@@ -1,3 +1,5 @@
 // The review of open points from earlier visits.
 
-export { ReviewScreen as default } from '@/components/patient-mode/ReviewScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('ReviewScreen');

@@ -6,9 +6,9 @@ import { renderRouter } from 'expo-router/testing-library';
 import { MemoryApi } from '@/dev/memoryApi/memoryApi';
 import type { IServices } from '@/hooks/useServices';
 import { createPlatform } from '@/native/platform';
-import { createClinicianServices } from '@/providers/createClinicianServices';
 import { createServices } from '@/providers/createServices';
 import { getDeviceServices } from '@/providers/deviceServices';
+import { loadSignedInModule } from '@/providers/signedInRoute';
 import { setNetworkConnected } from '@/test/phone/support/mocks/netInfoModule';
 import { createTestClinician, type TTestClinician } from '@/test/support/testClinician';
 
@@ -61,6 +61,7 @@ export class TestPhone {
     }
 
     async launchApp(initialUrl = '/') {
+        const { createClinicianServices } = await loadSignedInModule();
         runningServices = createServices({
             platform: createPlatform(),
             httpAdapter: this.api.adapter,

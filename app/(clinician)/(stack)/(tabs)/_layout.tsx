@@ -1,3 +1,5 @@
 // The four main tabs.
 
-export { ClinicianTabs as default } from '@/components/shell/ClinicianTabs';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('ClinicianTabs');

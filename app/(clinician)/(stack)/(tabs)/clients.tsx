@@ -1,3 +1,5 @@
 // The Client tab.
 
-export { ClientScreen as default } from '@/components/patients/ClientScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('ClientScreen');

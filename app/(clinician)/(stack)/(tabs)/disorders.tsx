@@ -1,3 +1,5 @@
 // The Disorder tab.
 
-export { DisorderTabScreen as default } from '@/components/disorders/DisorderTabScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('DisorderTabScreen');

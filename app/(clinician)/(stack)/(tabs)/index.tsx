@@ -1,3 +1,5 @@
 // The Home tab.
 
-export { HomeScreen as default } from '@/components/home/HomeScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('HomeScreen');

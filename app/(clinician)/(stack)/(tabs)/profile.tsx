@@ -1,3 +1,5 @@
 // The Profile tab.
 
-export { ProfileTabScreen as default } from '@/components/profile/ProfileTabScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('ProfileTabScreen');

@@ -1,3 +1,5 @@
 // Creates a disorder.
 
-export { NewDisorderScreen as default } from '@/components/disorders/DisorderEditor';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('NewDisorderScreen');

@@ -1,3 +1,5 @@
 // Previews a starter topic.
 
-export { StarterTopicScreen as default } from '@/components/starter/StarterTopicScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('StarterTopicScreen');

@@ -1,3 +1,5 @@
 // The starter library.
 
-export { StarterLibraryScreen as default } from '@/components/starter/StarterLibraryScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('StarterLibraryScreen');

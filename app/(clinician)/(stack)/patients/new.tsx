@@ -1,3 +1,5 @@
 // The form that adds a patient.
 
-export { AddPatientScreen as default } from '@/components/patients/AddPatientScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('AddPatientScreen');

@@ -1,3 +1,5 @@
 // The list of programmes.
 
-export { ProgrammesScreen as default } from '@/components/programmes/ProgrammesScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('ProgrammesScreen');

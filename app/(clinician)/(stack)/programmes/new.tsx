@@ -1,3 +1,5 @@
 // The editor of a new programme.
 
-export { NewProgrammeScreen as default } from '@/components/programmes/ProgrammeEditor';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('NewProgrammeScreen');

@@ -1,3 +1,5 @@
 // Creates a resource under the `disorderId` parameter.
 
-export { NewResourceScreen as default } from '@/components/resources/ResourceEditorScreens';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('NewResourceScreen');

@@ -1,1 +1,3 @@
-export { RecentlyDeletedScreen as default } from '@/components/settings/RecentlyDeletedScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('RecentlyDeletedScreen');

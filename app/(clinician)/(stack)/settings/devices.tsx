@@ -1,1 +1,3 @@
-export { DevicesScreen as default } from '@/components/settings/DevicesScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('DevicesScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/components/settings/SettingsScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('SettingsScreen');

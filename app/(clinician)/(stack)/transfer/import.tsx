@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/components/transfer/import/ImportScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('ImportScreen');

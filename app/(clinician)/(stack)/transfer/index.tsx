@@ -1,1 +1,3 @@
-export { TransferScreen as default } from '@/components/transfer/TransferScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('TransferScreen');

@@ -1,3 +1,5 @@
 // The summary of one run of Patient mode.
 
-export { VisitScreen as default } from '@/components/teach-back/VisitScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('VisitScreen');

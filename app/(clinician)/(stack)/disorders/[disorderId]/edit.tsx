@@ -1,3 +1,5 @@
 // Edits or deletes a disorder.
 
-export { EditDisorderScreen as default } from '@/components/disorders/DisorderEditor';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('EditDisorderScreen');

@@ -1,3 +1,5 @@
 // A disorder's details and resources.
 
-export { DisorderDetailScreen as default } from '@/components/disorders/DisorderDetail';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('DisorderDetailScreen');

@@ -1,3 +1,5 @@
 // A patient's Profile.
 
-export { ProfileRouteScreen as default } from '@/components/profile/ProfilePage';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('ProfileRouteScreen');

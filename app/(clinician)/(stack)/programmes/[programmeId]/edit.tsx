@@ -1,3 +1,5 @@
 // The editor of an existing programme.
 
-export { EditProgrammeScreen as default } from '@/components/programmes/ProgrammeEditor';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('EditProgrammeScreen');

@@ -1,3 +1,5 @@
 // One programme.
 
-export { ProgrammeScreen as default } from '@/components/programmes/ProgrammeScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('ProgrammeScreen');

@@ -1,3 +1,5 @@
 // Edits a resource.
 
-export { EditResourceScreen as default } from '@/components/resources/ResourceEditorScreens';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('EditResourceScreen');

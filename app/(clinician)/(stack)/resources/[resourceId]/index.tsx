@@ -1,3 +1,5 @@
 // The clinician's preview of a resource.
 
-export { ResourcePreviewScreen as default } from '@/components/viewer/ResourcePreviewScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('ResourcePreviewScreen');
