@@ -16,6 +16,7 @@ import { LoadingState } from '@/components/feedback/LoadingState';
 import { GreetingPanel } from '@/components/patient-mode/GreetingPanel';
 import { TaskCard } from '@/components/patient-mode/TaskCard';
 import { TaskCardFrame } from '@/components/patient-mode/TaskCardFrame';
+import { OpenFlagCrisisMessage } from '@/components/questionnaires/CrisisMessage';
 import { CappedList } from '@/components/ui/CappedList';
 import { Section } from '@/components/ui/Section';
 import type { IPatientTask } from '@/domain/patientMode/tasks';
@@ -83,6 +84,7 @@ export function TaskListScreen(): ReactNode {
                 <GreetingPanel openCount={openCount} completedCount={completedTasks.length} />
                 <View className="px-safe">
                     <View className="w-full max-w-3xl gap-4 self-center px-4 pt-3 pb-10">
+                        <OpenFlagCrisisMessage />
                         {openCount === 0 ? (
                             <NoOpenTasks hasCompletedTasks={completedTasks.length > 0} />
                         ) : (

@@ -10,6 +10,7 @@ import { EmptyNote } from '@/components/feedback/EmptyNote';
 import { LoadingState } from '@/components/feedback/LoadingState';
 import { NotFoundPage } from '@/components/feedback/NotFoundPage';
 import { Notice } from '@/components/feedback/Notice';
+import { RiskFlagList } from '@/components/questionnaires/RiskFlagList';
 import { FinishedSection } from '@/components/teach-back/FinishedSection';
 import { PointCard } from '@/components/teach-back/PointCard';
 import { AppText } from '@/components/ui/AppText';
@@ -60,6 +61,7 @@ function VisitPage({ summary, isLoaded }: { summary: IVisitSummary; isLoaded: bo
     );
     return (
         <Page title={t('visit.title')} footer={footer}>
+            <RiskFlagList patientId={patient.id} />
             <ListCard>
                 <ListRow
                     title={name}

@@ -10,6 +10,7 @@ import { ExerciseRunner } from '@/components/activities/ExerciseRunner';
 import { QuizRunner } from '@/components/activities/QuizRunner';
 import type { IRunnerProps } from '@/components/activities/runner.types';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { QuestionnaireRunner } from '@/components/questionnaires/QuestionnaireRunner';
 import { Badge } from '@/components/ui/Badge';
 import { LanguageFallbackBadge } from '@/components/viewer/LanguageFallbackBadge';
 import { MediaRunner } from '@/components/viewer/MediaRunner';
@@ -23,7 +24,7 @@ function FormatRunner(props: IRunnerProps): ReactNode {
         case 'exercise':
             return <ExerciseRunner {...props} />;
         case 'questionnaire':
-            return null;
+            return <QuestionnaireRunner {...props} />;
         default:
             return <MediaRunner format={format} {...props} />;
     }

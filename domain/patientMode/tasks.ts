@@ -29,7 +29,7 @@ interface ITaskFilter {
 /** Every table that the selectors of tasks read. */
 export const TASK_TABLES = ['patients', 'assignments', 'disorders', 'resources', 'questions', 'exerciseSteps'] as const;
 
-/** Teaching material comes before the quiz that tests it. */
+/** Among resources assigned together, teaching material comes before the quiz that tests it. */
 const FORMAT_ORDER: TResourceFormat[] = ['questionnaire', 'article', 'pdf', 'video', 'quiz', 'exercise'];
 
 const NO_DUE_DATE = '9999-12-31';
@@ -37,8 +37,8 @@ const NO_DUE_DATE = '9999-12-31';
 function compareOpenTasks(first: IPatientTask, second: IPatientTask): number {
     return (
         (first.assignment.dueDate ?? NO_DUE_DATE).localeCompare(second.assignment.dueDate ?? NO_DUE_DATE) ||
-        FORMAT_ORDER.indexOf(first.format) - FORMAT_ORDER.indexOf(second.format) ||
         first.assignment.assignedAt.localeCompare(second.assignment.assignedAt) ||
+        FORMAT_ORDER.indexOf(first.format) - FORMAT_ORDER.indexOf(second.format) ||
         first.content.resource.title.localeCompare(second.content.resource.title)
     );
 }

@@ -25,9 +25,14 @@ function findTask(assignmentId) {
     return findPatientTask(assignmentId, { patientId: scenario.patient.id, today: TODAY }, scenario.records);
 }
 
-test('an article comes before a quiz with the same due date', () => {
+test('an article comes before a quiz assigned with it', () => {
     scenario.assignResource(scenario.addResource(ARTICLE_FIELDS));
     assert.deepEqual(listOpenTitles(), ['What is worry?', 'Anxiety basics']);
+});
+
+test('tasks with the same due date keep the order in which they were assigned', () => {
+    scenario.assignResource(scenario.addResource(ARTICLE_FIELDS), { assignedAt: '2026-03-02T10:00:00Z' });
+    assert.deepEqual(listOpenTitles(), ['Anxiety basics', 'What is worry?']);
 });
 
 test('a task with a due date comes before one without', () => {
