@@ -48,6 +48,25 @@ function describeValue({ change, group, value }: ISavedValue) {
     return `${change.key} ${group} = ${JSON.stringify(value)}, saved on device ${change.deviceIndex},`;
 }
 
+/** True when the value's own device saved the field again, or when another one saw the value and replaced it. */
+function isKnowinglyOverwritten({ change, group, value }: ISavedValue, snapshot: TSnapshot, history: SaveHistory) {
+    const laterValues = listValuesOfField(history, change.key, group[0]).filter(
+        (other) => other.change.timeMs > change.timeMs,
+    );
+    const hasSaveInEffect = ({ deviceIndex, timeMs }: ISavedChange) =>
+        laterValues.some(
+            (later) =>
+                later.change.deviceIndex === deviceIndex &&
+                later.change.timeMs >= timeMs &&
+                isInEffect(later.change, snapshot, history),
+        );
+    return laterValues.some(
+        (later) =>
+            later.change.deviceIndex === change.deviceIndex ||
+            (isDeepStrictEqual(later.replacedValue, value) && hasSaveInEffect(later.change)),
+    );
+}
+
 function assertNoValueLost(snapshot: TSnapshot, history: SaveHistory) {
     for (const saved of listCheckedValues(snapshot, history)) {
         const { change, group, value } = saved;
@@ -56,16 +75,12 @@ function assertNoValueLost(snapshot: TSnapshot, history: SaveHistory) {
         const isConflict = listTable(snapshot, 'conflicts').some(
             ({ recordId, fields }) => recordId === change.id && hasValue(fields),
         );
-        const isKnowinglyOverwritten = listValuesOfField(history, change.key, group[0])
-            .filter((other) => other.change.timeMs > change.timeMs)
-            .some(
-                (later) =>
-                    later.change.deviceIndex === change.deviceIndex ||
-                    (isInEffect(later.change, snapshot, history) && isDeepStrictEqual(later.replacedValue, value)),
-            );
         const isBookkeeping = getTable(change.table).conflictFreeFields.includes(group[0]);
         assert.ok(
-            hasValue(snapshot[change.key]) || isKnowinglyOverwritten || isConflict || isBookkeeping,
+            hasValue(snapshot[change.key]) ||
+                isKnowinglyOverwritten(saved, snapshot, history) ||
+                isConflict ||
+                isBookkeeping,
             `${describeValue(saved)} was lost.`,
         );
     }
