@@ -30,13 +30,12 @@ export function ExitPatientModeButton({ onExit }: IExitPatientModeButtonProps): 
     return (
         <>
             <Button
-                variant="outline"
+                variant="secondary"
                 size="sm"
                 icon={LockKeyhole}
                 label={t('exit.button')}
                 accessibilityLabel={t('exit.title')}
                 onPress={() => setIsSheetOpen(true)}
-                className="bg-surface"
             />
             {isSheetOpen && (
                 <Sheet
