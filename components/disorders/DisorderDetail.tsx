@@ -14,6 +14,7 @@ import { MissingRecordPage } from '@/components/disorders/LibraryStates';
 import { ReferencePanel } from '@/components/disorders/ReferencePanel';
 import { EmptyNote } from '@/components/feedback/EmptyNote';
 import { PatientPickerSheet } from '@/components/patients/PatientPickerSheet';
+import { DisorderProgrammes } from '@/components/programmes/DisorderProgrammes';
 import { ResourceRow } from '@/components/resources/ResourceRow';
 import { ModelWrittenNotice } from '@/components/starter/ModelWrittenNotice';
 import { ConflictList } from '@/components/sync/ConflictList';
@@ -118,6 +119,7 @@ export function DisorderDetail({ disorder }: { disorder: TRecord<'disorders'> })
             </View>
             <ConflictList rootId={id} />
             <ResourcesSection disorderId={id} />
+            <DisorderProgrammes disorderId={id} />
             <DisorderAbout disorder={disorder} />
             {code !== null && <ReferencePanel code={code} />}
         </Page>

@@ -2,7 +2,7 @@
 
 import type { TDisorderText } from '@/domain/api/starter';
 import { createSearchMatcher, normalizeSearchText } from '@/domain/search';
-import { compareAscending } from '@/domain/sorting';
+import { compareAscending, compareNames } from '@/domain/sorting';
 
 export type TDisorderGrouping = 'category' | 'symptom';
 
@@ -29,7 +29,7 @@ export function groupDisorders<TDisorder extends TGroupedDisorder>(
 ): IDisorderGroup<TDisorder>[] {
     const isMatch = createSearchMatcher(query);
     const groupsByKey = new Map<string, IDisorderGroup<TDisorder>>();
-    for (const disorder of [...disorders].sort(compareAscending(({ name }) => normalizeSearchText(name)))) {
+    for (const disorder of [...disorders].sort(compareNames)) {
         // Under one symptom, the disorder's other tags must not match, or a search for a tag would list all its groups.
         const searchedTags = grouping === 'category' ? disorder.symptomTags : [];
         const searchText = normalizeSearchText([disorder.name, disorder.code, ...searchedTags].join(' '));

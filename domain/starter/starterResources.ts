@@ -68,9 +68,9 @@ function toActivityResource(topic: IStarterTopic, key: 'quiz' | 'exercise', item
 
 function toQuestionnaireResource({ id, text }: IInstrument): IStarterResource {
     return {
-        key: `instrument:${id}`,
-        fields: { ...FORMAT_FIELDS.questionnaire, instrumentId: id },
-        text: mapLanguages((language) => ({ title: text[language].title })),
+        key: `instrument:${instrument.id}`,
+        fields: { ...FORMAT_FIELDS.questionnaire, instrumentId: instrument.id },
+        text: mapLanguages((language) => ({ title: getInstrumentText(instrument, language).title })),
     };
 }
 

@@ -11,8 +11,8 @@ import { ItemList } from '@/components/resources/editor/ItemList';
 import { ChoiceGroup } from '@/components/ui/fields/ChoiceGroup';
 import { FormNumberField, FormSwitch, FormTextField } from '@/components/ui/form/FormFields';
 import { Section } from '@/components/ui/Section';
-import { findInstrument, listInstruments } from '@/domain/instruments/instruments';
-import { getTranslationLanguage, LANGUAGES } from '@/domain/languages';
+import { findInstrument, getInstrumentText, listInstruments } from '@/domain/instruments/instruments';
+import { getTranslationLanguage } from '@/domain/languages';
 import type { TMediaFileKind } from '@/domain/media/mediaFile';
 import type { TTextVersion } from '@/domain/resources/draft/resourceDraft';
 import type { TResourceFormat } from '@/domain/resources/format';
@@ -25,7 +25,7 @@ interface IFormatFieldsProps {
 }
 
 function isInstrumentTitle(title: string): boolean {
-    return listInstruments().some(({ text }) => LANGUAGES.some((language) => text[language].title === title));
+    return listInstruments().some(({ text }) => Object.values(text).some((version) => version.title === title));
 }
 
 /** Choosing an instrument also fills in the title, unless the clinician has typed one. */
@@ -34,22 +34,19 @@ export function InstrumentField(): ReactNode {
     const clinicianLanguage = useLanguage();
     const { control, getValues, setValue } = useEditorContext();
     const { field, fieldState } = useController({ control, name: 'instrumentId' });
-    const options = listInstruments().map(({ id, shortName, text }) => ({
-        value: id,
-        label: shortName,
-        description: t('instrumentSummary', {
-            itemCount: text[clinicianLanguage].items.length,
-            firstItem: text[clinicianLanguage].items[0],
-        }),
-    }));
+    const options = listInstruments().map((instrument) => {
+        const { id, shortName, itemCount } = instrument;
+        const [firstItem] = getInstrumentText(instrument, clinicianLanguage).items;
+        return { value: id, label: shortName, description: t('instrumentSummary', { itemCount, firstItem }) };
+    });
 
     function selectInstrument(instrumentId: string): void {
         field.onChange(instrumentId);
         const { title, language } = getValues();
         const instrument = findInstrument(instrumentId);
         if (instrument && (title.original === '' || isInstrumentTitle(title.original))) {
-            setValue('title.original', instrument.text[language].title, { shouldValidate: true });
-            setValue('title.translation', instrument.text[getTranslationLanguage(language)].title, {
+            setValue('title.original', getInstrumentText(instrument, language).title, { shouldValidate: true });
+            setValue('title.translation', getInstrumentText(instrument, getTranslationLanguage(language)).title, {
                 shouldValidate: true,
             });
             setValue('hasTranslation', true);
