@@ -1,6 +1,6 @@
 // The body of a Profile: its header, then its sections in one column or, where they fit, two.
 
-import { memo, useDeferredValue, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppointmentsSection } from '@/components/appointments/AppointmentsSection';
@@ -19,18 +19,21 @@ import { PastRiskFlagsSection } from '@/components/questionnaires/PastRiskFlagsS
 import { RiskFlagList } from '@/components/questionnaires/RiskFlagList';
 import { ConflictList } from '@/components/sync/ConflictList';
 import { UnderstandingSection } from '@/components/teach-back/UnderstandingSection';
+import { StaggeredMount } from '@/components/ui/StaggeredMount';
 
 const COLUMN_CLASSES = 'max-w-full shrink grow basis-[400px] gap-6';
 
 const CareSections = memo(function CareSections({ patientId }: IPatientIdProps): ReactNode {
     return (
         <View className={COLUMN_CLASSES}>
-            <DisordersSection patientId={patientId} />
-            <AssignmentsSection patientId={patientId} />
-            <EnrollmentsSection patientId={patientId} />
-            <AssessmentsSection patientId={patientId} />
-            <PastRiskFlagsSection patientId={patientId} />
-            <UnderstandingSection patientId={patientId} />
+            <StaggeredMount>
+                <DisordersSection patientId={patientId} />
+                <AssignmentsSection patientId={patientId} />
+                <EnrollmentsSection patientId={patientId} />
+                <AssessmentsSection patientId={patientId} />
+                <PastRiskFlagsSection patientId={patientId} />
+                <UnderstandingSection patientId={patientId} />
+            </StaggeredMount>
         </View>
     );
 });
@@ -38,30 +41,29 @@ const CareSections = memo(function CareSections({ patientId }: IPatientIdProps):
 function RecordSections({ patient }: IPatientProps): ReactNode {
     return (
         <View className={COLUMN_CLASSES}>
-            <AppointmentsSection patientId={patient.id} />
-            <TreatmentPlanSection patientId={patient.id} />
-            <HealthRecordSection patient={patient} />
-            <DetailsSection patient={patient} />
-            <PatientModeSection patient={patient} />
-            <HistorySection patientId={patient.id} />
+            <StaggeredMount>
+                <AppointmentsSection patientId={patient.id} />
+                <TreatmentPlanSection patientId={patient.id} />
+                <HealthRecordSection patient={patient} />
+                <DetailsSection patient={patient} />
+                <PatientModeSection patient={patient} />
+                <HistorySection patientId={patient.id} />
+            </StaggeredMount>
         </View>
     );
 }
 
 export const ProfileContent = memo(function ProfileContent({ patient }: IPatientProps): ReactNode {
-    // The header paints in the tap's own render, and the sections follow in an interruptible one.
-    const areSectionsMounted = useDeferredValue(true, false);
     return (
         <>
             <RiskFlagList patientId={patient.id} />
             <ProfileHeader patient={patient} />
             <ConflictList rootId={patient.id} />
-            {areSectionsMounted && (
-                <View className="flex-row flex-wrap gap-6">
-                    <CareSections patientId={patient.id} />
-                    <RecordSections patient={patient} />
-                </View>
-            )}
+
+            <View className="flex-row flex-wrap gap-6">
+                <CareSections patientId={patient.id} />
+                <RecordSections patient={patient} />
+            </View>
         </>
     );
 });

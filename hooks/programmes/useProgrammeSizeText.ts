@@ -12,6 +12,6 @@ export function useProgrammeSizeText(programme: TProgramme): string {
     const items = useLiveItems(programme);
     return t('size', {
         assignments: t('assignmentCount', { count: countScheduledAssignments(items) }),
-        weeks: t('weekCount', { count: Math.floor(getLastDueDay(items) / DAYS_PER_WEEK) + 1 }),
+        weeks: t('weekCount', { count: Math.max(1, Math.ceil(getLastDueDay(items) / DAYS_PER_WEEK)) }),
     });
 }
