@@ -27,6 +27,7 @@ function printInstructions({ expoPort, lanAddress }: IDevSettings): void {
         `Kenwell is running at http://localhost:${expoPort}`,
         `  Demo clinic: sign in as ${DEMO_LOGIN.email} (PIN ${DEMO_LOGIN.pin}). Any other address starts empty.`,
         `  On a phone:  ${phoneInstructions}.`,
+        '  The first page load compiles the app, which can take a few minutes.',
         '  Sign-in codes are printed here. Press Ctrl-C to stop.',
     ];
     console.log(`\n${lines.join('\n')}\n`);
