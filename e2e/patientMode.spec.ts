@@ -1,5 +1,6 @@
 // Patient mode: its lock, the quiz and exercise runners, and the patient's own settings.
 
+import { addQuizAttempt } from '@/dev/seed/careRecords';
 import { buildWithdrawals } from '@/domain/assignments/assign';
 import { buildUpdate } from '@/domain/records';
 import { expect, test } from '@/e2e/support/fixtures';
@@ -209,6 +210,19 @@ test("a patient's language, text size and calm setting apply at once and are kep
     await expect
         .poll(() => clinician.fetchRecords('patients'))
         .toMatchObject([{ preferredLanguage: 'es', textSize: 'largest', isCalmMode: true }]);
+});
+
+test('an untranslated question in a review says which language it is in', async ({ page, clinician }) => {
+    await clinician.seedRecords((seed) => {
+        const patient = seed.addPatient({ firstName: 'Lucía', lastName: 'Vega', preferredLanguage: 'es' });
+        addQuizAttempt(seed, seed.assignResource(patient, seeded.quiz), 3);
+    });
+    await startPatientMode(page, 'Lucía Vega');
+
+    await getButton(page, 'Empezar: Repaso breve').click();
+
+    await expect(page.getByRole('heading', { name: 'Sample question 4' })).toBeVisible();
+    await expect(getVisibleText(page, 'Solo en inglés')).toBeVisible();
 });
 
 test("a clinician's preview changes no status and writes no result", async ({ page, clinician }) => {

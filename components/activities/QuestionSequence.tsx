@@ -27,6 +27,8 @@ interface IQuestionSequenceProps {
     answers: number[];
     /** Shown above the first question. */
     introduction: string;
+    /** Renders a note above a question. */
+    renderNote?: (questionIndex: number) => ReactNode;
     /** Shows points and the streak. */
     hasPoints: boolean;
     finishLabel: string;
@@ -36,7 +38,7 @@ interface IQuestionSequenceProps {
 }
 
 export function QuestionSequence(props: IQuestionSequenceProps): ReactNode {
-    const { questions, answers, introduction, hasPoints, finishLabel, save, onAnswer, onFinish } = props;
+    const { questions, answers, introduction, renderNote, hasPoints, finishLabel, save, onAnswer, onFinish } = props;
     const { t } = useTranslation(['activities', 'common']);
     const language = useLanguage();
     const [questionIndex, setQuestionIndex] = useState(answers.length);
@@ -102,6 +104,7 @@ export function QuestionSequence(props: IQuestionSequenceProps): ReactNode {
             footer={<Button size="lg" {...(isAnswered ? continueAction : checkAction)} />}
         >
             {questionIndex === 0 && introduction ? <AppText tone="muted">{introduction}</AppText> : null}
+            {renderNote?.(questionIndex)}
             <QuestionPrompt text={prompt} />
             <View role="radiogroup" aria-label={prompt} className="gap-3">
                 {options.map((option, index) => (

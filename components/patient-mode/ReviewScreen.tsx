@@ -9,6 +9,7 @@ import { RunnerLayout } from '@/components/activities/RunnerLayout';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/layout/Page';
+import { LanguageFallbackBadge } from '@/components/viewer/LanguageFallbackBadge';
 import { scoreAnswers } from '@/domain/activities/scoring';
 import { buildReviewAnswers } from '@/domain/teachBack/pointChanges';
 import { toSaveState } from '@/hooks/activities/saveState';
@@ -33,6 +34,11 @@ function ReviewRunner(): ReactNode {
         const nextAnswers = [...answers, answerIndex];
         setAnswers(nextAnswers);
         mutation.mutate({ visitId, openPoints, answers: nextAnswers });
+    }
+
+    function renderFallbackBadge(questionIndex: number): ReactNode {
+        const { resource, question } = openPoints[questionIndex];
+        return <LanguageFallbackBadge content={{ resource, questions: [question], steps: [], isComplete: true }} />;
     }
 
     if (questions.length === 0) {
@@ -64,6 +70,7 @@ function ReviewRunner(): ReactNode {
             questions={questions}
             answers={answers}
             introduction={t('review.description')}
+            renderNote={renderFallbackBadge}
             hasPoints={false}
             finishLabel={t('review.finish')}
             save={save}

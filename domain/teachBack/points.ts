@@ -11,6 +11,7 @@ export interface IOpenPoint {
     point: TPoint;
     /** The question as it is now, which may have been corrected since it was missed. */
     question: TRecord<'questions'>;
+    resource: TRecord<'resources'>;
 }
 
 /** Every table that the selectors of open points read. */
@@ -43,16 +44,12 @@ const listUnresolvedPoints = memoizeByRoot((patientId, records) =>
     selectLatestPoints(records.listByRoot('teachBackPoints', patientId)).filter(isPointOpen),
 );
 
-function findCurrentQuestion(point: TPoint, records: IRecordReader): TRecord<'questions'> | undefined {
-    const question = records.getRecord('questions', point.question.id);
-    return !question?.deleted && findLiveResource(point.resourceId, records) ? question : undefined;
-}
-
 /** Oldest first. A question that has left the library is no longer taught, so its point is left out. */
 export function listOpenPoints(patientId: string, records: IRecordReader): IOpenPoint[] {
     return listUnresolvedPoints(patientId, records).flatMap((point) => {
-        const question = findCurrentQuestion(point, records);
-        return question ? [{ point, question }] : [];
+        const question = records.getRecord('questions', point.question.id);
+        const resource = findLiveResource(point.resourceId, records);
+        return question && !question.deleted && resource ? [{ point, question, resource }] : [];
     });
 }
 
