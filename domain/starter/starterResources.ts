@@ -3,7 +3,7 @@
 import type { IStarterTopic, TByLanguage, TStarterVideo } from '@/domain/api/starter';
 import { DEFAULT_PASS_MARK_PCT } from '@/domain/activities/scoring';
 import { deriveId } from '@/domain/ids';
-import { findInstrument, type IInstrument } from '@/domain/instruments/instruments';
+import { findInstrument, getInstrumentText, type IInstrument } from '@/domain/instruments/instruments';
 import type { TLanguage } from '@/domain/languages';
 import { formatMediaUrl } from '@/domain/media/mediaUrl';
 import { FORMAT_FIELDS, type TFormatFields } from '@/domain/resources/format';
@@ -66,7 +66,7 @@ function toActivityResource(topic: IStarterTopic, key: 'quiz' | 'exercise', item
     };
 }
 
-function toQuestionnaireResource({ id, text }: IInstrument): IStarterResource {
+function toQuestionnaireResource(instrument: IInstrument): IStarterResource {
     return {
         key: `instrument:${instrument.id}`,
         fields: { ...FORMAT_FIELDS.questionnaire, instrumentId: instrument.id },
