@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { NotFoundPage } from '@/components/feedback/NotFoundPage';
 import { PatientsLoadingState } from '@/components/patients/PatientsLoadingState';
 import type { IPatientProps } from '@/components/profile/profile.types';
-import { ProfileContent } from '@/components/profile/ProfileContent';
+import { PatientRecord } from '@/components/profile/PatientRecord';
 import { ProfileMenu } from '@/components/profile/ProfileMenu';
 import { Page } from '@/components/ui/layout/Page';
 import { usePatient, useRememberPatient } from '@/hooks/patients/usePatient';
@@ -24,7 +24,7 @@ export function ProfilePage({ patient, onDeleted }: IPatientProps & { onDeleted?
             width="wide"
             actions={<ProfileMenu patient={patient} onDeleted={onDeleted} />}
         >
-            <ProfileContent patient={patient} />
+            <PatientRecord patient={patient} />
         </Page>
     );
 }

@@ -9,7 +9,7 @@ import { NoPatientsState } from '@/components/patients/NoPatientsState';
 import { PatientPickerSheet } from '@/components/patients/PatientPickerSheet';
 import { PatientRow } from '@/components/patients/PatientRow';
 import { PatientSearchList } from '@/components/patients/PatientSearchList';
-import { ProfileContent } from '@/components/profile/ProfileContent';
+import { PatientRecord } from '@/components/profile/PatientRecord';
 import { ProfileMenu } from '@/components/profile/ProfileMenu';
 import { TabPage } from '@/components/shell/TabPage';
 import { IconButton } from '@/components/ui/IconButton';
@@ -57,7 +57,7 @@ export function ProfileTabScreen(): ReactNode {
                 </>
             }
         >
-            <ProfileContent patient={patient} />
+            <PatientRecord patient={patient} />
             {isPickerOpen && (
                 <PatientPickerSheet
                     title={t('choose.title')}

@@ -53,7 +53,7 @@ function RecordSections({ patient }: IPatientProps): ReactNode {
     );
 }
 
-export const ProfileContent = memo(function ProfileContent({ patient }: IPatientProps): ReactNode {
+export const PatientRecord = memo(function PatientRecord({ patient }: IPatientProps): ReactNode {
     return (
         <>
             <RiskFlagList patientId={patient.id} />
