@@ -1,6 +1,7 @@
 // Every screen and service that needs a session. Only signedInRoute.tsx imports this module, and dynamically, so a
 // browser loads it as one chunk after Sign-in. Metro would move whatever two chunks share into the first load.
 
+export { WelcomeScreen } from '@/components/auth/WelcomeScreen';
 export { DisorderDetailScreen } from '@/components/disorders/DisorderDetail';
 export { EditDisorderScreen, NewDisorderScreen } from '@/components/disorders/DisorderEditor';
 export { DisorderTabScreen } from '@/components/disorders/DisorderTabScreen';

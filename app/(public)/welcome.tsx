@@ -1,1 +1,3 @@
-export { WelcomeScreen as default } from '@/components/auth/WelcomeScreen';
+import { createSignedInRoute } from '@/providers/signedInRoute';
+
+export default createSignedInRoute('WelcomeScreen');

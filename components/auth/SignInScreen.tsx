@@ -1,8 +1,8 @@
 // Sign-in: an e-mail address, then the code that was sent to it.
 
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import type { TextInput } from 'react-native';
 
 import { AuthLayout } from '@/components/auth/AuthLayout';
 import { RequestButton } from '@/components/auth/RequestButton';
@@ -10,30 +10,33 @@ import { SignInCodeForm } from '@/components/auth/SignInCodeForm';
 import { Notice } from '@/components/feedback/Notice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { FormTextField } from '@/components/ui/form/FormFields';
+import { TextField } from '@/components/ui/fields/TextField';
 import { DELETION_DELAY_DAYS } from '@/domain/api/account';
-import { createEmailField } from '@/domain/validation/email';
-import { useAppForm } from '@/hooks/forms/useAppForm';
+import { isValidEmail, normalizeEmail } from '@/domain/validation/email';
 import { useSessionState } from '@/hooks/session/useSessionState';
 import { useSignInCodeRequest } from '@/hooks/session/useSignInCodeRequest';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
 
 export function SignInScreen(): ReactNode {
-    const { t } = useTranslation('auth');
+    const { t } = useTranslation(['auth', 'validation']);
     const { account } = useServices();
     const isOnline = useIsOnline();
     const lastEndReason = useSessionState((state) => state.lastEndReason);
-    const schema = z.object({ email: createEmailField(t('signIn.invalidEmail')) });
-    const form = useAppForm({ schema, defaultValues: { email: '' } });
     const codeRequest = useSignInCodeRequest();
     const [recipient, setRecipient] = useState<string | null>(null);
+    const [emailText, setEmailText] = useState('');
+    const [hasSubmitted, setHasSubmitted] = useState(false);
+    const emailInputRef = useRef<TextInput>(null);
+    const email = normalizeEmail(emailText);
+    const invalidEmailMessage = email === '' ? t('validation:required') : t('signIn.invalidEmail');
 
     function submitEmail(): void {
-        if (!codeRequest.isPending) {
-            void form.handleSubmit(({ email }) =>
-                codeRequest.mutate(email, { onSuccess: () => setRecipient(email) }),
-            )();
+        setHasSubmitted(true);
+        if (!isValidEmail(email)) {
+            emailInputRef.current?.focus();
+        } else if (!codeRequest.isPending) {
+            codeRequest.mutate(email, { onSuccess: () => setRecipient(email) });
         }
     }
 
@@ -56,9 +59,11 @@ export function SignInScreen(): ReactNode {
                 <Notice message={t(`endReasons.${lastEndReason}`, { days: DELETION_DELAY_DAYS })} />
             )}
             {!isOnline && !codeRequest.isError && <Notice tone="offline" message={t('signIn.offline')} />}
-            <FormTextField
-                control={form.control}
-                name="email"
+            <TextField
+                ref={emailInputRef}
+                value={emailText}
+                onChange={setEmailText}
+                error={hasSubmitted && !isValidEmail(email) ? invalidEmailMessage : undefined}
                 label={t('signIn.email')}
                 inputMode="email"
                 autoComplete="email"

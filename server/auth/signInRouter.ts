@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import type { ISignInResponse } from '@/domain/api/account';
 import { DEFAULT_LANGUAGE, LANGUAGES, type TLanguage } from '@/domain/languages';
-import { createEmailField } from '@/domain/validation/email';
+import { isValidEmail, normalizeEmail } from '@/domain/validation/email';
 import { labelField, lineField } from '@/domain/validation/fields';
 import { findOrCreateClinician, hasClinician } from '@/server/account/clinicians';
 import { createSession } from '@/server/auth/sessions';
@@ -20,7 +20,7 @@ import { RecipientRejectedError, type IMail } from '@/server/mail/mailer';
 
 const MAX_BODY_BYTES = 4_096;
 
-const emailField = createEmailField();
+const emailField = z.string().transform(normalizeEmail).refine(isValidEmail);
 const codeRequestSchema = z.object({ email: emailField, language: z.enum(LANGUAGES).catch(DEFAULT_LANGUAGE) });
 const signInRequestSchema = z.object({ email: emailField, code: labelField, deviceName: lineField.default('') });
 
