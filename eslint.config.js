@@ -119,6 +119,11 @@ module.exports = defineConfig(
         languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
     },
     {
+        // Only `npm run bench` installs the peer's packages.
+        files: toGlobs(['bench/peer']),
+        rules: { 'import/no-unresolved': ['error', { ignore: ['^@nozbe/'] }] },
+    },
+    {
         // A `jest.mock` factory runs before the file's imports, so it has to use `require`.
         files: toGlobs(['test/phone']),
         rules: { '@typescript-eslint/no-require-imports': 'off' },

@@ -1,6 +1,5 @@
 // The Express app: its middleware and routers, in the order in which a request passes them.
 
-import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type NextFunction, type Request, type Response } from 'express';
 
@@ -9,6 +8,7 @@ import { createSessionGuard } from '@/server/auth/sessionGuard';
 import { createSignInRouter } from '@/server/auth/signInRouter';
 import { CLINICIAN_ROUTER_FACTORIES } from '@/server/clinicianRouters';
 import type { IServerContext } from '@/server/context';
+import { createCompression } from '@/server/http/compression';
 import { createErrorHandler, rejectUnknownPath } from '@/server/http/errorHandler';
 import { createHealthRouter } from '@/server/http/healthRouter';
 import { createJsonBodyParser } from '@/server/http/jsonBody';
@@ -16,8 +16,6 @@ import { createRequestLog } from '@/server/http/requestLog';
 import { createSecurityHeaders, rejectForwardedPlainHttp } from '@/server/http/security';
 import { createWebAppRouter } from '@/server/http/webApp';
 
-/** Above the size of a typical save's response, which is not worth a compression stream. */
-const COMPRESSION_THRESHOLD_BYTES = 4_096;
 const PREFLIGHT_MAX_AGE_SECONDS = 7_200;
 
 export interface IAppConfig {
@@ -46,7 +44,7 @@ export function createApp(context: IServerContext, config: IAppConfig): Express 
     app.use(createSecurityHeaders());
     app.use(rejectForwardedPlainHttp);
     app.use(cors({ origin: allowedOrigins, exposedHeaders: '*', maxAge: PREFLIGHT_MAX_AGE_SECONDS }));
-    app.use(compression({ threshold: COMPRESSION_THRESHOLD_BYTES }));
+    app.use(createCompression());
     if (webDirectory !== undefined) {
         app.use(createWebAppRouter(webDirectory));
     }

@@ -14,7 +14,7 @@ import { buildVisitDismissal, buildVisitEnd, buildVisitStart } from '@/domain/te
 
 type TPatientFields<TName extends TTableName> = Omit<TFieldsInput<TName>, 'patientId'>;
 
-function addHistoryEvent(
+export function addHistoryEvent(
     seed: ClinicSeed,
     source: { id: string; patientId: string },
     detail: IHistoryEventInput['detail'],

@@ -10,7 +10,8 @@ import { startSmtpServer } from '@/test/support/serverSmtp';
 
 export type TAppServer = Awaited<ReturnType<typeof startAppServer>>;
 
-export async function startAppServer() {
+/** `settings` replaces the default environment variables, also after a restart. */
+export async function startAppServer(settings: Record<string, string> = {}) {
     const database = await createTestDatabase();
     const smtpServer = await startSmtpServer();
     const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'kenwell-media-'));
@@ -23,6 +24,7 @@ export async function startAppServer() {
         HOST: '127.0.0.1',
         PORT: '0',
         TRUST_PROXY: 'loopback',
+        ...settings,
     };
     let serverProcess: ReturnType<typeof spawnServer>;
     let isRunningWithDefaults = false;
@@ -71,5 +73,6 @@ export async function startAppServer() {
     }
     const url = `http://127.0.0.1:${environment.PORT}`;
     const getLog = () => serverProcess.getOutput();
-    return { url, environment, database, mediaDirectory, getLog, getSignInCode, start, stop, reset, close };
+    const getPid = () => serverProcess.pid!;
+    return { url, environment, database, mediaDirectory, getLog, getPid, getSignInCode, start, stop, reset, close };
 }

@@ -4,12 +4,18 @@ import { expect, type Page } from '@playwright/test';
 
 import type { TAppServer } from '@/e2e/support/appServer';
 
-/** Starts on Sign-in. A new address continues to Welcome, and a known one to Home. */
-export async function submitSignIn(page: Page, server: TAppServer, email: string) {
+/** Starts on Sign-in, and returns the field for the code. */
+export async function requestSignInCode(page: Page, email: string) {
     await page.getByRole('textbox', { name: 'E-mail address' }).fill(email);
     await page.getByRole('button', { name: 'Sign in with e-mail' }).click();
     const codeField = page.getByLabel('8-digit code');
     await codeField.waitFor();
+    return codeField;
+}
+
+/** Starts on Sign-in. A new address continues to Welcome, and a known one to Home. */
+export async function submitSignIn(page: Page, server: TAppServer, email: string) {
+    const codeField = await requestSignInCode(page, email);
     await codeField.fill(server.getSignInCode(email));
 }
 
