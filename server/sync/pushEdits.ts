@@ -3,6 +3,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 
 import type { IPushResponse } from '@/domain/api/sync';
+import { BYTES_PER_MEGABYTE } from '@/domain/limits';
 import type { IPushContext } from '@/domain/sync/fieldVersions';
 import type { IRowQuery } from '@/domain/sync/loadWorkingSet';
 import { mergePush, type IPushWrites } from '@/domain/sync/mergePush';
@@ -13,8 +14,30 @@ import { TABLE_NAMES } from '@/domain/tables';
 import type { IDatabase, TTransaction } from '@/server/db/database';
 import { clinicians } from '@/server/db/schema/authSchema';
 import { appliedEdits, stampRanges } from '@/server/db/schema/syncSchema';
+import { HttpError } from '@/server/http/httpError';
 import { readStamps } from '@/server/sync/stamps';
 import { buildUnion, TABLE_SQL } from '@/server/sync/tableSql';
+
+const MAX_RESULT_BYTES = 20 * BYTES_PER_MEGABYTE;
+
+function countRecordBytes(record: object): number {
+    return Buffer.byteLength(JSON.stringify(record));
+}
+
+/** Each result holds its whole record, so small edits to a large record can ask for a very large response. */
+function checkResultSize({ results }: IPushResponse): void {
+    let byteCount = 0;
+    for (const { record } of results) {
+        byteCount += record ? countRecordBytes(record) : 0;
+        if (byteCount > MAX_RESULT_BYTES) {
+            throw new HttpError(
+                413,
+                'payload_too_large',
+                `The records in "results" would exceed ${MAX_RESULT_BYTES} bytes. Send fewer edits.`,
+            );
+        }
+    }
+}
 
 async function readAppliedEditIds(transaction: TTransaction, ownerId: string, editIds: string[]): Promise<string[]> {
     const { rows } = await transaction.execute<{ editId: string }>(sql`
@@ -41,7 +64,7 @@ function buildUpserts(rows: ISyncedRow[]): SQL[] {
             .filter(({ table }) => table === name)
             .map(({ record, versions }) => ({
                 fieldVersions: versions,
-                byteCount: Buffer.byteLength(JSON.stringify(record)),
+                byteCount: countRecordBytes(record),
                 ...record,
             }));
         return values.length > 0 ? [TABLE_SQL[name].buildUpsert(JSON.stringify(values))] : [];

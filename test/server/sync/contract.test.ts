@@ -113,6 +113,17 @@ test('a push holds at most 1,000 edits', async () => {
     assert.equal((await client.pullTable('patients')).length, MAX_PUSH_EDIT_COUNT);
 });
 
+test('a push whose results would exceed 20 MB gets a 413 and changes nothing', async () => {
+    const [client] = await createClients();
+    const patient = await client.createRecord('patients', { notes: 'n'.repeat(20_000), allergies: 'a'.repeat(20_000) });
+    const edits = Array.from({ length: 600 }, () => buildUpdateEdit('patients', patient, { phone: '555' }));
+
+    const response = await client.request('POST', '/sync', { sentAt: formatInstant(), edits });
+
+    assert.equal(response.status, 413);
+    assert.deepEqual(await client.pullTable('patients'), [patient]);
+});
+
 test('a malformed `since` gets a 400, and one that the server never issued a 409', async () => {
     const [client] = await createClients();
     const { stamp } = await client.createRecord('patients');
