@@ -114,6 +114,12 @@ test('acceptance 6: five wrong PINs lock the exit for 60 s, and no other patient
     await page.goto(`/patient-mode/${otherAssignment.id}`);
     await expect(page.getByRole('heading', { name: "This isn't on your list" })).toBeVisible();
     await expect(page.locator('body')).not.toContainText('Tomas');
+
+    const secondTab = await page.context().newPage();
+    await secondTab.goto('/clients');
+    await getButton(secondTab, 'Use this tab').click();
+    await expect(secondTab.getByRole('heading', { name: 'Hello, Maya' })).toBeVisible();
+    await expect(secondTab.locator('body')).not.toContainText('Tomas');
 });
 
 test('an exercise completes online, and again offline across a reload', async ({ page, clinician }) => {
