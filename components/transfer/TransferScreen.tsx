@@ -7,51 +7,18 @@ import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PatientPickerSheet } from '@/components/patients/PatientPickerSheet';
 import { AccountArchiveRow } from '@/components/transfer/AccountArchiveRow';
 import { ExportRow } from '@/components/transfer/ExportRow';
 import { ImportUndo } from '@/components/transfer/ImportUndo';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card, ListCard } from '@/components/ui/Card';
-import { SelectSheet } from '@/components/ui/fields/SelectField';
 import { Page } from '@/components/ui/layout/Page';
 import { Section } from '@/components/ui/Section';
-import { useRecordQuery } from '@/hooks/records/useRecordQuery';
 import { useCsvExport } from '@/hooks/transfer/useCsvExport';
 import { useFhirExport } from '@/hooks/transfer/useFhirExport';
 import { usePatientCount } from '@/hooks/transfer/usePatientIndex';
-import { useFormatters } from '@/hooks/ui/useFormatters';
-
-function PatientSheet({
-    onSelect,
-    onClose,
-}: {
-    onSelect: (patientId: string) => void;
-    onClose: () => void;
-}): ReactNode {
-    const { t } = useTranslation('transfer');
-    const { formatDate } = useFormatters();
-    const patients = useRecordQuery(['transferPatients'], (records) => records.listRecords('patients'), {
-        tables: ['patients'],
-    });
-    const { compare } = new Intl.Collator();
-    const options = patients
-        .map(({ id, firstName, lastName, dob }) => ({
-            value: id,
-            label: `${firstName} ${lastName}`,
-            description: formatDate(dob),
-        }))
-        .sort((left, right) => compare(left.label, right.label));
-    return (
-        <SelectSheet
-            label={t('export.fhir.pickerTitle')}
-            options={options}
-            value={null}
-            onChange={onSelect}
-            onClose={onClose}
-        />
-    );
-}
 
 export function TransferScreen(): ReactNode {
     const { t } = useTranslation('transfer');
@@ -97,7 +64,11 @@ export function TransferScreen(): ReactNode {
                 </ListCard>
             </Section>
             {isPickingPatient && (
-                <PatientSheet onSelect={fhirExport.mutate} onClose={() => setIsPickingPatient(false)} />
+                <PatientPickerSheet
+                    title={t('export.fhir.pickerTitle')}
+                    onSelect={fhirExport.mutate}
+                    onClose={() => setIsPickingPatient(false)}
+                />
             )}
         </Page>
     );

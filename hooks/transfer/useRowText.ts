@@ -18,7 +18,7 @@ interface IRowText {
 }
 
 export function useRowText(): IRowText {
-    const { t } = useTranslation(['transfer', 'common']);
+    const { t } = useTranslation(['transfer', 'common', 'patients']);
     const { formatDate } = useFormatters();
     const getIssueMessage = useIssueMessage();
 
@@ -33,7 +33,9 @@ export function useRowText(): IRowText {
     }
 
     function describeDetails({ dob, sex, phone }: TImportedPatient): string {
-        return [dob && formatDate(dob), sex !== 'unstated' && t(`sexes.${sex}`), phone].filter(Boolean).join(SEPARATOR);
+        return [dob && formatDate(dob), sex !== 'unstated' && t(`patients:sexes.${sex}`), phone]
+            .filter(Boolean)
+            .join(SEPARATOR);
     }
 
     function describeHealthRecord(patient: TImportedPatient): string {

@@ -26,7 +26,7 @@ interface IFixRowSheetProps {
 }
 
 export function FixRowSheet({ row, onFix, onClose }: IFixRowSheetProps): ReactNode {
-    const { t } = useTranslation('transfer');
+    const { t } = useTranslation(['transfer', 'patients']);
     const { describeIssue } = useRowText();
     const today = useToday();
     const { rowNumber } = row.source;
@@ -81,7 +81,7 @@ export function FixRowSheet({ row, onFix, onClose }: IFixRowSheetProps): ReactNo
                 label={t('fields.sex')}
                 hint={getHint('sex')}
                 variant="chips"
-                options={SEXES.map((value) => ({ value, label: t(`sexes.${value}`) }))}
+                options={SEXES.map((value) => ({ value, label: t(`patients:sexes.${value}`) }))}
             />
             <FormTextField
                 control={control}
