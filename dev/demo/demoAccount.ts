@@ -1,6 +1,7 @@
 // The test login, whose clinic is created through the HTTP API at the first start.
 
 import { buildDemoClinic } from '@/dev/demo/demoClinic';
+import { uploadDemoMedia } from '@/dev/demo/demoMedia';
 import type { LocalMailer } from '@/dev/localMailer';
 import { openApiSession, setUpAccount } from '@/dev/seed/apiSession';
 import { pushSeed } from '@/dev/seed/pushSeed';
@@ -25,5 +26,6 @@ export async function ensureDemoClinic(
     );
     await setUpAccount(http, DEMO_LOGIN);
     await pushSeed(http, seed);
+    await uploadDemoMedia(http);
     await revokeToken(http, token);
 }

@@ -3,11 +3,13 @@
 import dayjs from 'dayjs';
 
 import { DEMO_TOPICS, type IDemoTopic } from '@/dev/demo/demoLibrary';
+import { addDemoMedia } from '@/dev/demo/demoMedia';
 import { addDemoOutcomes } from '@/dev/demo/demoOutcomes';
 import { DEMO_PATIENTS, type IDemoPatient } from '@/dev/demo/demoPatients';
 import { addAppointment, addAssessment, addQuizAttempt, addTreatmentPlan } from '@/dev/seed/careRecords';
 import { ClinicSeed } from '@/dev/seed/clinicSeed';
 import { addDays, toCalendarDate } from '@/domain/dates';
+import { buildUpdate } from '@/domain/records';
 import type { TRecord } from '@/domain/tables';
 
 const DAYS_PER_WEEK = 7;
@@ -85,6 +87,20 @@ function addAppointments({ seed, patient, today }: IPatientContext, { firstVisit
     }
 }
 
+export function getDemoPatient(seed: ClinicSeed, firstName: string): TRecord<'patients'> {
+    const patient = seed.records.listRecords('patients').find((candidate) => candidate.firstName === firstName);
+    if (!patient) {
+        throw new Error(`The demo clinic has no patient with firstName "${firstName}".`);
+    }
+    return patient;
+}
+
+/** Puts the patient's visit under "Visits to go over" on Home. */
+function markVisitUnreviewed(seed: ClinicSeed, patient: TRecord<'patients'>): void {
+    const [visit] = seed.records.listByRoot('visits', patient.id);
+    seed.applyBuilder(() => [buildUpdate('visits', visit, { reviewedAt: null })], undefined);
+}
+
 export function buildDemoClinic(now: Date): ClinicSeed {
     const seed = new ClinicSeed();
     const topicsByKey = Object.fromEntries(
@@ -98,5 +114,7 @@ export function buildDemoClinic(now: Date): ClinicSeed {
         addAppointments(context, demo);
     }
     addDemoOutcomes(seed, now);
+    addDemoMedia(seed, getDemoPatient(seed, 'Rowan'), topicsByKey.insomnia.disorder);
+    markVisitUnreviewed(seed, getDemoPatient(seed, 'Lucía'));
     return seed;
 }

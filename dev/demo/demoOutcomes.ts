@@ -5,15 +5,14 @@ import { randomUUID } from 'node:crypto';
 import dayjs from 'dayjs';
 
 import type { ClinicSeed } from '@/dev/seed/clinicSeed';
+import { addStarterTopic } from '@/dev/seed/starterTopics';
 import { toCalendarDate } from '@/domain/dates';
 import phq9 from '@/domain/instruments/data/phq-9.json';
 import { buildQuestionnaireEntry } from '@/domain/instruments/questionnaireAttempt';
 import type { TItemAnswers } from '@/domain/instruments/scoring';
 import { buildEnrollments } from '@/domain/programmes/enrollments';
-import { buildStarterCopy } from '@/domain/starter/starterCopy';
-import { deriveStarterDisorderId, deriveStarterId } from '@/domain/starter/starterResources';
+import { deriveStarterId } from '@/domain/starter/starterResources';
 import type { TFields } from '@/domain/tables';
-import { loadStarterCatalog } from '@/server/starter/starterCatalog';
 
 const TOPIC_SLUG = 'depression';
 
@@ -40,12 +39,7 @@ const WEEKLY_ANSWERS_BY_FIRST_NAME: Record<string, TItemAnswers[]> = {
 export function addDemoOutcomes(seed: ClinicSeed, now: Date): void {
     seed.now = now;
     DEMO_MEASURES.forEach((fields) => seed.addRecord('measures', fields));
-    const topic = loadStarterCatalog().getTopic(TOPIC_SLUG);
-    if (!topic) {
-        throw new Error(`The starter library has no topic "${TOPIC_SLUG}".`);
-    }
-    seed.applyBuilder(buildStarterCopy, { topics: [topic], language: 'en' });
-    const disorder = seed.getRecord('disorders', deriveStarterDisorderId(TOPIC_SLUG));
+    const disorder = addStarterTopic(seed, TOPIC_SLUG);
     const patients = seed.records
         .listRecords('patients')
         .filter(({ firstName }) => firstName in WEEKLY_ANSWERS_BY_FIRST_NAME);

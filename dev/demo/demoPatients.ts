@@ -142,10 +142,10 @@ export const DEMO_PATIENTS: IDemoPatient[] = [
     {
         details: { firstName: 'Lucía', lastName: 'Morales', dob: '1995-10-27', sex: 'female', preferredLanguage: 'es' },
         topics: ['anxiety'],
-        firstVisitDay: -8,
+        firstVisitDay: -1,
         quizAttempts: [3],
         openAssignments: { exercise: 1 },
-        followUp: { day: 1, time: '15:45', purpose: 'Practice slow breathing' },
+        followUp: { day: 6, time: '15:45', purpose: 'Practice slow breathing' },
     },
     {
         details: { firstName: 'Eli', lastName: 'Rosenberg', dob: '1988-04-03', sex: 'male', phone: '(202) 555-0189' },
