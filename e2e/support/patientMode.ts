@@ -49,7 +49,7 @@ export async function answerQuestions(page: Page, options: string[]) {
     }
 }
 
-export async function expectHomeCounts(page: Page, { activeCount, completedCount }) {
+export async function expectHomeCounts(page: Page, { activeCount, completedCount }: Record<string, number>) {
     await expect(page.getByRole('group', { name: new RegExp(`^${activeCount} active assignment`) })).toBeVisible();
     await expect(
         page.getByRole('group', { name: new RegExp(`^${completedCount} completed assignment`) }),

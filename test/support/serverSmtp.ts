@@ -1,6 +1,7 @@
 // A real SMTP server on loopback that keeps the mail it receives.
 
 import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
 
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
@@ -12,7 +13,7 @@ export const UNKNOWN_MAILBOX = 'unknown@clinic.example';
 
 /** `options` are smtp-server's own. */
 export async function startSmtpServer({ port = 0, ...options }: Record<string, any> = {}) {
-    const mails: { to: string; from: string; subject: string; text: string }[] = [];
+    const mails: { to: string; from?: string; subject: string; text: string }[] = [];
     const server = new SMTPServer({
         authOptional: true,
         disableReverseLookup: true,
@@ -21,8 +22,8 @@ export async function startSmtpServer({ port = 0, ...options }: Record<string, a
             callback(address === UNKNOWN_MAILBOX ? new Error('5.1.1 No such mailbox') : undefined);
         },
         async onData(stream, session, callback) {
-            const { from, subject, text } = await simpleParser(stream);
-            mails.push({ to: session.envelope.rcptTo[0].address, from: from.value[0].address, subject, text });
+            const { from, subject = '', text = '' } = await simpleParser(stream);
+            mails.push({ to: session.envelope.rcptTo[0].address, from: from?.value[0].address, subject, text });
             callback();
         },
         ...options,
@@ -31,7 +32,7 @@ export async function startSmtpServer({ port = 0, ...options }: Record<string, a
     server.on('error', () => undefined);
     const listener = server.listen(port, '127.0.0.1');
     await once(listener, 'listening');
-    const boundPort: number = listener.address().port;
+    const { port: boundPort } = listener.address() as AddressInfo;
 
     const getLatestMail = (email: string) => mails.findLast((mail) => mail.to === email);
 
@@ -41,6 +42,6 @@ export async function startSmtpServer({ port = 0, ...options }: Record<string, a
         mails,
         getLatestMail,
         getLatestCode: (email: string) => /^\d{8}$/m.exec(getLatestMail(email)?.text ?? '')?.[0],
-        close: () => new Promise((resolve) => server.close(resolve)),
+        close: () => new Promise<void>((resolve) => server.close(resolve)),
     };
 }

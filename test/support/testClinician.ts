@@ -26,7 +26,7 @@ export async function createTestClinician(api: IApiConnection) {
     /** Returns the server's records of `table`, including deleted ones. */
     async function fetchRecords<TName extends TTableName>(table: TName) {
         const records: TRecord<TName>[] = [];
-        let page = { changes: {}, next: 0, more: true };
+        let page = { changes: {} as Record<string, TRecord<TName>[]>, next: 0, more: true };
         while (page.more) {
             page = (await http.get('/sync', { params: { since: page.next } })).data;
             records.push(...(page.changes[table] ?? []));

@@ -1,0 +1,93 @@
+// Runs axe's WCAG 2.2 A and AA rules on every route and on the main sheets, in both themes.
+
+import { randomUUID } from 'node:crypto';
+
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+import { expect, test } from '@/e2e/support/fixtures';
+import { submitSignIn } from '@/e2e/support/signIn';
+import {
+    closeSheet,
+    enterTourPatientMode,
+    openScreen,
+    openSheet,
+    seedRouteTour,
+    waitForScreen,
+} from '@/e2e/support/tour';
+import type { ITourScreen } from '@/test/support/routeTour';
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+/** Each theme runs in a different layout, which covers both layouts in two passes. */
+const DISPLAY_OPTIONS = [
+    { colorScheme: 'light', viewport: { width: 390, height: 844 } },
+    { colorScheme: 'dark', viewport: { width: 1280, height: 800 } },
+] as const;
+
+const SHEET_BUTTONS_BY_SCREEN: Record<string, (string | RegExp)[]> = {
+    home: [/^Record what you did/],
+    profile: [
+        'More actions: Amara Nwosu',
+        'Add disorder',
+        'Assign activity/resource',
+        /^Understanding worry/,
+        'Add appointment',
+        'Add assessment',
+        'Edit details',
+    ],
+    disorder: ['Assign to patient'],
+    programme: ['Assign to patients'],
+    measures: ['Add measure'],
+    settings: [/^Request data deletion/],
+    tasks: [/^Language and text/, 'Exit Patient mode'],
+};
+
+async function expectNoViolations(page: Page, screenName: string) {
+    // Legacy mode runs the same rules without opening a second page for each analysis.
+    const { violations } = await new AxeBuilder({ page })
+        .options({ resultTypes: ['violations'] })
+        .withTags(WCAG_TAGS)
+        .setLegacyMode()
+        .analyze();
+    const failures = violations.flatMap(({ id, nodes }) =>
+        nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`),
+    );
+    expect.soft(failures, screenName).toEqual([]);
+}
+
+async function checkScreens(page: Page, screensByName: Record<string, ITourScreen>) {
+    for (const [screenName, tourScreen] of Object.entries(screensByName)) {
+        await openScreen(page, tourScreen);
+        await expectNoViolations(page, screenName);
+        for (const buttonName of SHEET_BUTTONS_BY_SCREEN[screenName] ?? []) {
+            await openSheet(page, buttonName);
+            await expectNoViolations(page, `${screenName}, sheet ${buttonName}`);
+            await closeSheet(page);
+        }
+    }
+}
+
+for (const displayOptions of DISPLAY_OPTIONS) {
+    test.describe(`${displayOptions.colorScheme} theme`, () => {
+        test.use(displayOptions);
+
+        test('no screen violates WCAG 2.2 AA', async ({ page, server, clinician, openDevice }) => {
+            test.slow();
+            const tour = await seedRouteTour(clinician.http);
+
+            const newAccountPage = await openDevice();
+            await newAccountPage.goto(tour.publicScreens.signIn.url);
+            await waitForScreen(newAccountPage, tour.publicScreens.signIn);
+            await expectNoViolations(newAccountPage, 'signIn');
+            await submitSignIn(newAccountPage, server, `${randomUUID()}@clinic.example`);
+            await waitForScreen(newAccountPage, tour.publicScreens.welcome);
+            await expectNoViolations(newAccountPage, 'welcome');
+
+            await clinician.signIn(page);
+            await checkScreens(page, tour.clinicianScreens);
+            await enterTourPatientMode(page, tour);
+            await checkScreens(page, tour.patientModeScreens);
+        });
+    });
+}
