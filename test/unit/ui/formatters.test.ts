@@ -64,3 +64,9 @@ test('a byte size uses binary multiples, as the media limits do', () => {
 test('initials are letters in any script', () => {
     assert.deepEqual(["ana maría D'Arcy", '司马', '=1+1 Smith', 'Ñandú Øre'].map(getInitials), ['AD', '司', 'S', 'ÑØ']);
 });
+
+test('initials exclude titles and credentials', () => {
+    const names = ['Dr. Ada Reyes', 'Dra Ana Ruiz', 'Ada Reyes, MD', 'Dr. Reyes', 'Drew Ruiz'];
+
+    assert.deepEqual(names.map(getInitials), ['AR', 'AR', 'AR', 'R', 'DR']);
+});
