@@ -22,7 +22,7 @@ const HISTORY_ACTIONS = {
     video_completed: { kind: 'activity_completed', label: 'Completed video' },
     document_completed: { kind: 'activity_completed', label: 'Completed document' },
     plan_updated: { kind: 'plan_updated', label: 'Treatment plan updated' },
-    appointment_scheduled: { kind: 'appointment', label: 'Appointment booked' },
+    appointment_scheduled: { kind: 'appointment', label: 'Appointment scheduled' },
     appointment_moved: { kind: 'appointment', label: 'Appointment moved' },
     appointment_done: { kind: 'appointment', label: 'Appointment done' },
     appointment_missed: { kind: 'appointment', label: 'Appointment missed' },

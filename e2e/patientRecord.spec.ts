@@ -68,7 +68,7 @@ test('History shows all five kinds of event', async ({ page, clinician }) => {
         'Disorder assigned',
         'Completed quiz',
         'Treatment plan updated',
-        'Appointment booked',
+        'Appointment scheduled',
         'Assessment recorded',
     ]) {
         await expect(getSection(page, 'History')).toContainText(text);

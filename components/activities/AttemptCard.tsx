@@ -30,7 +30,7 @@ interface IAttemptCardProps {
 }
 
 function CorrectionButton({ result }: { result: TResult }): ReactNode {
-    const { t } = useTranslation('activities');
+    const { t } = useTranslation(['activities', 'history']);
     const confirm = useConfirm();
     const onError = useErrorToast();
     const { mutate } = useRecordMutation(buildResultCorrection);
@@ -39,7 +39,7 @@ function CorrectionButton({ result }: { result: TResult }): ReactNode {
         const isConfirmed = await confirm({
             title: t('attempts.markErrorTitle'),
             message: t('attempts.markErrorMessage'),
-            confirmLabel: t('attempts.markError'),
+            confirmLabel: t('history:markError'),
             isDestructive: true,
         });
         if (isConfirmed) {
@@ -53,12 +53,12 @@ function CorrectionButton({ result }: { result: TResult }): ReactNode {
 
     const action = result.enteredInError
         ? { icon: Undo2, label: t('attempts.restore'), onPress: restoreResult }
-        : { icon: Ban, label: t('attempts.markError'), onPress: markResult };
+        : { icon: Ban, label: t('history:markError'), onPress: markResult };
     return <Button variant="outline" size="sm" className="self-start" {...action} />;
 }
 
 export function AttemptCard({ result, attemptNumber, isBest, isInitiallyExpanded }: IAttemptCardProps): ReactNode {
-    const { t } = useTranslation('activities');
+    const { t } = useTranslation(['activities', 'history']);
     const { formatDateTime } = useFormatters();
     const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
     return (
@@ -79,7 +79,7 @@ export function AttemptCard({ result, attemptNumber, isBest, isInitiallyExpanded
                         </AppText>
                     </View>
                     <View className="flex-row flex-wrap gap-2">
-                        {result.enteredInError && <Badge icon={Ban} label={t('attempts.enteredInError')} />}
+                        {result.enteredInError && <Badge icon={Ban} label={t('history:enteredInError')} />}
                         <ScoreBadge result={result} />
                         {isBest && <Badge tone="accent" icon={Star} label={t('attempts.best')} />}
                     </View>

@@ -29,7 +29,7 @@ import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 const GROUPINGS: TDisorderGrouping[] = ['category', 'symptom'];
 
 function LibraryBrowser(): ReactNode {
-    const { t } = useTranslation('disorders');
+    const { t } = useTranslation(['disorders', 'common', 'assignments']);
     const router = useRouter();
     const isWide = useIsWideLayout();
     const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -70,7 +70,7 @@ function LibraryBrowser(): ReactNode {
             rows={disorderRows}
             selectedDisorderId={disorderId}
             onSelectDisorder={openDisorder}
-            emptyMessage={t('noMatches')}
+            emptyMessage={t('common:fields.noMatches')}
             footer={
                 <View className="items-center p-4">
                     <Button
@@ -97,11 +97,11 @@ function LibraryBrowser(): ReactNode {
             rows={resourceRows}
             selectedDisorderId={disorderId}
             onSelectDisorder={openDisorder}
-            emptyMessage={resourceQuery === '' ? t(`strip.empty.${resourceType}`) : t('noMatches')}
+            emptyMessage={resourceQuery === '' ? t(`strip.empty.${resourceType}`) : t('common:fields.noMatches')}
         >
             {!isWide && strip}
             <ResourceListHeading type={resourceType} onClose={() => selectResourceType(null)} />
-            <SearchField label={t('strip.search')} value={resourceQuery} onChange={setResourceQuery} />
+            <SearchField label={t('assignments:search')} value={resourceQuery} onChange={setResourceQuery} />
         </LibraryList>
     );
 

@@ -11,7 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useRecordQuery } from '@/hooks/records/useRecordQuery';
 
 export function StarterLibraryOffer(): ReactNode {
-    const { t } = useTranslation('home');
+    const { t } = useTranslation(['home', 'disorders']);
     const router = useRouter();
     const isLibraryEmpty = useRecordQuery(
         ['isLibraryEmpty'],
@@ -24,7 +24,7 @@ export function StarterLibraryOffer(): ReactNode {
         isLibraryEmpty && (
             <ListCard>
                 <ListRow
-                    title={t('starter.title')}
+                    title={t('disorders:browseStarter')}
                     subtitle={t('starter.message')}
                     leading={<IconTile icon={BookOpen} />}
                     onPress={() => router.push('/library')}

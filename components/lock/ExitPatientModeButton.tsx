@@ -15,7 +15,7 @@ interface IExitPatientModeButtonProps {
 }
 
 export function ExitPatientModeButton({ onExit }: IExitPatientModeButtonProps): ReactNode {
-    const { t } = useTranslation('lock');
+    const { t } = useTranslation(['lock', 'patientMode']);
     const { sessionStore } = useServices();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -40,7 +40,7 @@ export function ExitPatientModeButton({ onExit }: IExitPatientModeButtonProps): 
             {isSheetOpen && (
                 <Sheet
                     title={t('exit.title')}
-                    description={t('exit.description')}
+                    description={t('patientMode:handBack')}
                     onClose={() => setIsSheetOpen(false)}
                 >
                     <PinChallenge label={t('challenge.label')} onAccepted={exitPatientMode} onReset={exitPatientMode} />

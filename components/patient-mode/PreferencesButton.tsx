@@ -16,7 +16,7 @@ import { useRecordMutation } from '@/hooks/records/useRecordMutation';
 import { useErrorToast } from '@/hooks/useErrorToast';
 
 export function PreferencesButton(): ReactNode {
-    const { t } = useTranslation(['patientMode', 'common']);
+    const { t } = useTranslation(['patientMode', 'common', 'patients']);
     const { patientId, preferredLanguage, textSize, isCalmMode } = usePatientSession();
     const { mutate } = useRecordMutation(buildPreferencesUpdate);
     const onError = useErrorToast();
@@ -50,14 +50,14 @@ export function PreferencesButton(): ReactNode {
                     />
                     <ChoiceGroup
                         variant="segmented"
-                        label={t('preferences.textSize')}
-                        options={TEXT_SIZES.map((value) => ({ value, label: t(`preferences.textSizes.${value}`) }))}
+                        label={t('patients:fields.textSize')}
+                        options={TEXT_SIZES.map((value) => ({ value, label: t(`patients:textSizes.${value}`) }))}
                         value={textSize}
                         onChange={(value) => savePreferences({ textSize: value })}
                     />
                     <Switch
-                        label={t('preferences.calm')}
-                        description={t('preferences.calmDescription')}
+                        label={t('patients:fields.isCalmMode')}
+                        description={t('patients:hints.isCalmMode')}
                         value={isCalmMode}
                         onChange={(value) => savePreferences({ isCalmMode: value })}
                     />

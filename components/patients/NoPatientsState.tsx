@@ -11,7 +11,7 @@ import { PatientsLoadingState } from '@/components/patients/PatientsLoadingState
 import { useIsTierComplete } from '@/hooks/records/useIsTierComplete';
 
 export function NoPatientsState({ onNavigate }: { onNavigate?: () => void }): ReactNode {
-    const { t } = useTranslation('patients');
+    const { t } = useTranslation(['patients', 'transfer']);
     const router = useRouter();
     const isLoaded = useIsTierComplete('summary');
 
@@ -29,7 +29,7 @@ export function NoPatientsState({ onNavigate }: { onNavigate?: () => void }): Re
             title={t('empty.title')}
             message={t('empty.message')}
             action={{ label: t('addPatient'), icon: UserPlus, onPress: () => openPage('/patients/new') }}
-            secondaryAction={{ label: t('importPatients'), onPress: () => openPage('/transfer/import') }}
+            secondaryAction={{ label: t('transfer:import.title'), onPress: () => openPage('/transfer/import') }}
         />
     );
 }

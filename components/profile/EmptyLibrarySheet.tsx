@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 
 export function EmptyLibrarySheet({ title, onClose }: { title: string; onClose: () => void }): ReactNode {
-    const { t } = useTranslation('patients');
+    const { t } = useTranslation(['patients', 'disorders']);
     const router = useRouter();
 
     function openPage(href: '/library' | '/disorders'): void {
@@ -23,7 +23,7 @@ export function EmptyLibrarySheet({ title, onClose }: { title: string; onClose: 
                 icon={BookOpen}
                 title={t('emptyLibrary.title')}
                 message={t('emptyLibrary.message')}
-                action={{ label: t('emptyLibrary.browse'), onPress: () => openPage('/library') }}
+                action={{ label: t('disorders:browseStarter'), onPress: () => openPage('/library') }}
                 secondaryAction={{ label: t('emptyLibrary.create'), onPress: () => openPage('/disorders') }}
             />
         </Sheet>

@@ -16,7 +16,7 @@ import { useProgrammes } from '@/hooks/programmes/useProgrammes';
 import { useIsTierComplete } from '@/hooks/records/useIsTierComplete';
 
 export function ProgrammesScreen(): ReactNode {
-    const { t } = useTranslation(['programmes', 'patients']);
+    const { t } = useTranslation(['programmes', 'patients', 'disorders']);
     const router = useRouter();
     const programmes = useProgrammes();
     const isLoaded = useIsTierComplete('summary');
@@ -31,7 +31,7 @@ export function ProgrammesScreen(): ReactNode {
                     message={`${t('description')} ${t('emptyMessage')}`}
                     action={createAction}
                     secondaryAction={{
-                        label: t('patients:emptyLibrary.browse'),
+                        label: t('disorders:browseStarter'),
                         onPress: () => router.push('/library'),
                     }}
                 />

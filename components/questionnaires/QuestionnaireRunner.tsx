@@ -21,7 +21,7 @@ import { useQuestionnaireAttempt } from '@/hooks/assessments/useQuestionnaireAtt
 import { useLanguage } from '@/hooks/ui/useLanguage';
 
 function InstrumentRunner({ instrument, target, onClose }: IRunnerProps & { instrument: IInstrument }): ReactNode {
-    const { t } = useTranslation(['questionnaires', 'common']);
+    const { t } = useTranslation(['questionnaires', 'common', 'activities']);
     const text = getInstrumentText(instrument, useLanguage());
     const questions = listQuestions(text);
     const attempt = useQuestionnaireAttempt(instrument, questions.length, target);
@@ -53,7 +53,7 @@ function InstrumentRunner({ instrument, target, onClose }: IRunnerProps & { inst
 
     const { prompt, options, isScored } = questions[questionIndex];
     const answer = attempt.answers[questionIndex] ?? null;
-    const positionText = t('position', { number: questionIndex + 1, total: questions.length });
+    const positionText = t('activities:quiz.position', { number: questionIndex + 1, total: questions.length });
     const nextLabel = questionIndex === questions.length - 1 ? t('finish') : t('common:actions.next');
     return (
         <RunnerLayout

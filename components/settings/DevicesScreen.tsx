@@ -75,13 +75,19 @@ function DeviceRow({ session }: { session: IDeviceSession }): ReactNode {
 }
 
 function DeviceList(): ReactNode {
-    const { t } = useTranslation('settings');
+    const { t } = useTranslation(['settings', 'common']);
     const { data: sessions, error, refetch } = useDeviceSessions();
     const getErrorMessage = useRequestErrorMessage();
     const isOnline = useIsOnline();
 
     if (!isOnline) {
-        return <EmptyState icon={WifiOff} title={t('devices.offlineTitle')} message={t('devices.offlineMessage')} />;
+        return (
+            <EmptyState
+                icon={WifiOff}
+                title={t('common:feedback.offlineTitle')}
+                message={t('devices.offlineMessage')}
+            />
+        );
     }
     if (error) {
         return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />;

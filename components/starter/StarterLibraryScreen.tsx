@@ -80,7 +80,7 @@ function AddAllButton({ topics }: { topics: IStarterTopicSummary[] }): ReactNode
 }
 
 function TopicGroups({ topics }: { topics: IStarterTopicSummary[] }): ReactNode {
-    const { t } = useTranslation(['starter', 'disorders']);
+    const { t } = useTranslation(['starter', 'disorders', 'common']);
     const language = useLanguage();
     const [query, setQuery] = useState('');
     const localizedTopics = topics.map((topic) => ({ ...topic, ...topic.disorder[language] }));
@@ -92,7 +92,7 @@ function TopicGroups({ topics }: { topics: IStarterTopicSummary[] }): ReactNode 
                 <ModelWrittenNotice />
                 <SearchField label={t('search')} value={query} onChange={setQuery} />
             </View>
-            {groups.length === 0 && <EmptyNote message={t('disorders:noMatches')} />}
+            {groups.length === 0 && <EmptyNote message={t('common:fields.noMatches')} />}
             {groups.map(({ label, disorders }) => (
                 <View key={label} className="gap-2">
                     <AppText variant="label" tone="muted" headingLevel={2}>

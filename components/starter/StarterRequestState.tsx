@@ -11,10 +11,10 @@ import { useStarterErrorMessage } from '@/hooks/starter/useStarterErrorMessage';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 export function StarterRequestState({ error, onRetry }: { error: Error | null; onRetry: () => void }): ReactNode {
-    const { t } = useTranslation('starter');
+    const { t } = useTranslation(['starter', 'common']);
     const getErrorMessage = useStarterErrorMessage();
     if (!useIsOnline()) {
-        return <EmptyState icon={WifiOff} title={t('offline.title')} message={t('offline.message')} />;
+        return <EmptyState icon={WifiOff} title={t('common:feedback.offlineTitle')} message={t('offline.message')} />;
     }
     return error ? <ErrorState message={getErrorMessage(error)} onRetry={onRetry} /> : <LoadingState />;
 }

@@ -70,7 +70,7 @@ function AddTopicButton({ slug }: { slug: string }): ReactNode {
 }
 
 function TopicPreview({ topic }: { topic: IStarterTopic }): ReactNode {
-    const { t } = useTranslation(['starter', 'common']);
+    const { t } = useTranslation(['starter', 'common', 'activities']);
     const [language, setLanguage] = useState(useLanguage());
     const [part, setPart] = useState<TTopicPart>('overview');
     const partOptions = TOPIC_PARTS.map((value) => ({
@@ -80,7 +80,7 @@ function TopicPreview({ topic }: { topic: IStarterTopic }): ReactNode {
     const footer = (
         <View className="flex-row flex-wrap items-center justify-between gap-2">
             <SegmentedControl
-                label={t('language')}
+                label={t('activities:preview.language')}
                 options={LANGUAGES.map((value) => ({ value, label: t(`common:languages.${value}`) }))}
                 value={language}
                 onChange={setLanguage}

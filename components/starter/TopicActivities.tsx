@@ -20,7 +20,7 @@ export interface ITopicPartProps {
 }
 
 function QuizOption({ text, isCorrect }: { text: string; isCorrect: boolean }): ReactNode {
-    const { t } = useTranslation('starter');
+    const { t } = useTranslation(['starter', 'activities']);
     return (
         <View
             className={mergeClassNames(
@@ -33,7 +33,7 @@ function QuizOption({ text, isCorrect }: { text: string; isCorrect: boolean }): 
                 <AppText>{text}</AppText>
                 {isCorrect && (
                     <AppText variant="caption" className="text-success-soft-foreground">
-                        {t('correctAnswer')}
+                        {t('activities:quiz.correctOption')}
                     </AppText>
                 )}
             </View>

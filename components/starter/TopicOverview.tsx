@@ -17,7 +17,7 @@ import { getResourceFormat } from '@/domain/resources/format';
 import { listStarterResources } from '@/domain/starter/starterResources';
 
 function TopicProgramme({ topic, language }: ITopicPartProps): ReactNode {
-    const { t } = useTranslation(['starter', 'common']);
+    const { t } = useTranslation(['starter', 'common', 'programmes']);
     const resources = listStarterResources(topic);
     return (
         <Section title={t('programme.title')} description={topic.programme[language].name}>
@@ -31,11 +31,11 @@ function TopicProgramme({ topic, language }: ITopicPartProps): ReactNode {
                     const details = [
                         t(`common:resourceFormats.${format}`),
                         item.dueAfterDays === 0
-                            ? t('programme.dueAtStart')
-                            : t('programme.dueAfter', { count: item.dueAfterDays }),
+                            ? t('programmes:schedule.dueAtStart')
+                            : t('programmes:schedule.dueAfter', { count: item.dueAfterDays }),
                         item.repeatEveryDays !== null &&
-                            t('programme.repeat', {
-                                dayCount: item.repeatEveryDays,
+                            t('programmes:schedule.repeat', {
+                                count: item.repeatEveryDays,
                                 occurrenceCount: item.occurrenceCount,
                             }),
                     ];

@@ -19,7 +19,7 @@ import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 
 function FinishedRow({ resource, quizResults, isEnteredInError }: IFinishedItem): ReactNode {
-    const { t } = useTranslation(['teachBack', 'activities', 'common']);
+    const { t } = useTranslation(['teachBack', 'activities', 'common', 'history']);
     const { formatPercent } = useFormatters();
     const { title } = localizeRecord(resource, useLanguage());
     const format = getResourceFormat(resource);
@@ -36,7 +36,7 @@ function FinishedRow({ resource, quizResults, isEnteredInError }: IFinishedItem)
             leading={<ResourceFormatIcon format={format} />}
         >
             {bestResult && <ScoreBadge result={bestResult} />}
-            {isEnteredInError && <Badge icon={Ban} label={t('activities:attempts.enteredInError')} />}
+            {isEnteredInError && <Badge icon={Ban} label={t('history:enteredInError')} />}
         </ListRow>
     );
 }

@@ -10,7 +10,7 @@ import { useAccountArchive } from '@/hooks/transfer/useAccountArchive';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 export function AccountArchiveRow(): ReactNode {
-    const { t } = useTranslation('transfer');
+    const { t } = useTranslation(['transfer', 'common']);
     const isOnline = useIsOnline();
     const { mutate, isPending, isError } = useAccountArchive();
     return (
@@ -19,7 +19,7 @@ export function AccountArchiveRow(): ReactNode {
             title={t('export.archive.title')}
             description={isPending ? t('export.archive.downloading') : t('export.archive.description')}
             isBusy={isPending}
-            unavailableReason={isOnline ? null : t('export.archive.offline')}
+            unavailableReason={isOnline ? null : t('common:feedback.offlineTitle')}
             onPress={mutate}
         >
             {isError && <FieldError message={t('export.archive.failed')} />}

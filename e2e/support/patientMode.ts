@@ -45,7 +45,7 @@ export async function checkAnswer(page: Page, option: string) {
 export async function answerQuestions(page: Page, options: string[]) {
     for (const option of options) {
         await checkAnswer(page, option);
-        await getButton(page, /^(Next|See my score|Finish|Siguiente|Ver mi resultado|Terminar)$/).click();
+        await getButton(page, /^(Next|See my score|Finish|Siguiente|Ver mi puntaje|Terminar)$/).click();
     }
 }
 

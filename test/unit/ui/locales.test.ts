@@ -30,3 +30,14 @@ test('a Spanish message has the placeholders of its English message', () => {
         assert.deepEqual(listPlaceholders(message), listPlaceholders(englishMessages.get(key) ?? ''), key);
     }
 });
+
+test('each $t() reference names an existing key', () => {
+    const allText = [...englishMessages.values(), ...spanishMessages.values()].join('\n');
+
+    const referencedKeys = [...allText.matchAll(/\$t\((.+?)\)/g)].map((match) => match[1].replace(':', '.'));
+
+    assert.deepEqual(
+        referencedKeys.filter((key) => !englishMessages.has(key)),
+        [],
+    );
+});
