@@ -1,15 +1,32 @@
 // The changes that add the confirmed rows as patients, and those that take an import back.
 
-import { buildCreate, buildUpdate, type IChange, type IChangeContext, type IRecordReader } from '@/domain/records';
+import { deriveUnusedId } from '@/domain/ids';
+import {
+    buildCreateIfAbsent,
+    buildUpdate,
+    type IChange,
+    type IChangeContext,
+    type IRecordReader,
+} from '@/domain/records';
 import { getTable, TABLE_NAMES, type TRecord } from '@/domain/tables';
 import type { IParsedRow } from '@/domain/transfer/parsing/parseRow';
 
 const PATIENT_CHILD_TABLES = TABLE_NAMES.filter((name) => getTable(name).parent?.table === 'patients');
 
-export function buildPatientImport(rows: IParsedRow[], { createId }: IChangeContext): IChange[] {
-    return rows.map(({ patient, source }) =>
-        buildCreate('patients', createId(), { ...patient, importKey: source.importKey }),
-    );
+/**
+ * Derives each id from the row and its values, so two devices that import a row identically create one patient. A
+ * row that they fixed or mapped differently yields two patients, so that neither device's values are dropped.
+ */
+export function buildPatientImport(rows: IParsedRow[], { records }: IChangeContext): IChange[] {
+    const erasedIds = new Set(records.listRecords('patientErasures').map(({ patientId }) => patientId));
+    const isRemoved = (id: string): boolean => erasedIds.has(id) || records.getRecord('patients', id)?.deleted === true;
+
+    return rows.flatMap(({ patient, source: { importKey } }) => {
+        const id = deriveUnusedId(['patients', importKey, JSON.stringify(patient)], isRemoved);
+        return records.getRecord('patients', id)
+            ? []
+            : [buildCreateIfAbsent('patients', id, { ...patient, importKey })];
+    });
 }
 
 function isUnchangedSinceImport(patient: TRecord<'patients'>, creation: IChange, records: IRecordReader): boolean {

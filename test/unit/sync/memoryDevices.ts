@@ -1,5 +1,7 @@
 // Devices that sync with the in-memory API.
 
+import type { TestContext } from 'node:test';
+
 import { MemoryApi } from '@/dev/memoryApi/memoryApi';
 import { SyncDevice } from '@/test/support/syncDevice';
 
@@ -7,6 +9,14 @@ export function openMemoryDevice(api = new MemoryApi(), email = 'clinician@clini
     const { token, clinician } = api.accounts.createSession(email);
     const changeFeed = api.createChangeFeed({ baseUrl: '', token, onAccountChanged() {} });
     return new SyncDevice({ ownerId: clinician.id, token, baseUrl: '', adapter: api.adapter, changeFeed }).restart();
+}
+
+/** Opens two devices of one clinician, and closes them when the test of `context` ends. */
+export async function openDevicePair(context: TestContext) {
+    const api = new MemoryApi();
+    const [device, otherDevice] = [await openMemoryDevice(api), await openMemoryDevice(api)];
+    context.after(() => Promise.all([device.close(), otherDevice.close()]));
+    return { api, device, otherDevice };
 }
 
 /** Returns the kind of each key, such as `queue` or `summary`. */

@@ -3,19 +3,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { MemoryApi } from '@/dev/memoryApi/memoryApi';
 import { getResourceContent } from '@/domain/resources/content';
 import { ApiError } from '@/services/api/apiError';
 import { buildTestCreate } from '@/test/support/recordBuilders';
 import { waitUntil } from '@/test/support/waitUntil';
-import { openMemoryDevice } from '@/test/unit/sync/memoryDevices';
-
-async function setUpDevices(context) {
-    const api = new MemoryApi();
-    const [device, otherDevice] = [await openMemoryDevice(api), await openMemoryDevice(api)];
-    context.after(() => Promise.all([device.close(), otherDevice.close()]));
-    return { api, device, otherDevice };
-}
+import { openDevicePair, openMemoryDevice } from '@/test/unit/sync/memoryDevices';
 
 /** The API and the storage are in memory, so a sync finishes within one turn of the event loop. */
 function waitForIdle() {
@@ -23,7 +15,7 @@ function waitForIdle() {
 }
 
 test('a save on a running device costs one request, and reaches the other device', async (context) => {
-    const { device, otherDevice } = await setUpDevices(context);
+    const { device, otherDevice } = await openDevicePair(context);
     device.engine.start();
     otherDevice.engine.start();
     await waitForIdle();
@@ -37,7 +29,7 @@ test('a save on a running device costs one request, and reaches the other device
 });
 
 test('a save made offline is sent on reconnection', async (context) => {
-    const { device } = await setUpDevices(context);
+    const { device } = await openDevicePair(context);
     device.engine.start();
     await waitForIdle();
     device.networkListeners.emit(false);
@@ -53,7 +45,7 @@ test('a save made offline is sent on reconnection', async (context) => {
 
 for (const error of [new ApiError('timeout'), new ApiError('refused', 429), new ApiError('refused', 503)]) {
     test(`after a ${error.status ?? error.kind} edits stay pending, and retries back off`, async (context) => {
-        const { device } = await setUpDevices(context);
+        const { device } = await openDevicePair(context);
         context.mock.timers.enable({ apis: ['setTimeout'] });
         context.mock.method(Math, 'random', () => 1);
         const id = await device.createRecord('patients');
@@ -81,7 +73,7 @@ for (const [switchName, expectedFailure] of [
     ['isUnauthorized', 'unauthorized'],
 ]) {
     test(`while the API's ${switchName} switch is on, a sync fails and keeps the queue`, async (context) => {
-        const { api, device } = await setUpDevices(context);
+        const { api, device } = await openDevicePair(context);
         await device.createRecord('patients');
         api[switchName] = true;
 
@@ -93,7 +85,7 @@ for (const [switchName, expectedFailure] of [
 }
 
 test("a captive portal's 200 response counts as offline", async (context) => {
-    const { device } = await setUpDevices(context);
+    const { device } = await openDevicePair(context);
     await device.createRecord('patients');
     device.http.defaults.adapter = async (config) => ({
         status: 200,
@@ -109,7 +101,7 @@ test("a captive portal's 200 response counts as offline", async (context) => {
 });
 
 test("the in-memory API gives a clinician none of another's records", async (context) => {
-    const { api, device } = await setUpDevices(context);
+    const { api, device } = await openDevicePair(context);
     await device.createRecord('patients');
     await device.sync();
     const otherClinicianDevice = await openMemoryDevice(api, 'other@clinic.example');
@@ -120,7 +112,7 @@ test("the in-memory API gives a clinician none of another's records", async (con
 });
 
 test('a new device completes the summary tier first, and `waitForFirstPull` waits for the bulk tier', async (context) => {
-    const { api, device, otherDevice } = await setUpDevices(context);
+    const { api, device, otherDevice } = await openDevicePair(context);
     await otherDevice.createRecord('historyEvents', { patientId: await otherDevice.createRecord('patients') });
     await otherDevice.sync();
     const { store, engine } = device;
@@ -142,7 +134,7 @@ test('a new device completes the summary tier first, and `waitForFirstPull` wait
 });
 
 test('a quiz is incomplete until the page with its last question has arrived', async (context) => {
-    const { device, otherDevice } = await setUpDevices(context);
+    const { device, otherDevice } = await openDevicePair(context);
     const quiz = buildTestCreate('resources', { disorderId: await otherDevice.createRecord('disorders') });
     const questions = [0, 1].map((order) => buildTestCreate('questions', { resourceId: quiz.id, order }));
     quiz.fields.itemIds = questions.map(({ id }) => id);
@@ -163,7 +155,7 @@ test('a quiz is incomplete until the page with its last question has arrived', a
 });
 
 test('tables and fields that the device does not know are ignored and never sent back', async (context) => {
-    const { device, otherDevice } = await setUpDevices(context);
+    const { device, otherDevice } = await openDevicePair(context);
     const id = await otherDevice.createRecord('patients');
     await otherDevice.sync();
     device.interceptor = async (_request, send) => {
@@ -182,7 +174,7 @@ test('tables and fields that the device does not know are ignored and never sent
 });
 
 test('a record that a pull repeats keeps its identity', async (context) => {
-    const { device, otherDevice } = await setUpDevices(context);
+    const { device, otherDevice } = await openDevicePair(context);
     const id = await otherDevice.createRecord('patients');
     await otherDevice.sync();
     await device.sync();

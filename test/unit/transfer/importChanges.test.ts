@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { buildUpdate } from '@/domain/records';
+import { buildErasePatient } from '@/domain/settings/deletedRecords';
 import { buildImportUndo, buildPatientImport } from '@/domain/transfer/importChanges';
 import { buildPatientIndex, buildPreview, NO_DECISIONS } from '@/domain/transfer/preview';
 import { parseContent } from '@/test/support/importFiles';
@@ -14,6 +15,7 @@ async function importOnePatient() {
     return {
         records,
         patient: records.getRecord('patients', creations[0].id),
+        importAgain: () => records.runBuilder(buildPatientImport, rows),
         undoImport: () => records.runBuilder(buildImportUndo, creations),
         getRowStatus: async () =>
             buildPreview(rows, await buildPatientIndex(records.listRecords('patients')), NO_DECISIONS)[0].status,
@@ -48,4 +50,23 @@ test('undo keeps a patient who has been given an appointment', async () => {
     const { records, patient, undoImport } = await importOnePatient();
     records.addRecord('appointments', { patientId: patient.id });
     assert.deepEqual(undoImport(), []);
+});
+
+test('a row whose patient synced after the preview was built adds no one', async () => {
+    const { importAgain } = await importOnePatient();
+    assert.deepEqual(importAgain(), []);
+});
+
+test('an import after undo adds the patient again', async () => {
+    const { records, undoImport, importAgain } = await importOnePatient();
+    undoImport();
+    importAgain();
+    assert.equal(records.listRecords('patients').length, 1);
+});
+
+test('an import after an erasure does not reuse the erased id', async () => {
+    const { records, patient, importAgain } = await importOnePatient();
+    records.runBuilder(buildErasePatient, patient.id);
+    records.removeRecord('patients', patient.id);
+    assert.notEqual(importAgain()[0].id, patient.id);
 });
