@@ -1,27 +1,18 @@
-// Adds a patient's results, appointments, assessments and plan to a seed, each with its history event at `seed.now`.
+// Adds a patient's results, appointments, assessments and plan to a seed, through the app's own use cases at `seed.now`.
 
 import { randomUUID } from 'node:crypto';
 
 import type { ClinicSeed } from '@/dev/seed/clinicSeed';
 import { buildQuizSave, createQuizAttempt } from '@/domain/activities/quizAttempt';
+import { buildAppointmentStatus, buildBooking } from '@/domain/appointments/appointmentChanges';
+import { toLocalTime } from '@/domain/appointments/schedule';
+import { buildAssessmentSave } from '@/domain/assessments/assessmentChanges';
 import { toCalendarDate } from '@/domain/dates';
-import { buildHistoryEvent, type IHistoryEventInput } from '@/domain/history';
-import { deriveId } from '@/domain/ids';
 import { DEFAULT_LANGUAGE } from '@/domain/languages';
+import { buildPlanUpdate, EMPTY_PLAN, getTreatmentPlan } from '@/domain/patients/treatmentPlan';
 import { getResourceContent } from '@/domain/resources/content';
-import type { TFieldsInput, TRecord, TTableName } from '@/domain/tables';
+import type { TFieldsInput, TRecord } from '@/domain/tables';
 import { buildVisitDismissal, buildVisitEnd, buildVisitStart } from '@/domain/teachBack/visits';
-
-type TPatientFields<TName extends TTableName> = Omit<TFieldsInput<TName>, 'patientId'>;
-
-export function addHistoryEvent(
-    seed: ClinicSeed,
-    source: { id: string; patientId: string },
-    detail: IHistoryEventInput['detail'],
-): void {
-    const event = { patientId: source.patientId, sourceId: source.id, detail };
-    seed.applyBuilder((input, context) => [buildHistoryEvent(input, context)], event);
-}
 
 /** Adds a visit in which the first `correctCount` questions are answered correctly, and the rest incorrectly. */
 export function addQuizAttempt(
@@ -41,36 +32,45 @@ export function addQuizAttempt(
     return seed.getRecord('activityResults', attempt.id);
 }
 
+/** Books the appointment, to the minute, and then sets its `status`. */
 export function addAppointment(
     seed: ClinicSeed,
     patient: TRecord<'patients'>,
-    fields: TPatientFields<'appointments'>,
+    fields: Pick<TFieldsInput<'appointments'>, 'startsAt' | 'durationMin' | 'purpose' | 'status'>,
 ): TRecord<'appointments'> {
-    const appointment = seed.addRecord('appointments', { patientId: patient.id, ...fields });
-    const { status, purpose, startsAt } = appointment;
-    addHistoryEvent(seed, appointment, { action: `appointment_${status}`, title: purpose, startsAt });
-    return appointment;
+    const { startsAt, durationMin, purpose = '', status = 'scheduled' } = fields;
+    const [{ id }] = seed.applyBuilder(buildBooking, {
+        patientId: patient.id,
+        date: toCalendarDate(startsAt),
+        time: toLocalTime(startsAt),
+        durationMin,
+        purpose,
+        repeatEveryDays: 0,
+        occurrenceCount: 1,
+    });
+    seed.applyBuilder(buildAppointmentStatus, { appointment: seed.getRecord('appointments', id), status });
+    return seed.getRecord('appointments', id);
 }
 
 export function addAssessment(
     seed: ClinicSeed,
     patient: TRecord<'patients'>,
-    fields: Omit<TPatientFields<'assessments'>, 'date'>,
+    fields: Pick<TRecord<'assessments'>, 'title' | 'score'>,
 ): TRecord<'assessments'> {
-    const dates = { date: toCalendarDate(seed.now), recordedAt: seed.now.toISOString() };
-    const assessment = seed.addRecord('assessments', { patientId: patient.id, ...dates, ...fields });
-    const { title, score } = assessment;
-    addHistoryEvent(seed, assessment, { action: 'assessment_recorded', title, score: score ?? undefined });
-    return assessment;
+    const values = { ...fields, date: toCalendarDate(seed.now), notes: '' };
+    const [{ id }] = seed.applyBuilder(buildAssessmentSave, { patientId: patient.id, values });
+    return seed.getRecord('assessments', id);
 }
 
 export function addTreatmentPlan(
     seed: ClinicSeed,
     patient: TRecord<'patients'>,
-    fields: TPatientFields<'treatmentPlans'>,
+    fields: Partial<typeof EMPTY_PLAN>,
 ): TRecord<'treatmentPlans'> {
-    const id = deriveId('treatmentPlans', patient.id);
-    const plan = seed.addRecord('treatmentPlans', { patientId: patient.id, ...fields }, id);
-    addHistoryEvent(seed, plan, { action: 'plan_updated' });
-    return plan;
+    const [{ id }] = seed.applyBuilder(buildPlanUpdate, {
+        patientId: patient.id,
+        original: getTreatmentPlan(patient.id, seed.records),
+        fields: { ...EMPTY_PLAN, ...fields },
+    });
+    return seed.getRecord('treatmentPlans', id);
 }
