@@ -2,7 +2,8 @@
 
 import { listSeriesStarts, toInstant, toLocalTime, type ISeriesInput } from '@/domain/appointments/schedule';
 import { toCalendarDate } from '@/domain/dates';
-import { buildHistoryCorrections, buildHistoryEvent, type THistoryAction } from '@/domain/history';
+import { buildHistoryCorrections, buildHistoryEvent, listHistory, type THistoryAction } from '@/domain/history';
+import { deriveUnusedId } from '@/domain/ids';
 import { buildCreate, buildUpdate, type IChange, type IChangeContext } from '@/domain/records';
 import type { TRecord } from '@/domain/tables';
 
@@ -38,6 +39,7 @@ export function buildBooking(
     return [...creations, buildAppointmentEvent(first, 'appointment_scheduled', context)];
 }
 
+/** A missed or cancelled appointment that moves to a future time is scheduled again. Its outcome stays in the history. */
 export function buildAppointmentUpdate(
     { original, date, time, durationMin, purpose }: IAppointmentValues & { original: TAppointment },
     context: IChangeContext,
@@ -45,30 +47,50 @@ export function buildAppointmentUpdate(
     if (date === toCalendarDate(original.startsAt) && time === toLocalTime(original.startsAt)) {
         return [buildUpdate('appointments', original, { durationMin, purpose })];
     }
-    const fields = { startsAt: toInstant(date, time), durationMin, purpose };
+    const startsAt = toInstant(date, time);
+    const isRescheduled = original.status !== 'done' && startsAt > context.now.toISOString();
+    const status: TAppointmentStatus = isRescheduled ? 'scheduled' : original.status;
+    const fields = { startsAt, durationMin, purpose, status };
     return [
         buildUpdate('appointments', original, fields),
         buildAppointmentEvent({ ...original, ...fields }, 'appointment_moved', context),
     ];
 }
 
-/** Replacing an outcome corrects it, so the event of the replaced outcome is marked as entered in error. */
+/** The id is derived, so two devices that record the same outcome create one event. */
+function buildOutcomeEvent(appointment: TAppointment, action: THistoryAction, context: IChangeContext): IChange {
+    const id = deriveUnusedId(['historyEvents', appointment.id, action], (candidateId) =>
+        Boolean(context.records.getRecord('historyEvents', candidateId)),
+    );
+    return { ...buildAppointmentEvent(appointment, action, context), id };
+}
+
+/**
+ * Replacing an outcome corrects it, so the event of the replaced outcome is marked as entered in error. Returns no
+ * change when the stored appointment already has `status`.
+ */
 export function buildAppointmentStatus(
-    { appointment, status }: { appointment: TAppointment; status: TAppointmentStatus },
+    input: { appointment: TAppointment; status: TAppointmentStatus },
     context: IChangeContext,
 ): IChange[] {
-    const replacedEvents =
-        appointment.status === 'scheduled'
-            ? []
-            : context.records
-                  .listByRoot('historyEvents', appointment.patientId)
-                  .filter((event) => event.sourceId === appointment.id)
-                  .filter((event) => event.detail?.action === `appointment_${appointment.status}`);
-    return [
-        buildUpdate('appointments', appointment, { status }),
-        ...replacedEvents.map((event) => buildUpdate('historyEvents', event, { enteredInError: true })),
-        ...(status === 'scheduled' ? [] : [buildAppointmentEvent(appointment, `appointment_${status}`, context)]),
-    ];
+    const { status } = input;
+    const appointment = context.records.getRecord('appointments', input.appointment.id) ?? input.appointment;
+    if (appointment.status === status) {
+        return [];
+    }
+
+    const changes = [buildUpdate('appointments', appointment, { status })];
+    const replacedEvent = listHistory(appointment.patientId, context.records).find(
+        ({ sourceId, detail, enteredInError }) =>
+            sourceId === appointment.id && detail?.action === `appointment_${appointment.status}` && !enteredInError,
+    );
+    if (appointment.status !== 'scheduled' && replacedEvent) {
+        changes.push(buildUpdate('historyEvents', replacedEvent, { enteredInError: true }));
+    }
+    if (status !== 'scheduled') {
+        changes.push(buildOutcomeEvent(appointment, `appointment_${status}`, context));
+    }
+    return changes;
 }
 
 /** Cancels `first` and the scheduled appointments that follow it in its series. */

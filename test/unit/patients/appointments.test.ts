@@ -88,6 +88,27 @@ describe('appointment changes', () => {
         assert.deepEqual(listValidActions(), ['appointment_scheduled', 'appointment_done']);
     });
 
+    it('records one event when the same outcome is saved twice', () => {
+        const { records, listAppointments, listValidActions } = createBooking();
+        const input = { appointment: listAppointments()[0], status: 'done' };
+        records.runBuilder(buildAppointmentStatus, input);
+        records.runBuilder(buildAppointmentStatus, input);
+        assert.deepEqual(listValidActions(), ['appointment_scheduled', 'appointment_done']);
+    });
+
+    for (const [status, date, expectedStatus] of [
+        ['missed', '2026-03-10', 'scheduled'],
+        ['cancelled', '2026-03-10', 'scheduled'],
+        ['missed', '2026-02-21', 'missed'],
+    ]) {
+        it(`leaves a ${status} appointment that moves to ${date} ${expectedStatus}`, () => {
+            const { records, listAppointments } = createBooking({ date: '2026-02-20' });
+            records.runBuilder(buildAppointmentStatus, { appointment: listAppointments()[0], status });
+            records.runBuilder(buildAppointmentUpdate, { ...BOOKING, date, original: listAppointments()[0] });
+            assert.equal(listAppointments()[0].status, expectedStatus);
+        });
+    }
+
     it('cancels a series from the chosen appointment on', () => {
         const { records, listAppointments } = createBooking({ repeatEveryDays: 14 });
         records.runBuilder(buildSeriesCancellation, listAppointments()[1]);

@@ -4,6 +4,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
+import { buildAppointmentStatus } from '@/domain/appointments/appointmentChanges';
 import { buildPatientImport } from '@/domain/transfer/importChanges';
 import { parseContent } from '@/test/support/importFiles';
 import { openDevicePair } from '@/test/unit/sync/memoryDevices';
@@ -55,4 +56,15 @@ test('a row that two devices read differently keeps both readings', async (conte
     await importCsv(otherDevice, 'monthFirst');
     await syncBoth(device, otherDevice);
     assert.deepEqual(listValues(device, 'patients', 'dob'), ['1979-04-07', '1979-07-04']);
+});
+
+test('an appointment marked done on two devices has one history event', async (context) => {
+    const { device, otherDevice } = await openDevicePair(context);
+    const id = await device.createRecord('appointments', { patientId: await device.createRecord('patients') });
+    await syncBoth(device, otherDevice);
+    const input = { appointment: device.getRecord('appointments', id), status: 'done' };
+    await runBuilder(device, buildAppointmentStatus, input);
+    await runBuilder(otherDevice, buildAppointmentStatus, input);
+    await syncBoth(device, otherDevice);
+    assert.deepEqual(listValues(device, 'historyEvents', 'kind'), ['appointment']);
 });
