@@ -1,7 +1,7 @@
 // Records, corrects and invalidates assessments, keeping the history in step.
 
 import { findScale } from '@/domain/assessments/scale';
-import { buildHistoryCorrections, buildHistoryEvent } from '@/domain/history';
+import { buildHistoryCorrections, buildHistoryEvent, listHistory } from '@/domain/history';
 import { buildCreate, buildUpdate, type IChange, type IChangeContext } from '@/domain/records';
 import type { TRecord } from '@/domain/tables';
 
@@ -56,9 +56,14 @@ export function buildAssessmentInvalidation(assessment: TAssessment, context: IC
     ];
 }
 
-export function buildAssessmentReinstatement(assessment: TAssessment, context: IChangeContext): IChange[] {
+/** Restores the assessment's history events, except those of a title or score that a correction has replaced. */
+export function buildAssessmentReinstatement(assessment: TAssessment, { records }: IChangeContext): IChange[] {
+    const events = listHistory(assessment.patientId, records).filter(({ sourceId }) => sourceId === assessment.id);
+    const latestScoreEvent = events.find(({ kind }) => kind === 'assessment');
     return [
         buildUpdate('assessments', assessment, { enteredInError: false }),
-        buildAssessmentEvent(assessment, context),
+        ...events
+            .filter((event) => event.kind !== 'assessment' || event === latestScoreEvent)
+            .map((event) => buildUpdate('historyEvents', event, { enteredInError: false })),
     ];
 }

@@ -52,9 +52,10 @@ export function buildDisorderAssignment(link: IDisorderLink, context: IChangeCon
         return [];
     }
     const fields = { patientId, disorderId, assignedAt: now.toISOString(), status: 'active' as const };
-    const existingLink = records
+    const links = records
         .listByRoot('patientDisorders', patientId, { includeDeleted: true })
-        .find((candidate) => candidate.disorderId === disorderId);
+        .filter((candidate) => candidate.disorderId === disorderId);
+    const existingLink = links.find(({ deleted }) => !deleted) ?? links.at(0);
     const linkChange = existingLink
         ? buildUpdate('patientDisorders', existingLink, { ...fields, deleted: false })
         : buildCreate('patientDisorders', deriveId('patientDisorders', patientId, disorderId), fields);

@@ -1,5 +1,7 @@
 // A patient's assignments as the clinician manages them: their order, due dates, and removal of a mistaken one.
 
+import { buildResultCorrection, listResults } from '@/domain/activities/results';
+import { buildAssessmentInvalidation } from '@/domain/assessments/assessmentChanges';
 import { buildResourceAssignment } from '@/domain/assignments/assign';
 import { isAssignmentActive } from '@/domain/assignments/status';
 import { buildHistoryCorrections } from '@/domain/history';
@@ -54,15 +56,15 @@ export function buildDueDateUpdate({
 /** Removes a completed assignment, and marks its results, assessments and history as entered in error. */
 export function buildAssignmentRemoval(assignment: TRecord<'assignments'>, context: IChangeContext): IChange[] {
     const { id, patientId } = assignment;
-    const isOfAssignment = ({ assignmentId }: { assignmentId: string | null }): boolean => assignmentId === id;
-    const results = context.records.listByRoot('activityResults', patientId).filter(isOfAssignment);
-    const assessments = context.records.listByRoot('assessments', patientId).filter(isOfAssignment);
+    const assessments = context.records
+        .listByRoot('assessments', patientId)
+        .filter(({ assignmentId }) => assignmentId === id);
     return [
         buildUpdate('assignments', assignment, { deleted: true }),
-        ...results.map((result) => buildUpdate('activityResults', result, { enteredInError: true })),
-        ...assessments.map((assessment) => buildUpdate('assessments', assessment, { enteredInError: true })),
-        ...[assignment, ...results, ...assessments].flatMap((source) =>
-            buildHistoryCorrections({ patientId, sourceId: source.id, enteredInError: true }, context),
+        ...buildHistoryCorrections({ patientId, sourceId: id, enteredInError: true }, context),
+        ...listResults(id, context.records).flatMap((result) =>
+            buildResultCorrection({ resultId: result.id, enteredInError: true }, context),
         ),
+        ...assessments.flatMap((assessment) => buildAssessmentInvalidation(assessment, context)),
     ];
 }

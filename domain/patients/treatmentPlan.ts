@@ -25,6 +25,15 @@ export function isReviewDue({ reviewDate }: Pick<TPlanFields, 'reviewDate'>, tod
     return reviewDate !== null && reviewDate <= today;
 }
 
+/** An API client can delete the plan. A creation under its id would leave it deleted, so it is restored instead. */
+function buildPlanCreation(patientId: string, fields: TPlanFields, records: IRecordReader): IChange {
+    const id = deriveId('treatmentPlans', patientId);
+    const plan = records.getRecord('treatmentPlans', id);
+    return plan?.deleted
+        ? buildUpdate('treatmentPlans', plan, { ...fields, deleted: false })
+        : buildCreate('treatmentPlans', id, { patientId, ...fields });
+}
+
 /** Returns no change, and so no history event, when `fields` equal the plan's. */
 export function buildPlanUpdate({ patientId, original, fields }: IPlanUpdate, context: IChangeContext): IChange[] {
     const previous = original ?? EMPTY_PLAN;
@@ -34,7 +43,7 @@ export function buildPlanUpdate({ patientId, original, fields }: IPlanUpdate, co
     }
     const planChange = original
         ? buildUpdate('treatmentPlans', original, fields)
-        : buildCreate('treatmentPlans', deriveId('treatmentPlans', patientId), { patientId, ...fields });
+        : buildPlanCreation(patientId, fields, context.records);
     const detail = { action: 'plan_updated' as const };
     return [planChange, buildHistoryEvent({ patientId, sourceId: planChange.id, detail }, context)];
 }

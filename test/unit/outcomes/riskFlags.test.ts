@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 
-import { buildAssessmentInvalidation } from '@/domain/assessments/assessmentChanges';
+import { buildAssessmentInvalidation, buildAssessmentReinstatement } from '@/domain/assessments/assessmentChanges';
 import { buildWithdrawals } from '@/domain/assignments/assign';
 import { findInstrument } from '@/domain/instruments/instruments';
 import { buildQuestionnaireEntry, buildQuestionnaireProgress } from '@/domain/instruments/questionnaireAttempt';
@@ -116,6 +116,17 @@ describe('a finished questionnaire', () => {
         assert.deepEqual(
             { score, answers, difficultyAnswer },
             { score: 2, answers: [2, ...EIGHT_ZEROS], difficultyAnswer: 3 },
+        );
+    });
+
+    it('gets both of its history events back when it is reinstated', () => {
+        const { records, saveAnswers } = createAttempt();
+        saveAnswers([0, ...EIGHT_ZEROS, 0], true);
+        records.runBuilder(buildAssessmentInvalidation, records.listRecords('assessments')[0]);
+        records.runBuilder(buildAssessmentReinstatement, records.listRecords('assessments')[0]);
+        assert.deepEqual(
+            records.listRecords('historyEvents').map(({ enteredInError }) => enteredInError),
+            [false, false],
         );
     });
 

@@ -124,6 +124,15 @@ describe('appointment changes', () => {
         assert.deepEqual([listAppointments(), listValidActions()], [[], []]);
     });
 
+    it('keeps a later outcome when an earlier one is undone', () => {
+        const { records, listAppointments } = createBooking();
+        const [appointment] = listAppointments();
+        const changes = records.runBuilder(buildAppointmentStatus, { appointment, status: 'missed' });
+        records.runBuilder(buildAppointmentStatus, { appointment, status: 'done' });
+        records.runBuilder(buildUndo, changes);
+        assert.equal(listAppointments()[0].status, 'done');
+    });
+
     it('undoes an outcome together with its event', () => {
         const { records, listAppointments, listValidActions } = createBooking();
         const changes = records.runBuilder(buildAppointmentStatus, {

@@ -27,6 +27,13 @@ describe('buildDisorderAssignment', () => {
         assert.deepEqual(records.runBuilder(buildDisorderAssignment, link), []);
     });
 
+    it('reopens the resolved link, not a removed one, when an API client has made two', () => {
+        const { records, link } = createLibrary();
+        records.addRecord('patientDisorders', { ...link, deleted: true });
+        const { id } = records.addRecord('patientDisorders', { ...link, status: 'resolved' });
+        assert.equal(records.runBuilder(buildDisorderAssignment, link)[0].id, id);
+    });
+
     it('reopens a resolved link', () => {
         const { records, link } = createLibrary();
         records.runBuilder(buildDisorderAssignment, link);
@@ -81,6 +88,15 @@ describe('buildDueDateUpdate', () => {
 });
 
 describe('buildAssignmentRemoval', () => {
+    it("removes the teach-back points of the assignment's results", () => {
+        const { records, input } = createLibrary();
+        const assignment = records.addRecord('assignments', input);
+        const result = records.addRecord('activityResults', { assignmentId: assignment.id });
+        records.addRecord('teachBackPoints', { patientId: input.patientId, resultId: result.id });
+        records.runBuilder(buildAssignmentRemoval, assignment);
+        assert.deepEqual(records.listRecords('teachBackPoints'), []);
+    });
+
     it('marks the result and its history event as entered in error', () => {
         const { records, resource, input } = createLibrary();
         const assignment = records.addRecord('assignments', input);

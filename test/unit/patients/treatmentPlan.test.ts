@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
 import { buildPlanUpdate, EMPTY_PLAN, getTreatmentPlan } from '@/domain/patients/treatmentPlan';
+import { buildUpdate } from '@/domain/records';
 import { MemoryRecords } from '@/test/support/memoryRecords';
 
 const fields = { ...EMPTY_PLAN, goals: 'Sleep seven hours' };
@@ -26,6 +27,17 @@ describe('buildPlanUpdate', () => {
     it('changes nothing when the values are the same', () => {
         const { records, patientId, plan } = createPlan();
         assert.deepEqual(records.runBuilder(buildPlanUpdate, { patientId, original: plan, fields }), []);
+    });
+
+    it('shows a plan that is written after an API client deleted the previous one', () => {
+        const { records, patientId, plan } = createPlan();
+        records.applyChanges([buildUpdate('treatmentPlans', plan, { deleted: true })]);
+        records.runBuilder(buildPlanUpdate, {
+            patientId,
+            original: undefined,
+            fields: { ...EMPTY_PLAN, goals: 'Walk daily' },
+        });
+        assert.equal(getTreatmentPlan(patientId, records).goals, 'Walk daily');
     });
 
     it('keeps the goals of a plan that synced while the empty form was open', () => {
