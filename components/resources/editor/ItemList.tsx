@@ -23,27 +23,20 @@ import { MAX_ITEM_COUNT } from '@/domain/limits';
 import {
     createQuestionDraft,
     createStepDraft,
+    getItemTextPath,
     hasText,
     listQuestionTexts,
+    type TItemListName,
 } from '@/domain/resources/draft/resourceDraft';
 import { useConfirm } from '@/hooks/ui/useConfirm';
 
-type TListName = 'questions' | 'steps';
-
 interface IItemCardProps {
-    name: TListName;
+    name: TItemListName;
     index: number;
     isLast: boolean;
     onMove: (fromIndex: number, toIndex: number) => void;
     onRemove: (index: number) => void;
     onNext: (index: number) => void;
-}
-
-function getFirstInputName(
-    name: TListName,
-    index: number,
-): `questions.${number}.prompt.original` | `steps.${number}.text.original` {
-    return name === 'questions' ? `questions.${index}.prompt.original` : `steps.${index}.text.original`;
 }
 
 const ItemCard = memo(function ItemCard({ name, index, isLast, onMove, onRemove, onNext }: IItemCardProps): ReactNode {
@@ -85,14 +78,14 @@ const ItemCard = memo(function ItemCard({ name, index, isLast, onMove, onRemove,
     );
 });
 
-function ItemListError({ name }: { name: TListName }): ReactNode {
+function ItemListError({ name }: { name: TItemListName }): ReactNode {
     const { control } = useEditorContext();
     const error = useFormState({ control, name }).errors[name];
     // react-hook-form files a list's own error under `root` only while the list has items.
     return <FieldError message={error?.root?.message ?? error?.message} />;
 }
 
-export function ItemList({ name }: { name: TListName }): ReactNode {
+export function ItemList({ name }: { name: TItemListName }): ReactNode {
     const { t } = useTranslation(['resources', 'common']);
     const confirm = useConfirm();
     const { control, getValues, setFocus } = useEditorContext();
@@ -109,12 +102,12 @@ export function ItemList({ name }: { name: TListName }): ReactNode {
 
     function addItem(): void {
         const item = name === 'questions' ? createQuestionDraft() : createStepDraft();
-        append(item, { focusName: getFirstInputName(name, fields.length) });
+        append(item, { focusName: getItemTextPath(name, fields.length) });
     }
 
     const focusNextItem = useLatestCallback((index: number) => {
         if (index < fields.length - 1) {
-            setFocus(getFirstInputName(name, index + 1));
+            setFocus(getItemTextPath(name, index + 1));
         } else if (canAddItem && hasItemText(index)) {
             addItem();
         }

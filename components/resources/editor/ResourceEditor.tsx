@@ -1,6 +1,6 @@
 // Creates or edits a resource of any format, with its translation.
 
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -11,7 +11,9 @@ import { FormatFields, InstrumentField } from '@/components/resources/editor/For
 import { LanguageFields } from '@/components/resources/editor/LanguageFields';
 import { FormChoiceGroup } from '@/components/ui/form/FormFields';
 import { FormPage } from '@/components/ui/form/FormPage';
+import { LabeledValue } from '@/components/ui/LabeledValue';
 import { RESOURCE_FORMAT_ICONS, ResourceFormatLabel } from '@/components/ui/ResourceFormat';
+import { findInstrument } from '@/domain/instruments/instruments';
 import { getTranslationLanguage } from '@/domain/languages';
 import { buildResourceSave, type IResourceSaveInput } from '@/domain/resources/draft/draftSave';
 import { resourceDraftSchema } from '@/domain/resources/draft/draftValidation';
@@ -34,7 +36,7 @@ export function ResourceEditor({ disorderId, original }: Omit<IResourceSaveInput
         original ? toResourceDraft(original) : createResourceDraft('quiz', clinicianLanguage),
     );
     const form = useAppForm({ schema: resourceDraftSchema, defaultValues: initialDraft });
-    const { control, getValues, setValue, setFocus } = form;
+    const { control, getValues, setValue, setFocus, clearErrors } = form;
     const [format, language, hasTranslation] = useWatch({ control, name: ['format', 'language', 'hasTranslation'] });
     const translationLanguage = hasTranslation ? getTranslationLanguage(language) : null;
     const context = useMemo(
@@ -46,6 +48,10 @@ export function ResourceEditor({ disorderId, original }: Omit<IResourceSaveInput
         label: t(`common:resourceFormats.${value}`),
         icon: RESOURCE_FORMAT_ICONS[value],
     }));
+    const savedInstrument = findInstrument(initialDraft.instrumentId ?? '');
+
+    // The errors of fields that these two values hide could not be corrected. The next save validates again.
+    useEffect(() => clearErrors(), [clearErrors, format, hasTranslation]);
 
     async function saveDraft(draft: IResourceDraft): Promise<void> {
         await save.mutateAsync({ disorderId, original, draft });
@@ -73,6 +79,7 @@ export function ResourceEditor({ disorderId, original }: Omit<IResourceSaveInput
                     />
                 )}
                 {format === 'questionnaire' && !original && <InstrumentField />}
+                {savedInstrument && <LabeledValue label={t('fields.instrumentId')} value={savedInstrument.shortName} />}
                 <DraftLineField
                     name="title"
                     label={t('fields.title')}

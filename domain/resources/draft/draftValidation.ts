@@ -4,15 +4,17 @@ import { z } from 'zod';
 
 import { MAX_ITEM_COUNT, MIN_OPTION_COUNT } from '@/domain/limits';
 import {
+    getItemTextPath,
     hasText,
     isItemTranslated,
     listQuestionTexts,
     listTextVersions,
     type IQuestionDraft,
     type IResourceDraft,
+    type TItemListName,
 } from '@/domain/resources/draft/resourceDraft';
 import { exerciseSteps, questions, resources } from '@/domain/tables/libraryTables';
-import { articleField, labelField, mediaUrlField, percentField } from '@/domain/validation/fields';
+import { articleField, labelField, lineField, mediaUrlField, percentField } from '@/domain/validation/fields';
 import { reportIssue, toValueIssue } from '@/domain/validation/issues';
 
 type TFieldCheck = [path: string, value: unknown, schema: z.ZodType];
@@ -55,12 +57,19 @@ function listStepChecks(draft: IResourceDraft): TFieldCheck[][] {
     });
 }
 
-/** `checksByItem` holds an empty array for a blank item. */
-function listActivityChecks(draft: IResourceDraft, listPath: string, checksByItem: TFieldCheck[][]): TFieldCheck[] {
+/** `checksByItem` holds an empty array for a blank item. When every item is blank, the first one's text is required. */
+function listActivityChecks(
+    draft: IResourceDraft,
+    listName: TItemListName,
+    checksByItem: TFieldCheck[][],
+): TFieldCheck[] {
     const filledItems = checksByItem.filter((checks) => checks.length > 0);
+    const isEveryItemBlank = checksByItem.length > 0 && filledItems.length === 0;
     return [
         ['passMarkPct', draft.passMarkPct, percentField],
-        [listPath, filledItems, itemListSchema],
+        isEveryItemBlank
+            ? [getItemTextPath(listName, 0), '', lineField.min(1)]
+            : [listName, filledItems, itemListSchema],
         ...filledItems.flat(),
     ];
 }

@@ -7,6 +7,7 @@ import type { IResourceContent } from '@/domain/resources/content';
 import { getResourceFormat, type TResourceFormat } from '@/domain/resources/format';
 import type { TFields, TRecord } from '@/domain/tables';
 
+export type TItemListName = 'questions' | 'steps';
 export type TTextVersion = 'original' | 'translation';
 export type TDraftText = Record<TTextVersion, string>;
 type TDraftMedia = Record<TTextVersion, Pick<TFields<'resources'>, 'mediaUrl' | 'mediaFileName'>>;
@@ -132,6 +133,14 @@ export function listTextVersions({ hasTranslation }: Pick<IResourceDraft, 'hasTr
 /** A question, option or step without text in any of `versions` is neither validated nor saved. */
 export function hasText(texts: TDraftText[], versions: TTextVersion[]): boolean {
     return texts.some((text) => versions.some((version) => text[version].trim() !== ''));
+}
+
+/** Returns the form path of a question's prompt or a step's text. */
+export function getItemTextPath(
+    listName: TItemListName,
+    index: number,
+): `questions.${number}.prompt.original` | `steps.${number}.text.original` {
+    return listName === 'questions' ? `questions.${index}.prompt.original` : `steps.${index}.text.original`;
 }
 
 export function listQuestionTexts({ prompt, options, reason }: IQuestionDraft): TDraftText[] {

@@ -51,8 +51,8 @@ function saveNewDraft(draft: IResourceDraft) {
 
 describe('validating a draft', () => {
     const expectedIssueByFormat = {
-        quiz: 'questions: too_few',
-        exercise: 'steps: too_few',
+        quiz: 'questions.0.prompt.original: required',
+        exercise: 'steps.0.text.original: required',
         questionnaire: 'instrumentId: required',
         video: 'video.original: required',
         pdf: 'pdf.original: required',
@@ -97,6 +97,10 @@ describe('validating a draft', () => {
             assert.deepEqual(listIssues(draft), [`questions.1.${expectedIssue}`]);
         });
     }
+
+    it('refuses a quiz without a question', () => {
+        assert.deepEqual(listIssues(createTestQuiz([])), ['questions: too_few']);
+    });
 
     it('refuses a pass mark above 100', () => {
         assert.deepEqual(listIssues({ ...createTestQuiz(['A']), passMarkPct: 101 }), ['passMarkPct: too_large']);
