@@ -27,7 +27,8 @@ export async function waitForScreen(page: Page, { heading }: ITourScreen) {
 export async function openScreen(page: Page, tourScreen: ITourScreen) {
     await page.evaluate((url) => {
         history.pushState(null, '', url);
-        dispatchEvent(new PopStateEvent('popstate'));
+        // The timer keeps app code out of `evaluate`, which is exempt from the Content Security Policy.
+        setTimeout(() => dispatchEvent(new PopStateEvent('popstate')));
     }, tourScreen.url);
     await waitForScreen(page, tourScreen);
 }
