@@ -19,6 +19,7 @@ import { getResourceFormat } from '@/domain/resources/format';
 import { useUndoableSave } from '@/hooks/records/useUndoableSave';
 import { useConfirm } from '@/hooks/ui/useConfirm';
 import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useToday } from '@/hooks/ui/useNow';
 
 interface IAssignmentRowProps extends IAssignedResource {
     onOpen: () => void;
@@ -75,15 +76,18 @@ function AssignmentMenu({ assignment, resource, onEditDueDate }: IAssignmentRowP
 
 export function AssignmentRow(props: IAssignmentRowProps): ReactNode {
     const { t } = useTranslation(['assignments', 'common']);
-    const { formatDate } = useFormatters();
+    const { formatRelativeDate } = useFormatters();
+    const today = useToday();
     const { assignment, resource, onOpen } = props;
     const format = getResourceFormat(resource);
 
     function getDateText(): string {
         if (assignment.completedAt) {
-            return formatDate(assignment.completedAt);
+            return formatRelativeDate(assignment.completedAt, today);
         }
-        return assignment.dueDate ? t('dueOn', { date: formatDate(assignment.dueDate) }) : t('noDueDate');
+        return assignment.dueDate
+            ? t('dueOn', { date: formatRelativeDate(assignment.dueDate, today) })
+            : t('noDueDate');
     }
 
     return (

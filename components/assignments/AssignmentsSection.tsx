@@ -11,6 +11,7 @@ import { DueDateSheet } from '@/components/assignments/DueDateSheet';
 import { EmptyNote } from '@/components/feedback/EmptyNote';
 import { SaveForOfflineButton } from '@/components/media/SaveForOfflineButton';
 import type { IPatientIdProps } from '@/components/profile/profile.types';
+import { AppText } from '@/components/ui/AppText';
 import { CappedList } from '@/components/ui/CappedList';
 import { ListCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
@@ -67,6 +68,11 @@ export function AssignmentsSection({ patientId }: IPatientIdProps): ReactNode {
         >
             {items.length === 0 && <EmptyNote message={t('empty')} />}
             {renderList(openItems, INITIAL_OPEN_COUNT)}
+            {openItems.length > 0 && completedItems.length > 0 && (
+                <AppText variant="label" tone="muted" headingLevel={3}>
+                    {t('completedGroup')}
+                </AppText>
+            )}
             {renderList(completedItems, INITIAL_COMPLETED_COUNT)}
             <SaveForOfflineButton patientId={patientId} />
             {isAssigning && (
@@ -76,7 +82,13 @@ export function AssignmentsSection({ patientId }: IPatientIdProps): ReactNode {
                     onClose={() => setIsAssigning(false)}
                 />
             )}
-            {viewedItem && <AssignmentSheet {...viewedItem} onClose={() => setViewedId(null)} />}
+            {viewedItem && (
+                <AssignmentSheet
+                    {...viewedItem}
+                    onEditDueDate={() => setEditedItem(viewedItem)}
+                    onClose={() => setViewedId(null)}
+                />
+            )}
             {editedItem && <DueDateSheet {...editedItem} onClose={() => setEditedItem(null)} />}
         </Section>
     );

@@ -9,7 +9,8 @@ import { EmptyNote } from '@/components/feedback/EmptyNote';
 import { AppText } from '@/components/ui/AppText';
 import { Checkbox } from '@/components/ui/fields/Checkbox';
 import { SearchField } from '@/components/ui/fields/SearchField';
-import { ResourceFormatIcon } from '@/components/ui/ResourceFormat';
+import { Icon } from '@/components/ui/Icon';
+import { RESOURCE_FORMAT_ICONS } from '@/components/ui/ResourceFormat';
 import type { IAssignableResource } from '@/domain/assignments/assignableResources';
 import { getResourceFormat } from '@/domain/resources/format';
 import { searchEntries } from '@/domain/search';
@@ -42,7 +43,7 @@ export function ResourceChecklist({ entries, selectedIds, onChange, assignedIds 
                     className="px-4"
                     label={resource.title}
                     description={assignedIds?.includes(resource.id) ? t('alreadyOpen', { formatLabel }) : formatLabel}
-                    trailing={<ResourceFormatIcon format={format} />}
+                    trailing={<Icon icon={RESOURCE_FORMAT_ICONS[format]} />}
                     value={selectedIds.includes(resource.id)}
                     onChange={(isChecked) => onChange(isChecked ? [...otherIds, resource.id] : otherIds)}
                 />

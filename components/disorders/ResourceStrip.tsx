@@ -24,7 +24,7 @@ const TYPE_ICONS = {
 };
 
 const getTileStyles = tv({
-    slots: { tile: 'min-w-[30%] grow gap-1 rounded-2xl border p-3 active:opacity-80', text: '' },
+    slots: { tile: 'min-w-[27%] grow gap-1 rounded-2xl border px-2.5 py-3 active:opacity-80', text: '' },
     variants: {
         isSelected: {
             true: { tile: 'border-accent bg-accent', text: 'text-accent-foreground' },

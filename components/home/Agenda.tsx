@@ -68,7 +68,7 @@ function OutcomeRow({ appointment }: { appointment: TAppointment }): ReactNode {
                 hasChevron={false}
                 className="shrink grow basis-40"
             />
-            <View className="flex-row gap-2 py-2 pr-3">
+            <View className="flex-row gap-2 py-3 pr-4">
                 <Button size="sm" variant="secondary" label={t('statuses.done')} onPress={() => setStatus('done')} />
                 <Button size="sm" variant="outline" label={t('statuses.missed')} onPress={() => setStatus('missed')} />
             </View>

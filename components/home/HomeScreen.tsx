@@ -41,7 +41,12 @@ function CaseloadPage({ title }: { title: string }): ReactNode {
             subtitle={subtitle}
             layout="fill"
             actions={
-                <IconButton icon={UserPlus} label={t('addPatient')} onPress={() => router.push('/patients/new')} />
+                <IconButton
+                    variant="secondary"
+                    icon={UserPlus}
+                    label={t('addPatient')}
+                    onPress={() => router.push('/patients/new')}
+                />
             }
         >
             <PatientCardList

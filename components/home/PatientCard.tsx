@@ -15,11 +15,10 @@ import { getPatientHref } from '@/components/patients/patientHref';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
-import { ListCard } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { selectUpcoming } from '@/domain/appointments/schedule';
 import type { IPatientSummary } from '@/domain/home/patientSummary';
@@ -40,8 +39,12 @@ function PatientLabels({ patientId, summary }: { patientId: string; summary: IPa
     const { t } = useTranslation('home');
     const { hasOpenFlag, worsenedScaleNames } = useOutcomeMarks(patientId);
     const needsTeachingAgain = useNeedsTeachingAgain(patientId);
+    const hasMarks = hasOpenFlag || worsenedScaleNames.length > 0 || summary.overdueCount > 0 || needsTeachingAgain;
+    if (!hasMarks && summary.disorderIds.length === 0) {
+        return null;
+    }
     return (
-        <View className="flex-row flex-wrap gap-1.5 py-0.5">
+        <View className="flex-row flex-wrap gap-1.5">
             {hasOpenFlag && <Badge tone="danger" icon={Flag} label={t('marks.riskFlag')} />}
             {worsenedScaleNames.map((name) => (
                 <Badge key={name} tone="warning" icon={TrendingUp} label={t('marks.worsened', { name })} />
@@ -62,19 +65,14 @@ function AssignmentProgress({ summary }: { summary: IPatientSummary }): ReactNod
     const { activeCount, completedCount } = summary;
     const totalCount = activeCount + completedCount;
     return (
-        <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
             <AppText variant="small" tone="muted">
                 {totalCount === 0
                     ? t('noAssignments')
                     : `${t('active', { count: activeCount })} · ${t('completed', { count: completedCount })}`}
             </AppText>
             {totalCount > 0 && (
-                <ProgressBar
-                    label={t('progress')}
-                    value={completedCount}
-                    max={totalCount}
-                    className="max-w-40 min-w-12 flex-1"
-                />
+                <ProgressBar label={t('progress')} value={completedCount} max={totalCount} className="w-1/3" />
             )}
         </View>
     );
@@ -106,25 +104,25 @@ export const PatientCard = memo(function PatientCard({ entry, onStartPatientMode
     const nextAppointment = selectUpcoming(summary.appointments, useNow()).at(0);
     return (
         <View className="px-4 pb-2">
-            <ListCard>
-                <ListRow
-                    title={name}
-                    leading={<Avatar name={name} />}
-                    onPress={() => router.push(getPatientHref(patient.id))}
-                    actions={
-                        <IconButton
-                            icon={TabletSmartphone}
-                            color="accent"
-                            label={t('startPatientMode', { name })}
-                            onPress={() => onStartPatientMode(patient.id)}
-                        />
-                    }
-                >
-                    <PatientLabels patientId={patient.id} summary={summary} />
-                    <AssignmentProgress summary={summary} />
-                    {nextAppointment && <NextAppointment appointment={nextAppointment} />}
-                </ListRow>
-            </ListCard>
+            <Card className="gap-2.5 py-3.5" onPress={() => router.push(getPatientHref(patient.id))}>
+                <View className="flex-row items-center gap-3 pr-10">
+                    <Avatar name={name} />
+                    <View className="flex-1 gap-0.5">
+                        <AppText variant="strong">{name}</AppText>
+                        {nextAppointment && <NextAppointment appointment={nextAppointment} />}
+                    </View>
+                </View>
+                <PatientLabels patientId={patient.id} summary={summary} />
+                <AssignmentProgress summary={summary} />
+            </Card>
+            {/* A sibling of the card, since controls must not nest. */}
+            <IconButton
+                icon={TabletSmartphone}
+                color="accent"
+                label={t('startPatientMode', { name })}
+                onPress={() => onStartPatientMode(patient.id)}
+                className="absolute top-3.5 right-6"
+            />
         </View>
     );
 });

@@ -65,7 +65,11 @@ export function MeasuresScreen(): ReactNode {
     const [editing, setEditing] = useState<{ original?: TRecord<'measures'> } | null>(null);
     const addAction = { label: t('measures.add'), icon: Plus, onPress: (): void => setEditing({}) };
     return (
-        <Page title={t('shell:destinations.measures')} backHref="/">
+        <Page
+            title={t('shell:destinations.measures')}
+            backHref="/"
+            footer={measures.length > 0 && <Button {...addAction} />}
+        >
             {!isLoaded && <LoadingState />}
             {isLoaded && measures.length === 0 && (
                 <EmptyState
@@ -83,7 +87,6 @@ export function MeasuresScreen(): ReactNode {
                             <MeasureRow key={original.id} measure={original} onEdit={() => setEditing({ original })} />
                         ))}
                     </ListCard>
-                    <Button {...addAction} className="self-start" />
                 </>
             )}
             {editing && <MeasureSheet {...editing} onClose={() => setEditing(null)} />}

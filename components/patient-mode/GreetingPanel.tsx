@@ -25,7 +25,7 @@ export function GreetingPanel({ openCount, completedCount }: { openCount: number
                 </View>
                 <View className="flex-row items-end gap-2 pr-2">
                     <View className="flex-1 gap-1 py-6">
-                        <AppText variant="display" headingLevel={1} className="text-brand-foreground">
+                        <AppText variant="display" headingLevel={1} numberOfLines={3} className="text-brand-foreground">
                             {firstName ? t('greeting', { name: firstName }) : t('greetingWithoutName')}
                         </AppText>
                         <AppText variant="large" className="text-brand-muted">

@@ -30,17 +30,19 @@ export function TaskCardFrame(props: ITaskCardFrameProps): ReactNode {
     const { icon, tone, title, detail, description, badges, isNext, actionLabel, onPress } = props;
     const { t } = useTranslation();
     const summary = (
-        <View className="flex-row items-center gap-3">
-            <View className="self-start">
-                <IconTile icon={icon} tone={tone} size="lg" />
+        <>
+            <View className="flex-row items-center gap-3">
+                <View className="self-start">
+                    <IconTile icon={icon} tone={tone} size="lg" />
+                </View>
+                <View className="flex-1">
+                    <AppText variant="heading">{title}</AppText>
+                    <AppText tone="muted">{detail}</AppText>
+                </View>
+                {!isNext && onPress && <Icon icon={ChevronRight} size={24} />}
             </View>
-            <View className="flex-1">
-                <AppText variant="heading">{title}</AppText>
-                <AppText tone="muted">{detail}</AppText>
-                {badges ? <View className="mt-1.5 flex-row flex-wrap gap-1.5">{badges}</View> : null}
-            </View>
-            {!isNext && onPress && <Icon icon={ChevronRight} size={24} />}
-        </View>
+            {badges ? <View className="flex-row flex-wrap gap-1.5">{badges}</View> : null}
+        </>
     );
     if (!isNext || !onPress) {
         return <Card onPress={onPress}>{summary}</Card>;

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 
 import type { IPatientProps } from '@/components/profile/profile.types';
 import { SyncStateIcon } from '@/components/sync/SyncStateIcon';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, getTitleVariant } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -29,7 +29,7 @@ export function ProfileHeader({ patient }: IPatientProps): ReactNode {
                 <View className="flex-row items-center gap-4">
                     <Avatar name={name} size="lg" />
                     <View className="flex-1 gap-0.5">
-                        <AppText variant="title" headingLevel={2}>
+                        <AppText variant={getTitleVariant(name)} headingLevel={2}>
                             {name}
                         </AppText>
                         <AppText variant="small" tone="muted">

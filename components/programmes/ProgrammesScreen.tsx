@@ -22,7 +22,7 @@ export function ProgrammesScreen(): ReactNode {
     const isLoaded = useIsTierComplete('summary');
     const createAction = { label: t('create'), icon: Plus, onPress: (): void => router.push('/programmes/new') };
     return (
-        <Page title={t('title')} backHref="/">
+        <Page title={t('title')} backHref="/" footer={programmes.length > 0 && <Button {...createAction} />}>
             {!isLoaded && <LoadingState />}
             {isLoaded && programmes.length === 0 && (
                 <EmptyState
@@ -39,7 +39,6 @@ export function ProgrammesScreen(): ReactNode {
             {programmes.length > 0 && (
                 <>
                     <AppText tone="muted">{t('description')}</AppText>
-                    <Button {...createAction} className="self-start" />
                     <ProgrammeList programmes={programmes} />
                 </>
             )}

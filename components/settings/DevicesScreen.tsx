@@ -47,7 +47,8 @@ function DeviceRow({ session }: { session: IDeviceSession }): ReactNode {
 
     const signOutButton = (
         <Button
-            variant="ghost"
+            variant="outline"
+            className="mt-2 self-start"
             size="sm"
             label={t('devices.signOut')}
             accessibilityLabel={t('devices.signOutNamed', { name })}
@@ -61,7 +62,6 @@ function DeviceRow({ session }: { session: IDeviceSession }): ReactNode {
             leading={<IconTile icon={MonitorSmartphone} />}
             title={name}
             subtitle={t('devices.signedIn', { date: formatDate(session.createdAt) })}
-            actions={!session.isCurrent && signOutButton}
         >
             {session.isCurrent ? (
                 <Badge tone="accent" label={t('devices.current')} />
@@ -70,6 +70,7 @@ function DeviceRow({ session }: { session: IDeviceSession }): ReactNode {
                     {t('devices.lastUsed', { time: formatRelativeTime(session.lastUsedAt, now) })}
                 </AppText>
             )}
+            {!session.isCurrent && signOutButton}
         </ListRow>
     );
 }

@@ -71,6 +71,7 @@ function AddAllButton({ topics }: { topics: IStarterTopicSummary[] }): ReactNode
     }
     return (
         <Button
+            variant="ghost"
             size="sm"
             label={t('addAll')}
             isBusy={addTopics.isPending}

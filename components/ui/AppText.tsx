@@ -5,6 +5,8 @@ import { Text, type TextProps } from 'react-native';
 
 import { mergeClassNames } from '@/styles/classNames';
 
+const MAX_FULL_SIZE_TITLE_LENGTH = 26;
+
 const VARIANT_CLASSES = {
     display: 'font-heading text-3xl',
     title: 'font-heading text-2xl',
@@ -33,6 +35,11 @@ interface IAppTextProps extends TextProps {
     headingLevel?: 1 | 2 | 3;
 }
 
+/** Returns a smaller variant for a long name or title, which would otherwise fill a phone's screen. */
+export function getTitleVariant(text: string): 'title' | 'heading' {
+    return text.length > MAX_FULL_SIZE_TITLE_LENGTH ? 'heading' : 'title';
+}
+
 export function AppText({
     variant = 'body',
     tone = 'default',
@@ -44,7 +51,7 @@ export function AppText({
         <Text
             role={headingLevel && 'heading'}
             aria-level={headingLevel}
-            className={mergeClassNames('max-w-full', VARIANT_CLASSES[variant], TONE_CLASSES[tone], className)}
+            className={mergeClassNames('max-w-full min-w-0', VARIANT_CLASSES[variant], TONE_CLASSES[tone], className)}
             {...textProps}
         />
     );

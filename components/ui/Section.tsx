@@ -18,7 +18,7 @@ interface ISectionProps {
 export function Section({ title, description, action, children, testID }: ISectionProps): ReactNode {
     return (
         <View role="region" aria-label={title} className="gap-1.5" testID={testID}>
-            <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+            <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
                 <AppText variant="heading" headingLevel={2}>
                     {title}
                 </AppText>

@@ -7,7 +7,7 @@ import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, getTitleVariant } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { DetailPaneContext } from '@/components/ui/layout/SplitLayout';
 import { useGoBack } from '@/hooks/ui/useGoBack';
@@ -47,15 +47,15 @@ export function PageHeader({
             {leadingControl ? <View className="-ml-2.5">{leadingControl}</View> : null}
             <View className="flex-1">
                 <AppText
-                    variant="title"
+                    variant={getTitleVariant(title)}
                     headingLevel={isDetailPane ? 2 : 1}
-                    numberOfLines={2}
+                    numberOfLines={4}
                     maxFontSizeMultiplier={1.4}
                 >
                     {title}
                 </AppText>
                 {subtitle ? (
-                    <AppText variant="small" tone="muted" numberOfLines={1}>
+                    <AppText variant="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
                         {subtitle}
                     </AppText>
                 ) : null}
