@@ -12,7 +12,7 @@ import { Chip } from '@/components/ui/Chip';
 import { FormDateField, FormNumberField, FormTextField } from '@/components/ui/form/FormFields';
 import { FormSheet } from '@/components/ui/form/FormSheet';
 import { buildAssessmentSave } from '@/domain/assessments/assessmentChanges';
-import { findAssessmentDateIssue, findScale, findScoreIssue, toTitleKey } from '@/domain/assessments/scale';
+import { findAssessmentDateIssue, findEditedScale, findScoreIssue, toTitleKey } from '@/domain/assessments/scale';
 import { listInstruments, type IInstrument } from '@/domain/instruments/instruments';
 import type { TRecord } from '@/domain/tables';
 import { assessments } from '@/domain/tables/outcomeTables';
@@ -59,11 +59,12 @@ export function AssessmentSheet({
         schema: assessmentSchema,
         defaultValues: original ?? { title: '', score: null, date: today, notes: '' },
         findIssue: (values) =>
-            findScoreIssue(values.score, findScale(values, store)) ?? findAssessmentDateIssue(values.date, today),
+            findScoreIssue(values.score, findEditedScale(values.title, original, store)) ??
+            findAssessmentDateIssue(values.date, today),
     });
     const { control } = form;
     const title = useWatch({ control, name: 'title' });
-    const { range, unit, instrument } = findScale({ title }, store);
+    const { range, unit, instrument } = findEditedScale(title, original, store);
     const suggestions = useTitleSuggestions(patientId, title);
     const rangeHint = range && t('fields.range', { min: formatNumber(range.min), max: formatNumber(range.max) });
 

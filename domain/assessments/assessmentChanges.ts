@@ -1,6 +1,6 @@
 // Records, corrects and invalidates assessments, keeping the history in step.
 
-import { findScale } from '@/domain/assessments/scale';
+import { findEditedScale } from '@/domain/assessments/scale';
 import { buildHistoryCorrections, buildHistoryEvent, listHistory } from '@/domain/history';
 import { buildCreate, buildUpdate, type IChange, type IChangeContext } from '@/domain/records';
 import type { TRecord } from '@/domain/tables';
@@ -26,8 +26,7 @@ export function buildAssessmentSave(
     { patientId, original, values }: IAssessmentInput,
     context: IChangeContext,
 ): IChange[] {
-    const isSameTitle = original?.title === values.title;
-    const measureId = isSameTitle ? original.measureId : (findScale(values, context.records).measure?.id ?? null);
+    const measureId = findEditedScale(values.title, original, context.records).measure?.id ?? null;
     const fields = { ...values, measureId };
     if (!original) {
         const id = context.createId();
@@ -37,7 +36,7 @@ export function buildAssessmentSave(
         ];
     }
     const update = buildUpdate('assessments', original, fields);
-    if (isSameTitle && original.score === values.score) {
+    if (original.title === values.title && original.score === values.score) {
         return [update];
     }
     return [

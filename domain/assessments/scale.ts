@@ -44,14 +44,29 @@ export function findScale({ title, instrumentId, measureId }: TScaleReference, r
         : records.listRecords('measures').find(({ name }) => toTitleKey(name) === titleKey);
     if (measure) {
         const range = { min: measure.minValue, max: measure.maxValue };
-        return { key: measure.id, name: measure.name, unit: measure.unit, range, measure };
+        // Two devices can each define the same measure offline, so the name and unit identify it, not the id.
+        return {
+            key: `${toTitleKey(measure.name)} ${toTitleKey(measure.unit)}`,
+            name: measure.name,
+            unit: measure.unit,
+            range,
+            measure,
+        };
     }
     return { key: titleKey, name: title, unit: '' };
 }
 
-export function findScoreIssue(score: number | null, { range }: IScale): IFieldIssue | null {
+/** An edited assessment keeps its scale for as long as it keeps its title, even if its measure has been renamed. */
+export function findEditedScale(title: string, original: TScaleReference | undefined, records: IRecordReader): IScale {
+    return findScale(original?.title === title ? original : { title }, records);
+}
+
+export function findScoreIssue(score: number | null, { range, instrument }: IScale): IFieldIssue | null {
     if (score === null || !range) {
         return null;
+    }
+    if (instrument && !Number.isInteger(score)) {
+        return { field: 'score', reason: 'not_integer' };
     }
     if (score < range.min) {
         return { field: 'score', reason: 'too_small', limit: range.min };

@@ -1,6 +1,6 @@
 // Groups a patient's assessments into trends, and tells how each has changed.
 
-import { findScale, type IScale } from '@/domain/assessments/scale';
+import { findScale, toTitleKey, type IScale } from '@/domain/assessments/scale';
 import { classifyReliableChange, type TScoreChange } from '@/domain/instruments/scoring';
 import type { IRecordReader } from '@/domain/records';
 import { compareDescending } from '@/domain/sorting';
@@ -47,14 +47,30 @@ function classifyChange(
     return direction === measure.betterDirection ? 'improved' : 'worse';
 }
 
+/**
+ * Returns the scale of each of `assessments`. A title that names no current measure takes the measure that another
+ * of them has under that title, so that renaming or deleting a measure does not split a chart.
+ */
+function listScales(assessments: TAssessment[], records: IRecordReader): IScale[] {
+    const scales = assessments.map((assessment) => findScale(assessment, records));
+    const measureScalesByTitleKey = new Map<string, IScale>();
+    scales.forEach((scale, index) => {
+        if (scale.measure) {
+            measureScalesByTitleKey.set(toTitleKey(assessments[index].title), scale);
+            measureScalesByTitleKey.set(toTitleKey(scale.name), scale);
+        }
+    });
+    return scales.map((scale) => measureScalesByTitleKey.get(scale.key) ?? scale);
+}
+
 /** Lists trends from the one assessed last. */
 export function listTrends(patientId: string, records: IRecordReader): ITrend[] {
     const trendsByKey = new Map<string, ITrend>();
     const assessments = records
         .listByRoot('assessments', patientId)
         .sort(compareDescending(({ date, recordedAt, updatedAt }) => `${date} ${recordedAt ?? updatedAt}`));
-    for (const assessment of assessments) {
-        const scale = findScale(assessment, records);
+    for (const [index, scale] of listScales(assessments, records).entries()) {
+        const assessment = assessments[index];
         const trend = trendsByKey.get(scale.key) ?? { scale, assessments: [], scores: [] };
         trend.assessments.push(assessment);
         if (hasValidScore(assessment)) {

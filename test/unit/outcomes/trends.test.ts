@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
 import { buildAssessmentInvalidation, buildAssessmentSave } from '@/domain/assessments/assessmentChanges';
-import { buildMeasureSave } from '@/domain/assessments/measures';
-import { findScale, findScoreIssue } from '@/domain/assessments/scale';
+import { buildMeasureDeletion, buildMeasureSave } from '@/domain/assessments/measures';
+import { findEditedScale, findScale, findScoreIssue } from '@/domain/assessments/scale';
 import { listComparisons, listTrends, listWorsenedScaleNames } from '@/domain/assessments/trends';
 import { MemoryRecords } from '@/test/support/memoryRecords';
 
@@ -42,6 +42,25 @@ describe('listTrends', () => {
             [[3], [40, 44]],
         );
     });
+
+    it('keeps one chart for a title whose measure has been deleted', () => {
+        const { records, measure, patientId, getTrends } = createPatient([['Peak flow', 300]]);
+        records.runBuilder(buildMeasureDeletion, measure);
+        records.addRecord('assessments', { patientId, title: 'Peak flow', score: 320 });
+        assert.equal(getTrends().length, 1);
+    });
+
+    for (const [unit, expectedCount] of [
+        ['L/min', 1],
+        ['L/s', 2],
+    ]) {
+        it(`makes ${expectedCount} charts for two measures of one name, in L/min and ${unit}`, () => {
+            const { records, patientId, getTrends } = createPatient([['Peak flow', 300]]);
+            const measureId = records.addRecord('measures', { ...PEAK_FLOW, unit }).id;
+            records.addRecord('assessments', { patientId, measureId, title: 'Peak flow', score: 320 });
+            assert.equal(getTrends().length, expectedCount);
+        });
+    }
 
     it('follows a renamed measure', () => {
         const { records, measure, getTrends } = createPatient([['peak flow', 300]]);
@@ -104,6 +123,17 @@ describe('listWorsenedScaleNames', () => {
 });
 
 describe('findScoreIssue', () => {
+    it('refuses a fractional questionnaire total', () => {
+        assert.equal(findScoreIssue(9.5, findScale({ title: 'PHQ-9' }, new MemoryRecords())).reason, 'not_integer');
+    });
+
+    it('checks a corrected score against the range of a measure that has been renamed', () => {
+        const { records, measure, getTrends } = createPatient([['Peak flow', 300]]);
+        records.runBuilder(buildMeasureSave, { original: measure, fields: { ...PEAK_FLOW, name: 'PEF' } });
+        const scale = findEditedScale('Peak flow', getTrends()[0].assessments[0], records);
+        assert.equal(findScoreIssue(3000, scale).reason, 'too_large');
+    });
+
     for (const [score, expected] of [
         [49, 'too_small'],
         [50, undefined],
