@@ -3,7 +3,7 @@
 import { buildResourceAssignment, buildWithdrawals } from '@/domain/assignments/assign';
 import { isAssignmentActive } from '@/domain/assignments/status';
 import { deriveUnusedId } from '@/domain/ids';
-import { expandSchedule, listLiveItems } from '@/domain/programmes/programmes';
+import { expandSchedule, listLiveItems, type TProgramme } from '@/domain/programmes/programmes';
 import { buildCreate, buildUpdate, type IChange, type IChangeContext, type IRecordReader } from '@/domain/records';
 import { compareDescending } from '@/domain/sorting';
 import type { TRecord } from '@/domain/tables';
@@ -23,10 +23,19 @@ export interface IEnrollmentInput {
     startDate: string;
 }
 
+interface IEnrollmentOutcomes {
+    enrolledCount: number;
+    skippedPatientCount: number;
+    /** Assignments that an enrolled patient already had open with the same due date. */
+    skippedAssignmentCount: number;
+}
+
+/** Includes the withdrawn assignments of a stopped enrollment, but never a completed one that was removed. */
 function listAssignments(enrollment: TEnrollment, records: IRecordReader): TRecord<'assignments'>[] {
     return records
         .listByRoot('assignments', enrollment.patientId, { includeDeleted: enrollment.stoppedAt !== null })
-        .filter(({ enrollmentId }) => enrollmentId === enrollment.id);
+        .filter(({ enrollmentId }) => enrollmentId === enrollment.id)
+        .filter((assignment) => !assignment.deleted || isAssignmentActive(assignment));
 }
 
 export function getEnrollmentProgress(enrollment: TEnrollment, records: IRecordReader): IEnrollmentProgress {
@@ -56,16 +65,21 @@ function isOnProgramme(patientId: string, programmeId: string, records: IRecordR
         .some((enrollment) => getEnrollmentProgress(enrollment, records).status === 'running');
 }
 
-/** Skips each patient on whom the programme is already running. */
+function getProgramme(programmeId: string, records: IRecordReader): TProgramme {
+    const programme = records.getRecord('programmes', programmeId);
+    if (!programme) {
+        throw new Error(`No programme exists for programmeId ${programmeId}.`);
+    }
+    return programme;
+}
+
+/** Skips each patient on whom the programme is already running, or who already has all of its assignments open. */
 export function buildEnrollments(
     { programmeId, patientIds, startDate }: IEnrollmentInput,
     context: IChangeContext,
 ): IChange[] {
     const { records, now } = context;
-    const programme = records.getRecord('programmes', programmeId);
-    if (!programme) {
-        throw new Error(`No programme exists for programmeId ${programmeId}.`);
-    }
+    const programme = getProgramme(programmeId, records);
     const { name } = programme;
     const schedule = expandSchedule(listLiveItems(programme, records), startDate);
     return patientIds
@@ -81,11 +95,30 @@ export function buildEnrollments(
                     { ...context, now: new Date(now.getTime() + index) },
                 ),
             );
+            if (assignments.length === 0) {
+                return [];
+            }
             return [
                 buildCreate('enrollments', enrollmentId, { patientId, programmeId, name, startDate }),
                 ...assignments,
             ];
         });
+}
+
+/** Counts what `changes`, the result of `buildEnrollments` for `input`, made and left out. */
+export function countEnrollmentOutcomes(
+    input: IEnrollmentInput,
+    changes: IChange[],
+    records: IRecordReader,
+): IEnrollmentOutcomes {
+    const schedule = expandSchedule(listLiveItems(getProgramme(input.programmeId, records), records), input.startDate);
+    const enrolledCount = changes.filter(({ table }) => table === 'enrollments').length;
+    const assignedCount = changes.length - enrolledCount;
+    return {
+        enrolledCount,
+        skippedPatientCount: input.patientIds.length - enrolledCount,
+        skippedAssignmentCount: enrolledCount * schedule.length - assignedCount,
+    };
 }
 
 export function buildEnrollmentStop(enrollment: TEnrollment, { records, now }: IChangeContext): IChange[] {

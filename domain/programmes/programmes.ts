@@ -1,6 +1,9 @@
 // The programmes in the clinician's library, and the schedule that each one describes.
 
+import isEqual from 'fast-deep-equal';
+
 import { addDays } from '@/domain/dates';
+import { MAX_ITEM_COUNT } from '@/domain/limits';
 import { buildCreate, buildUpdate, type IChange, type IChangeContext, type IRecordReader } from '@/domain/records';
 import { findLiveResource } from '@/domain/resources/liveResource';
 import { compareNames } from '@/domain/sorting';
@@ -64,11 +67,21 @@ export function expandSchedule(items: TProgrammeItem[], startDate: string): ISch
     return [...new Map(occurrences.map((entry) => [`${entry.resourceId} ${entry.dueDate}`, entry])).values()];
 }
 
+/** `fields.items` replace only the live items of `original`. The others return if their disorder is restored. */
 export function buildProgrammeSave(
     { original, fields }: { original?: TProgramme; fields: TFields<'programmes'> },
-    { createId }: IChangeContext,
+    { records, createId }: IChangeContext,
 ): IChange[] {
-    return [original ? buildUpdate('programmes', original, fields) : buildCreate('programmes', createId(), fields)];
+    if (!original) {
+        return [buildCreate('programmes', createId(), fields)];
+    }
+    const editedIds = new Set(fields.items.map(({ resourceId }) => resourceId));
+    const liveItems = listLiveItems(original, records);
+    const hiddenItems = original.items.filter((item) => !liveItems.includes(item) && !editedIds.has(item.resourceId));
+    const items = isEqual(fields.items, liveItems)
+        ? original.items
+        : [...fields.items, ...hiddenItems].slice(0, MAX_ITEM_COUNT);
+    return [buildUpdate('programmes', original, { ...fields, items })];
 }
 
 /** Patients who are on the programme keep their assignments. */

@@ -1,24 +1,31 @@
-// Assigns a programme, and reports how many patients started it and how many were already on it.
+// Assigns a programme, and reports how many patients started it and what was already assigned.
 
 import { useTranslation } from 'react-i18next';
 
-import { buildEnrollments, type IEnrollmentInput } from '@/domain/programmes/enrollments';
+import { buildEnrollments, countEnrollmentOutcomes, type IEnrollmentInput } from '@/domain/programmes/enrollments';
 import { useRecordMutation } from '@/hooks/records/useRecordMutation';
 import { useToast } from '@/hooks/ui/useToast';
+import { useClinicianServices } from '@/hooks/useClinicianServices';
 
 export function useEnrollPatients(): (input: IEnrollmentInput) => Promise<void> {
     const { t } = useTranslation('programmes');
+    const { store } = useClinicianServices();
     const enroll = useRecordMutation(buildEnrollments);
     const showToast = useToast();
 
     return async (input) => {
         const changes = await enroll.mutateAsync(input);
-        const enrolledCount = changes.filter(({ table }) => table === 'enrollments').length;
-        const skippedCount = input.patientIds.length - enrolledCount;
+        const { enrolledCount, skippedPatientCount, skippedAssignmentCount } = countEnrollmentOutcomes(
+            input,
+            changes,
+            store,
+        );
         const sentences = [
             enrolledCount > 0 && t('assign.done', { count: enrolledCount }),
-            skippedCount > 0 && t('assign.skipped', { count: skippedCount }),
+            skippedPatientCount > 0 && t('assign.skipped', { count: skippedPatientCount }),
+            skippedAssignmentCount > 0 && t('assign.skippedAssignments', { count: skippedAssignmentCount }),
         ];
-        showToast({ message: sentences.filter(Boolean).join(' '), tone: skippedCount > 0 ? 'info' : 'success' });
+        const tone = skippedPatientCount > 0 || skippedAssignmentCount > 0 ? 'info' : 'success';
+        showToast({ message: sentences.filter(Boolean).join(' '), tone });
     };
 }

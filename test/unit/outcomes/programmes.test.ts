@@ -1,9 +1,15 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
+import { buildAssignmentRemoval } from '@/domain/assignments/patientAssignments';
 import { isAssignmentAvailable } from '@/domain/assignments/status';
-import { buildEnrollments, buildEnrollmentStop, getEnrollmentProgress } from '@/domain/programmes/enrollments';
-import { expandSchedule } from '@/domain/programmes/programmes';
+import {
+    buildEnrollments,
+    buildEnrollmentStop,
+    countEnrollmentOutcomes,
+    getEnrollmentProgress,
+} from '@/domain/programmes/enrollments';
+import { buildProgrammeSave, expandSchedule } from '@/domain/programmes/programmes';
 import { buildUpdate } from '@/domain/records';
 import { MemoryRecords } from '@/test/support/memoryRecords';
 
@@ -19,7 +25,7 @@ function createProgramme() {
     ];
     const programmeId = records.addRecord('programmes', { items }).id;
     const input = { programmeId, patientIds: [records.addRecord('patients').id], startDate: START_DATE };
-    return { records, article, enrollPatient: () => records.runBuilder(buildEnrollments, input) };
+    return { records, article, input, enrollPatient: () => records.runBuilder(buildEnrollments, input) };
 }
 
 describe('expandSchedule', () => {
@@ -50,6 +56,28 @@ describe('buildEnrollments', () => {
         const { enrollPatient } = createProgramme();
         enrollPatient();
         assert.deepEqual(enrollPatient(), []);
+    });
+
+    it('counts an assignment that was already open with the same due date', () => {
+        const { records, article, input, enrollPatient } = createProgramme();
+        records.addRecord('assignments', {
+            patientId: input.patientIds[0],
+            resourceId: article.id,
+            dueDate: '2026-03-05',
+        });
+        assert.deepEqual(countEnrollmentOutcomes(input, enrollPatient(), records), {
+            enrolledCount: 1,
+            skippedPatientCount: 0,
+            skippedAssignmentCount: 1,
+        });
+    });
+
+    it('makes no enrollment that would have no assignments', () => {
+        const { records, input, enrollPatient } = createProgramme();
+        enrollPatient();
+        const { items } = records.getRecord('programmes', input.programmeId);
+        const programmeId = records.addRecord('programmes', { items }).id;
+        assert.deepEqual(records.runBuilder(buildEnrollments, { ...input, programmeId }), []);
     });
 
     it('leaves out a deleted resource', () => {
@@ -87,9 +115,37 @@ describe('buildEnrollmentStop', () => {
         );
     });
 
+    it('does not count a completed assignment that was removed', () => {
+        const records = stopAfterOneCompletion();
+        records.runBuilder(buildAssignmentRemoval, records.listRecords('assignments')[0]);
+        assert.equal(getEnrollmentProgress(records.listRecords('enrollments')[0], records).completedCount, 0);
+    });
+
     it('keeps the full total in the progress', () => {
         const records = stopAfterOneCompletion();
         const progress = getEnrollmentProgress(records.listRecords('enrollments')[0], records);
         assert.deepEqual(progress, { status: 'stopped', completedCount: 1, totalCount: 7 });
+    });
+});
+
+describe('buildProgrammeSave', () => {
+    function saveWithoutArticle({ records, input }) {
+        const original = records.getRecord('programmes', input.programmeId);
+        const fields = { name: original.name, disorderId: null, items: [{ ...original.items[0], occurrenceCount: 4 }] };
+        records.runBuilder(buildProgrammeSave, { original, fields });
+        return records.getRecord('programmes', original.id).items;
+    }
+
+    it('removes an item that the clinician removed', () => {
+        assert.equal(saveWithoutArticle(createProgramme()).length, 1);
+    });
+
+    it('keeps an item that the editor hid because its disorder is deleted', () => {
+        const programme = createProgramme();
+        const { records, article } = programme;
+        records.applyChanges([
+            buildUpdate('disorders', records.getRecord('disorders', article.disorderId), { deleted: true }),
+        ]);
+        assert.equal(saveWithoutArticle(programme)[1].resourceId, article.id);
     });
 });
