@@ -2,6 +2,7 @@
 
 import type { Bundle } from '@medplum/fhirtypes';
 
+import { getTreatmentPlan } from '@/domain/patients/treatmentPlan';
 import type { IRecordReader } from '@/domain/records';
 import type { TRecord } from '@/domain/tables';
 import { buildAppointmentResource, buildPlanResources } from '@/domain/transfer/export/fhirCare';
@@ -16,11 +17,12 @@ import {
 
 /** `records` must include the bulk tier. Absent elements are `undefined`, which `JSON.stringify` leaves out. */
 export function buildFhirBundle(patient: TRecord<'patients'>, records: IRecordReader, now: Date): Bundle {
+    const plan = getTreatmentPlan(patient.id, records);
     const resources = [
         buildPatientResource(patient),
         ...buildHealthRecordResources(patient),
         ...buildDisorderConditions(patient.id, records),
-        ...records.listByRoot('treatmentPlans', patient.id).flatMap(buildPlanResources),
+        ...(plan ? buildPlanResources(plan) : []),
         ...records.listByRoot('appointments', patient.id).map(buildAppointmentResource),
         ...records
             .listByRoot('assessments', patient.id)

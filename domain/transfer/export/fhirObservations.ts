@@ -2,7 +2,8 @@
 
 import type { Observation, ObservationComponent } from '@medplum/fhirtypes';
 
-import { findInstrument, type IInstrument } from '@/domain/instruments/instruments';
+import { findScale } from '@/domain/assessments/scale';
+import type { IInstrument } from '@/domain/instruments/instruments';
 import type { IRecordReader } from '@/domain/records';
 import type { TRecord } from '@/domain/tables';
 import {
@@ -29,9 +30,8 @@ function buildItemComponents(instrument: IInstrument, answers: (number | null)[]
 }
 
 export function buildAssessmentObservation(assessment: TRecord<'assessments'>, records: IRecordReader): Observation {
-    const { instrumentId, measureId, score } = assessment;
-    const instrument = instrumentId === null ? undefined : findInstrument(instrumentId);
-    const measure = measureId === null ? undefined : records.getRecord('measures', measureId);
+    const { score } = assessment;
+    const { instrument, measure } = findScale(assessment, records);
     const unit = instrument ? SCORE_UNIT : { unit: toText(measure?.unit) };
     return {
         resourceType: 'Observation',

@@ -175,3 +175,20 @@ test('the Bundle imports back with the same details and health record', async ()
     const { rows } = await parseContent(JSON.stringify(createPatient(PATIENT_FIELDS).exportBundle()));
     assert.deepEqual(rows[0].patient, { ...PATIENT_FIELDS, notes: '', textSize: 'standard', isCalmMode: false });
 });
+
+test('a typed PHQ-9 total has the LOINC code of the questionnaire', () => {
+    const { records, patientId, listResources } = createPatient();
+    records.addRecord('assessments', { patientId, title: 'phq 9', score: 12 });
+    assert.equal(listResources('Observation')[0].code.coding[0].code, '44261-6');
+});
+
+test('of several treatment plans, only the one on the Profile is exported', () => {
+    const { records, patientId, listResources } = createPatient();
+    records.addRecord('treatmentPlans', { patientId, interventions: 'Sleep diary' });
+    records.now = new Date('2026-03-03T12:00:00.000Z');
+    records.addRecord('treatmentPlans', { patientId, interventions: 'CBT-I' });
+    assert.deepEqual(
+        listResources('CarePlan').map(({ description }) => description),
+        ['CBT-I'],
+    );
+});
