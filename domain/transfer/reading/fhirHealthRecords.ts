@@ -66,14 +66,25 @@ function getItemText(
     return concepts.map(getConceptText).find(Boolean) ?? resource.medicationReference?.display;
 }
 
-/** Returns the items of each Patient in `resources` that has any. */
+/** A file of several searches repeats a Patient. Its identical copies share one list, so each row has every item. */
+function createItemLists(patients: IFhirResource[]): Promise<[IFhirResource, IHealthRecordItem[]][]> {
+    const itemsByJson = new Map<string, IHealthRecordItem[]>();
+    return mapInSlices(patients, (patient) => {
+        const json = JSON.stringify([patient.id ?? patient.fullUrl, patient.json]);
+        const items = itemsByJson.get(json) ?? [];
+        itemsByJson.set(json, items);
+        return [patient, items];
+    });
+}
+
+/** Returns the items of each Patient in `resources`. */
 export async function collectHealthRecords(
     resources: IFhirResource[],
 ): Promise<Map<IFhirResource, IHealthRecordItem[]>> {
     const resolve = createReferenceResolver(resources);
     const patients = resources.filter(({ resourceType }) => resourceType === 'Patient');
     const onlyPatient = patients.length === 1 ? patients[0] : undefined;
-    const itemsByPatient = new Map<IFhirResource, IHealthRecordItem[]>();
+    const itemsByPatient = new Map(await createItemLists(patients));
 
     function addItem(source: IFhirResource, container?: IFhirResource): void {
         const field = FIELDS_BY_RESOURCE_TYPE.get(source.resourceType);
@@ -85,9 +96,7 @@ export async function collectHealthRecords(
         const patient = resolve(reference, source) ?? container ?? (reference === undefined ? onlyPatient : undefined);
         const text = getItemText(resource, source, resolve) ?? UNNAMED_ITEM_TEXT;
         if (patient && isActive(field, resource, source.json)) {
-            const items = itemsByPatient.get(patient) ?? [];
-            items.push({ field, text });
-            itemsByPatient.set(patient, items);
+            itemsByPatient.get(patient)?.push({ field, text });
         }
     }
 

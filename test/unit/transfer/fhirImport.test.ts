@@ -125,3 +125,39 @@ describe('refusals', () => {
         });
     }
 });
+
+describe('Patients that share an id', () => {
+    const OTHER_PATIENT = { ...PATIENT, name: [{ family: 'Costa', given: ['Rui'] }] };
+
+    function buildNestedBundleJson(resourceLists: object[][]) {
+        return buildBundleJson(resourceLists.map((resources) => JSON.parse(buildBundleJson(resources))));
+    }
+
+    test('each keeps the conditions of its own nested Bundle', async () => {
+        const json = buildNestedBundleJson([
+            [PATIENT, buildCondition('Asthma')],
+            [OTHER_PATIENT, buildCondition('Gout')],
+        ]);
+        assert.deepEqual(await parseField(json, 'conditions'), ['Asthma', 'Gout']);
+    });
+
+    test('each keeps the conditions of its own server', async () => {
+        const entry = [
+            { fullUrl: 'https://a.example/fhir/Patient/ana', resource: PATIENT },
+            { fullUrl: 'https://a.example/fhir/Condition/1', resource: buildCondition('Asthma') },
+            { fullUrl: 'https://b.example/fhir/Patient/ana', resource: OTHER_PATIENT },
+        ];
+        assert.deepEqual(await parseField(JSON.stringify({ resourceType: 'Bundle', entry }), 'conditions'), [
+            'Asthma',
+            '',
+        ]);
+    });
+
+    test('a repeated Patient has the conditions of all its copies in its first row', async () => {
+        const json = buildNestedBundleJson([
+            [PATIENT, buildCondition('Asthma')],
+            [PATIENT, buildCondition('Gout')],
+        ]);
+        assert.equal((await parseField(json, 'conditions'))[0], 'Asthma\nGout');
+    });
+});
