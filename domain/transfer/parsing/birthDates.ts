@@ -116,6 +116,13 @@ function isIncompleteDate(text: string): boolean {
     return tokens.length < 3 && tokens.some((token) => isYearNumber(Number(token)) || MONTHS_BY_NAME.has(token));
 }
 
+/** True for a whole date, a month and year, or a year, without any other word. */
+export function isDateText(text: string): boolean {
+    const hasOnlyDateTokens = tokenize(text).every((token) => /^\d+$/.test(token) || MONTHS_BY_NAME.has(token));
+    // Databases write "no date" as 0000-00-00.
+    return hasOnlyDateTokens && /[1-9]\d|\d[1-9]/.test(text);
+}
+
 export function getDateOrderEvidence(text: string): IDateOrderEvidence {
     const readings = listReadings(text);
     const orders = readings.flatMap(({ order }) => order ?? DATE_ORDERS);

@@ -1,7 +1,7 @@
 // Matches a table's columns to patient fields by their headers.
 
 import { lookUpEnglishHeader, lookUpSpanishHeader, type THeaderMeaning } from '@/domain/transfer/parsing/headerNames';
-import { isDeathTerm } from '@/domain/transfer/parsing/values';
+import { hasDeathTerm } from '@/domain/transfer/parsing/values';
 import type { IImportTable, TColumnMapping, TImportField } from '@/domain/transfer/types';
 
 const MAX_HEADER_LENGTH = 200;
@@ -36,6 +36,10 @@ function getHeaderMeaning(header: string): THeaderMeaning | undefined {
 
 export function isSpanishHeader(header: string): boolean {
     return listHeaderForms(header).some((form) => lookUpSpanishHeader(form) !== undefined);
+}
+
+export function isBirthDateHeader(header: string): boolean {
+    return getHeaderMeaning(header) === 'dob';
 }
 
 export function countKnownHeaders(cells: string[]): number {
@@ -83,7 +87,7 @@ export function matchColumns(table: IImportTable): TColumnMapping {
             case 'secondLastName':
                 return 'lastName';
             case 'status':
-                return [...new Set(listColumnCells(table, columnIndex))].some(isDeathTerm) ? 'deceased' : null;
+                return [...new Set(listColumnCells(table, columnIndex))].some(hasDeathTerm) ? 'deceased' : null;
             default:
                 return meaning;
         }

@@ -2,6 +2,8 @@
 
 /** Words that belong to the surname after them. */
 const SURNAME_PARTICLE = /^(?:de|del|la|las|los|da|das|dos|di|du|le|van|von|der|den|ter|el|bin|ibn|san|st\.?|y)$/i;
+/** Matches only before at least two more words, so that no name is left without its first name. */
+const COURTESY_TITLE = /^(?:mr|mrs|ms|miss|mx|dr|dra|prof|sr|sra|srta)\.?\s+(?=\S+\s+\S)/i;
 const GENERATION_SUFFIX = /^(?:jr|sr|ii|iii|iv)\.?$/i;
 
 interface IName {
@@ -33,7 +35,7 @@ export function splitFullName(fullName: string, surnameCount: number, isSurnameF
         return { firstName: otherParts.join(' '), lastName: [firstPart, ...suffixes].join(' ') };
     }
 
-    const groups = groupWords([...firstPart.split(/\s+/), ...suffixes]);
+    const groups = groupWords([...firstPart.replace(COURTESY_TITLE, '').split(/\s+/), ...suffixes]);
     const lastNameLength = Math.min(surnameCount, groups.length - 1);
     const lastNames = groups.splice(isSurnameFirst ? 0 : groups.length - lastNameLength, lastNameLength);
     return { firstName: groups.join(' '), lastName: lastNames.join(' ') };

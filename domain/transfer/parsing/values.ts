@@ -1,8 +1,10 @@
 // The usual English and Spanish spellings of sex, language, phone numbers and yes-or-no values.
 
 import type { TLanguage } from '@/domain/languages';
+import { normalizeSearchText } from '@/domain/search';
 import type { TFields } from '@/domain/tables';
-import { createLookup, toTermKey } from '@/domain/transfer/parsing/vocabulary';
+import { isDateText } from '@/domain/transfer/parsing/birthDates';
+import { createLookup, MAX_TERM_LENGTH, toTermKey } from '@/domain/transfer/parsing/vocabulary';
 import type { IColumnConventions } from '@/domain/transfer/types';
 
 type TPatientFields = TFields<'patients'>;
@@ -23,6 +25,7 @@ const lookUpLanguage = createLookup<TLanguage>({
 
 const lookUpTerm = createLookup({
     yes: 'yes, y, true, t, 1, x, ✓, ✔, sí, s, verdadero',
+    no: 'no, not, non',
     absent: 'n/a, none, null, nan, unknown, desconocido, ninguno, sin datos, s/d, n/d',
     death: 'deceased, dead, died, fallecido, fallecida, fallecido/a, falleció, difunto, difunta, muerto, muerta',
 });
@@ -42,13 +45,15 @@ export function isYes(text: string): boolean {
     return lookUpTerm(text) === 'yes';
 }
 
-export function isDeathTerm(text: string): boolean {
-    return lookUpTerm(text) === 'death';
+/** True for "Deceased", "Died 2020" and "Inactive - deceased", but not for "Not deceased". */
+export function hasDeathTerm(text: string): boolean {
+    const terms = normalizeSearchText(text.slice(0, MAX_TERM_LENGTH)).split(' ').map(lookUpTerm);
+    return terms.some((term, index) => term === 'death' && terms[index - 1] !== 'no');
 }
 
-/** Accepts a yes, a word for deceased, or a date of death. Databases write "no date" as 0000-00-00. */
+/** Accepts a yes with or without a remark, a word for deceased, or a date of death. */
 export function isDeceasedValue(text: string): boolean {
-    return isYes(text) || isDeathTerm(text) || /[1-9]\d|\d[1-9]/.test(text);
+    return isYes(text.split(/[,;(]| - /)[0]) || hasDeathTerm(text) || isDateText(text);
 }
 
 /** Returns undefined for an unknown spelling, and for "M" while `sexOfLetterM` is null. */

@@ -4,7 +4,7 @@ import { normalizeSearchText } from '@/domain/search';
 
 const PUNCTUATION = /[\s._:*#?¿"&+|\\[\]º°\u200b]/g;
 /** No known spelling is longer, so longer text is not normalized. */
-const MAX_TERM_LENGTH = 80;
+export const MAX_TERM_LENGTH = 80;
 
 export function toTermKey(text: string): string {
     return normalizeSearchText(text.trim().slice(0, MAX_TERM_LENGTH)).replace(PUNCTUATION, '');

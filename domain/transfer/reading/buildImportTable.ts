@@ -3,7 +3,8 @@
 import { deriveId } from '@/domain/ids';
 import { ImportFileError } from '@/domain/transfer/importFileError';
 import { MAX_COLUMN_COUNT, MAX_HEADER_SEARCH_ROW_COUNT } from '@/domain/transfer/limits';
-import { countKnownHeaders } from '@/domain/transfer/parsing/columns';
+import { isDateText } from '@/domain/transfer/parsing/birthDates';
+import { countKnownHeaders, isBirthDateHeader } from '@/domain/transfer/parsing/columns';
 import { mapInSlices } from '@/domain/transfer/timeSlicing';
 import type { IImportTable, IRawRow, IRawTable } from '@/domain/transfer/types';
 
@@ -15,16 +16,24 @@ function getFilledWidth({ cells }: IRawRow): number {
     return cells.findLastIndex((cell) => cell.trim() !== '') + 1;
 }
 
+function isAboveBirthDate(row: IRawRow, nextRow: IRawRow | undefined): boolean {
+    return isDateText(nextRow?.cells[row.cells.findIndex(isBirthDateHeader)] ?? '');
+}
+
 /**
- * Returns the index of the row with the most known headers. With fewer than two known, it is the first row that
- * fills most of the columns, unless that row holds numbers: then the table has no header, and the result is -1.
+ * Returns the index of the first row of known headers that has a birth date under it, or else of the row with the
+ * most known headers. With fewer than two known, it is the first row that fills most of the columns, unless that row
+ * holds numbers: then the table has no header, and the result is -1.
  */
 function findHeaderIndex(rows: IRawRow[]): number {
     const candidates = rows.slice(0, MAX_HEADER_SEARCH_ROW_COUNT).map(listFilledCells);
     const knownCounts = candidates.map(countKnownHeaders);
     const maxKnownCount = Math.max(...knownCounts);
     if (maxKnownCount >= 2) {
-        return knownCounts.indexOf(maxKnownCount);
+        const firstIndex = knownCounts.findIndex(
+            (count, index) => count >= 2 && isAboveBirthDate(rows[index], rows[index + 1]),
+        );
+        return firstIndex === -1 ? knownCounts.indexOf(maxKnownCount) : firstIndex;
     }
     const maxWidth = Math.max(...candidates.map((cells) => cells.length));
     const firstWideIndex = candidates.findIndex((cells) => cells.length > maxWidth / 2);

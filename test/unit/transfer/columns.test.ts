@@ -121,6 +121,26 @@ describe('other values', () => {
         );
     });
 
+    for (const [header, cell, expected] of [
+        ['Status', 'Deceased (2020)', true],
+        ['Status', 'Inactive - deceased', true],
+        ['Deceased', 'Yes (hospice)', true],
+        ['Deceased', '5 de enero de 2020', true],
+        ['Deceased', 'Not deceased', false],
+        ['Deceased', 'Discharged 2021', false],
+    ]) {
+        test(`"${cell}" under "${header}" sets isDeceased to ${expected}`, async () => {
+            assert.equal((await parseContent(buildCsv(header, [cell]))).rows[0].isDeceased, expected);
+        });
+    }
+
+    test('a courtesy title is not part of the first name', async () => {
+        assert.deepEqual(await parseField('Name,DOB\nMrs Jane Doe,1979-07-24\nDr. Rui Costa,1979-07-24', 'firstName'), [
+            'Jane',
+            'Rui',
+        ]);
+    });
+
     test('a status column can mark a patient as deceased', async () => {
         const { rows } = await parseContent(buildCsv('Status', ['Active', 'Deceased']));
         assert.deepEqual(

@@ -107,3 +107,8 @@ describe('refusals', () => {
         await assert.rejects(readImportFile(source, IMPORT_DATE), { reason: 'too_large' });
     });
 });
+
+test('patients above a second, fuller header are not taken for titles', async () => {
+    const content = 'Name,DOB,\nAna Ruiz,1979-07-24,\nName,DOB,Phone\nRui Costa,2016-03-01,0100';
+    assert.deepEqual(await parseField(content, 'lastName'), ['Ruiz', 'required', 'Costa']);
+});
