@@ -5,6 +5,7 @@ import isEqual from 'fast-deep-equal';
 import { buildUpdate, type IChange, type IRecordReader } from '@/domain/records';
 import { describeFieldValue, type TFieldValue } from '@/domain/review/fieldValue';
 import { listRecordNames } from '@/domain/review/recordName';
+import { compareDescending } from '@/domain/sorting';
 import { isTableName, type TRecord, type TTableName, type TUntypedRecord } from '@/domain/tables';
 
 export interface IConflictDifference {
@@ -48,7 +49,7 @@ function describeConflict(conflict: TRecord<'conflicts'>, records: IRecordReader
 export function listOpenConflicts(records: IRecordReader, rootId?: string): IOpenConflict[] {
     const conflicts = rootId === undefined ? records.listRecords('conflicts') : records.listByRoot('conflicts', rootId);
     return conflicts
-        .sort((first, second) => second.editedAt.localeCompare(first.editedAt))
+        .sort(compareDescending(({ editedAt }) => editedAt))
         .flatMap((conflict) => describeConflict(conflict, records) ?? []);
 }
 

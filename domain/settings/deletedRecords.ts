@@ -3,6 +3,7 @@
 import { deriveId } from '@/domain/ids';
 import { formatPatientName } from '@/domain/patients/name';
 import { buildCreate, type IChange, type IRecordReader } from '@/domain/records';
+import { compareDescending } from '@/domain/sorting';
 import type { TRecord } from '@/domain/tables';
 
 export type TDeletedRecord = { name: string } & (
@@ -25,9 +26,7 @@ export function listDeletedRecords(records: IRecordReader): TDeletedRecord[] {
         record,
         name: record.name,
     }));
-    return [...patients, ...disorders].sort((first, second) =>
-        second.record.updatedAt.localeCompare(first.record.updatedAt),
-    );
+    return [...patients, ...disorders].sort(compareDescending(({ record }) => record.updatedAt));
 }
 
 export function buildRestoreRecord({ table, record }: TDeletedRecord): IChange[] {
