@@ -55,5 +55,5 @@ export function buildUpdate<TName extends TTableName>(
     original: TRecord<TName>,
     fields: Partial<TFieldsInput<TName> & { deleted: boolean }>,
 ): IChange {
-    return { table, id: original.id, fields, original: original as TUntypedRecord, ifAbsent: false };
+    return { table, id: original.id, fields, original, ifAbsent: false };
 }
