@@ -119,6 +119,7 @@ export function pushEdits(
             },
             context,
         );
+        checkResultSize(response);
         if (writes) {
             await storeWrites(transaction, ownerId, writes);
         }
