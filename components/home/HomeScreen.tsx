@@ -4,6 +4,7 @@ import { useRouter } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
 
 import { Agenda } from '@/components/home/Agenda';
 import { Counters } from '@/components/home/Counters';
@@ -15,10 +16,43 @@ import { RiskFlagList } from '@/components/questionnaires/RiskFlagList';
 import { TabPage } from '@/components/shell/TabPage';
 import { VisitCardList } from '@/components/teach-back/VisitCardList';
 import { IconButton } from '@/components/ui/IconButton';
+import type { ICaseload } from '@/domain/home/caseload';
 import { useCaseload } from '@/hooks/home/useHome';
 import { useIsTierComplete } from '@/hooks/records/useIsTierComplete';
 import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 import { useToday } from '@/hooks/ui/useNow';
+
+/** On a desk the counters and the agenda stand beside the patients, so that both show without scrolling. */
+function CaseloadLayout({ caseload }: { caseload: ICaseload }): ReactNode {
+    const isWide = useIsWideLayout();
+    const overview = (
+        <>
+            <Counters caseload={caseload} />
+            <VisitCardList />
+            <StarterLibraryOffer />
+            <Agenda />
+        </>
+    );
+    const listHeader = (
+        <>
+            <RiskFlagList />
+            {!isWide && overview}
+        </>
+    );
+    return (
+        <View className="flex-1 flex-row">
+            {isWide && (
+                <View className="w-[42%] min-w-80">
+                    <ScrollView contentContainerClassName="gap-4 pt-2 pr-2 pb-6 pl-4">{overview}</ScrollView>
+                </View>
+            )}
+            <View className="flex-1">
+                <PatientCardList caseload={caseload} header={listHeader} />
+            </View>
+        </View>
+    );
+}
 
 function CaseloadPage({ title }: { title: string }): ReactNode {
     const { t } = useTranslation('patients');
@@ -40,6 +74,7 @@ function CaseloadPage({ title }: { title: string }): ReactNode {
             title={title}
             subtitle={subtitle}
             layout="fill"
+            width="wide"
             actions={
                 <IconButton
                     variant="secondary"
@@ -49,18 +84,7 @@ function CaseloadPage({ title }: { title: string }): ReactNode {
                 />
             }
         >
-            <PatientCardList
-                caseload={caseload}
-                header={
-                    <>
-                        <RiskFlagList />
-                        <Counters caseload={caseload} />
-                        <VisitCardList />
-                        <StarterLibraryOffer />
-                        <Agenda />
-                    </>
-                }
-            />
+            <CaseloadLayout caseload={caseload} />
         </TabPage>
     );
 }

@@ -15,6 +15,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/Icon';
+import { ActionBar } from '@/components/ui/layout/ActionBar';
 import { Page } from '@/components/ui/layout/Page';
 import { ListRow } from '@/components/ui/ListRow';
 import { ActionMenu } from '@/components/ui/overlay/ActionMenu';
@@ -68,7 +69,13 @@ export function MeasuresScreen(): ReactNode {
         <Page
             title={t('shell:destinations.measures')}
             backHref="/"
-            footer={measures.length > 0 && <Button {...addAction} />}
+            footer={
+                measures.length > 0 && (
+                    <ActionBar>
+                        <Button {...addAction} />
+                    </ActionBar>
+                )
+            }
         >
             {!isLoaded && <LoadingState />}
             {isLoaded && measures.length === 0 && (

@@ -18,7 +18,7 @@ export function GreetingPanel({ openCount, completedCount }: { openCount: number
     const visitEnd = useRecordMutation(buildVisitEnd);
     return (
         <View className="rounded-br-[48px] bg-brand px-safe">
-            <View className="w-full max-w-3xl gap-2 self-center px-4 pt-3">
+            <View className="w-full max-w-3xl gap-4 self-center px-4 pt-3">
                 <View className="flex-row flex-wrap justify-between gap-2">
                     <PreferencesButton />
                     <ExitPatientModeButton onExit={() => visitEnd.mutateAsync(visitId)} />

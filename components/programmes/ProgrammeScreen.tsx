@@ -16,6 +16,7 @@ import { ConflictList } from '@/components/sync/ConflictList';
 import { Button } from '@/components/ui/Button';
 import { CappedList } from '@/components/ui/CappedList';
 import { ListCard } from '@/components/ui/Card';
+import { ActionBar } from '@/components/ui/layout/ActionBar';
 import { Page } from '@/components/ui/layout/Page';
 import { ListRow } from '@/components/ui/ListRow';
 import { ActionMenu } from '@/components/ui/overlay/ActionMenu';
@@ -117,7 +118,11 @@ function ProgrammePage({ programme }: { programme: TProgramme }): ReactNode {
             subtitle={useProgrammeSizeText(programme)}
             backHref="/programmes"
             actions={<ProgrammeMenu programme={programme} />}
-            footer={<Button icon={Users} label={t('assign.open')} onPress={() => setIsAssigning(true)} />}
+            footer={
+                <ActionBar>
+                    <Button icon={Users} label={t('assign.open')} onPress={() => setIsAssigning(true)} />
+                </ActionBar>
+            }
         >
             <ConflictList rootId={programme.id} />
             <Section title={t('schedule.title')}>

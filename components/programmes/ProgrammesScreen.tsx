@@ -11,6 +11,7 @@ import { LoadingState } from '@/components/feedback/LoadingState';
 import { ProgrammeList } from '@/components/programmes/ProgrammeList';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { ActionBar } from '@/components/ui/layout/ActionBar';
 import { Page } from '@/components/ui/layout/Page';
 import { useProgrammes } from '@/hooks/programmes/useProgrammes';
 import { useIsTierComplete } from '@/hooks/records/useIsTierComplete';
@@ -22,7 +23,17 @@ export function ProgrammesScreen(): ReactNode {
     const isLoaded = useIsTierComplete('summary');
     const createAction = { label: t('create'), icon: Plus, onPress: (): void => router.push('/programmes/new') };
     return (
-        <Page title={t('title')} backHref="/" footer={programmes.length > 0 && <Button {...createAction} />}>
+        <Page
+            title={t('title')}
+            backHref="/"
+            footer={
+                programmes.length > 0 && (
+                    <ActionBar>
+                        <Button {...createAction} />
+                    </ActionBar>
+                )
+            }
+        >
             {!isLoaded && <LoadingState />}
             {isLoaded && programmes.length === 0 && (
                 <EmptyState

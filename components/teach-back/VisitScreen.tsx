@@ -17,6 +17,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { Card, ListCard } from '@/components/ui/Card';
+import { ActionBar } from '@/components/ui/layout/ActionBar';
 import { Page } from '@/components/ui/layout/Page';
 import { ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -42,7 +43,7 @@ function VisitPage({ summary, isLoaded }: { summary: IVisitSummary; isLoaded: bo
     const { visit, patient, finishedItems, points } = summary;
     const name = formatPatientName(patient);
 
-    const footer = (
+    const footerButtons = (
         <View className="flex-row flex-wrap gap-2">
             <Button
                 variant="secondary"
@@ -60,7 +61,7 @@ function VisitPage({ summary, isLoaded }: { summary: IVisitSummary; isLoaded: bo
         </View>
     );
     return (
-        <Page title={t('visit.title')} footer={footer}>
+        <Page title={t('visit.title')} footer={<ActionBar>{footerButtons}</ActionBar>}>
             <RiskFlagList patientId={patient.id} />
             <ListCard>
                 <ListRow

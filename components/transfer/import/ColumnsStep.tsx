@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
 import { ColumnList } from '@/components/transfer/import/ColumnList';
 import { ColumnQuestions } from '@/components/transfer/import/ColumnQuestions';
-import { StepFooter } from '@/components/transfer/import/StepFooter';
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/fields/FieldFrame';
 import { SelectField } from '@/components/ui/fields/SelectField';
+import { ActionBar } from '@/components/ui/layout/ActionBar';
 import { Page } from '@/components/ui/layout/Page';
 import { listUnmappedFields } from '@/domain/transfer/parsing/columns';
 import type { IOpenedFile } from '@/hooks/transfer/useImportFile';
@@ -41,14 +41,14 @@ export function ColumnsStep({ file, settings, onContinue, onCloseFile }: IColumn
     }));
 
     const footer = (
-        <StepFooter message={isBlocked && hasTriedToContinue && <FieldError message={t('questions.unanswered')} />}>
+        <ActionBar message={isBlocked && hasTriedToContinue && <FieldError message={t('questions.unanswered')} />}>
             <Button
                 label={t('common:actions.continue')}
                 isBusy={settings.isParsing}
                 isDisabled={settings.isParsing}
                 onPress={isBlocked ? () => setHasTriedToContinue(true) : onContinue}
             />
-        </StepFooter>
+        </ActionBar>
     );
 
     return (

@@ -8,9 +8,9 @@ import { useTranslation } from 'react-i18next';
 import { LoadingState } from '@/components/feedback/LoadingState';
 import { FixRowSheet } from '@/components/transfer/import/FixRowSheet';
 import { PreviewList } from '@/components/transfer/import/PreviewList';
-import { StepFooter } from '@/components/transfer/import/StepFooter';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { ActionBar } from '@/components/ui/layout/ActionBar';
 import { Page } from '@/components/ui/layout/Page';
 import { ActionMenu } from '@/components/ui/overlay/ActionMenu';
 import type { IParsedRow, TImportedPatient } from '@/domain/transfer/parsing/parseRow';
@@ -63,7 +63,7 @@ export function PreviewStep({
     const selectedRows = rows.filter(({ isSelected }) => isSelected).map(({ row }) => row);
     const leftOutCount = rows.length - selectedRows.length;
     const footer = (
-        <StepFooter
+        <ActionBar
             message={
                 <AppText variant="small" tone="muted" aria-live="polite">
                     {selectedRows.length > 0
@@ -78,7 +78,7 @@ export function PreviewStep({
                 isDisabled={selectedRows.length === 0}
                 onPress={() => onConfirm(selectedRows, leftOutCount)}
             />
-        </StepFooter>
+        </ActionBar>
     );
     const menu = (
         <ActionMenu

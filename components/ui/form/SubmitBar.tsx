@@ -2,29 +2,22 @@
 
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/fields/FieldFrame';
+import { ActionBar } from '@/components/ui/layout/ActionBar';
 import type { IFormSubmission } from '@/hooks/forms/useFormSubmission';
-import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 
 export function SubmitBar({ submission, label }: { submission: IFormSubmission; label?: string }): ReactNode {
     const { t } = useTranslation();
-    const isWide = useIsWideLayout();
     return (
-        <View className={isWide ? 'flex-row items-center justify-end gap-4' : 'gap-2'}>
-            {submission.errorMessage ? (
-                <View className={isWide ? 'flex-1' : undefined}>
-                    <FieldError message={submission.errorMessage} />
-                </View>
-            ) : null}
+        <ActionBar message={submission.errorMessage && <FieldError message={submission.errorMessage} />}>
             <Button
                 label={label ?? t('actions.save')}
                 isBusy={submission.isSubmitting}
                 onPress={submission.submit}
                 className="min-w-36"
             />
-        </View>
+        </ActionBar>
     );
 }

@@ -43,7 +43,7 @@ export function SheetFrame({ isFullHeight, isSwipeEnabled, onSwipeClose, childre
         };
         return (
             <View
-                className="w-full max-w-xl overflow-hidden rounded-3xl border border-border bg-overlay px-2 pt-4 pb-2"
+                className="w-full max-w-160 overflow-hidden rounded-3xl border border-border bg-overlay px-2 pt-4 pb-2"
                 style={dialogStyle}
             >
                 {children}

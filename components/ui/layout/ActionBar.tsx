@@ -1,11 +1,11 @@
-// The footer of an import step: a line of text beside, or above, the step's one button.
+// A footer's button, full width on a phone and at the right on a desk, with an optional line of text before it.
 
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 
-export function StepFooter({ message, children }: { message: ReactNode; children: ReactNode }): ReactNode {
+export function ActionBar({ message, children }: { message?: ReactNode; children: ReactNode }): ReactNode {
     const isWide = useIsWideLayout();
     return (
         <View className={isWide ? 'flex-row items-center justify-end gap-4' : 'gap-2'}>
