@@ -10,6 +10,9 @@ import { SystemPicker } from '@/components/ui/fields/SystemPicker';
 import { IconButton } from '@/components/ui/IconButton';
 import { toCalendarDate } from '@/domain/dates';
 
+/** Given `maximumDate` without `minimumDate`, Android's dialog replaces every earlier date with 1 January 1970. */
+const DEFAULT_MIN_DATE = '1900-01-01';
+
 export function CalendarButton({ title, value, minDate, maxDate, onChange }: ICalendarButtonProps): ReactNode {
     const { t } = useTranslation();
     const [isOpen, setIsOpen] = useState(false);
@@ -26,7 +29,7 @@ export function CalendarButton({ title, value, minDate, maxDate, onChange }: ICa
                     title={title}
                     mode="date"
                     initialValue={value ? dayjs(value).hour(12).toDate() : new Date()}
-                    minimumDate={minDate ? dayjs(minDate).toDate() : undefined}
+                    minimumDate={dayjs(minDate ?? DEFAULT_MIN_DATE).toDate()}
                     maximumDate={maxDate ? dayjs(maxDate).endOf('day').toDate() : undefined}
                     onPick={(date) => onChange(toCalendarDate(date))}
                     onClose={() => setIsOpen(false)}
