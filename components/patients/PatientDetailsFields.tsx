@@ -1,14 +1,15 @@
-// The fields that identify a patient, shared by the add form and the Details sheet.
+// The form of a patient's details, shared by the add form and the Details sheet.
 
 import type { ReactNode } from 'react';
 import type { Control, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { FormChoiceGroup, FormDateField, FormTextField } from '@/components/ui/form/FormFields';
+import { PatientIdentityFields } from '@/components/patients/PatientIdentityFields';
+import { FormChoiceGroup, FormTextField } from '@/components/ui/form/FormFields';
 import { LANGUAGES } from '@/domain/languages';
 import type { TRecord } from '@/domain/tables';
-import { createBirthDateField, patients, SEXES } from '@/domain/tables/patientTables';
+import { createBirthDateField, patients } from '@/domain/tables/patientTables';
 import { useAppForm } from '@/hooks/forms/useAppForm';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { useToday } from '@/hooks/ui/useNow';
@@ -52,37 +53,9 @@ export function PatientDetailsFields({
     control: Control<TDetailsInput, unknown, TPatientDetails>;
 }): ReactNode {
     const { t } = useTranslation(['patients', 'common']);
-    const today = useToday();
     return (
         <>
-            {(['firstName', 'lastName'] as const).map((name) => (
-                <FormTextField
-                    key={name}
-                    control={control}
-                    name={name}
-                    label={t(`fields.${name}`)}
-                    autoCapitalize="words"
-                    autoComplete="off"
-                    autoCorrect={false}
-                />
-            ))}
-            <FormDateField control={control} name="dob" label={t('fields.dob')} maxDate={today} />
-            <FormChoiceGroup
-                control={control}
-                name="sex"
-                label={t('fields.sex')}
-                variant="chips"
-                options={SEXES.map((value) => ({ value, label: t(`sexes.${value}`) }))}
-            />
-            <FormTextField
-                control={control}
-                name="phone"
-                label={t('fields.phone')}
-                inputMode="tel"
-                autoComplete="off"
-                isOptional
-                isNullable
-            />
+            <PatientIdentityFields control={control} />
             <FormChoiceGroup
                 control={control}
                 name="preferredLanguage"

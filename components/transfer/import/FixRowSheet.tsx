@@ -4,9 +4,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/feedback/Notice';
-import { FormChoiceGroup, FormDateField, FormTextField } from '@/components/ui/form/FormFields';
+import { PatientIdentityFields } from '@/components/patients/PatientIdentityFields';
+import { FormTextField } from '@/components/ui/form/FormFields';
 import { FormSheet } from '@/components/ui/form/FormSheet';
-import { findBirthDateIssue, SEXES } from '@/domain/tables/patientTables';
+import { createBirthDateField } from '@/domain/tables/patientTables';
 import {
     importedPatientSchema,
     type IParsedRow,
@@ -26,7 +27,7 @@ interface IFixRowSheetProps {
 }
 
 export function FixRowSheet({ row, onFix, onClose }: IFixRowSheetProps): ReactNode {
-    const { t } = useTranslation(['transfer', 'patients']);
+    const { t } = useTranslation('transfer');
     const { describeIssue } = useRowText();
     const today = useToday();
     const { rowNumber } = row.source;
@@ -35,14 +36,13 @@ export function FixRowSheet({ row, onFix, onClose }: IFixRowSheetProps): ReactNo
     const malformedRowIssue = findIssue(null);
 
     const form = useAppForm({
-        schema: importedPatientSchema,
+        schema: importedPatientSchema.extend({ dob: createBirthDateField({ today }) }),
         defaultValues: {
             ...row.patient,
             dob: row.patient.dob || null,
             sex: findIssue('sex') ? null : row.patient.sex,
             phone: findIssue('phone')?.reason === 'rounded_phone' ? null : row.patient.phone,
         },
-        findIssue: (values) => findBirthDateIssue(values, { today }),
     });
     const { control } = form;
 
@@ -62,37 +62,7 @@ export function FixRowSheet({ row, onFix, onClose }: IFixRowSheetProps): ReactNo
             {malformedRowIssue && (
                 <Notice tone="warning" title={describeIssue(malformedRowIssue)} message={malformedRowIssue.text} />
             )}
-            {(['firstName', 'lastName'] as const).map((field) => (
-                <FormTextField
-                    key={field}
-                    control={control}
-                    name={field}
-                    label={t(`fields.${field}`)}
-                    hint={getHint(field)}
-                    autoCapitalize="words"
-                    autoComplete="off"
-                    autoCorrect={false}
-                />
-            ))}
-            <FormDateField control={control} name="dob" label={t('fields.dob')} hint={getHint('dob')} maxDate={today} />
-            <FormChoiceGroup
-                control={control}
-                name="sex"
-                label={t('fields.sex')}
-                hint={getHint('sex')}
-                variant="chips"
-                options={SEXES.map((value) => ({ value, label: t(`patients:sexes.${value}`) }))}
-            />
-            <FormTextField
-                control={control}
-                name="phone"
-                label={t('fields.phone')}
-                hint={getHint('phone')}
-                inputMode="tel"
-                autoComplete="off"
-                isOptional
-                isNullable
-            />
+            <PatientIdentityFields control={control} getHint={getHint} />
             {LONG_TEXT_FIELDS.filter((field) => row.patient[field] !== '' || malformedRowIssue).map((field) => (
                 <FormTextField
                     key={field}
