@@ -3,9 +3,11 @@
 import { buildAssessmentEvent } from '@/domain/assessments/assessmentChanges';
 import { buildAssignmentCompletion, buildProgressUpdate } from '@/domain/assignments/progress';
 import { toCalendarDate } from '@/domain/dates';
+import { deriveId } from '@/domain/ids';
 import { buildRiskFlags, type IQuestionnaireAnswers } from '@/domain/instruments/riskFlags';
-import { scoreAnswers } from '@/domain/instruments/scoring';
+import { scoreAnswers, type TItemAnswers } from '@/domain/instruments/scoring';
 import { buildCreate, type IChange, type IChangeContext } from '@/domain/records';
+import type { TProgressState } from '@/domain/tables/educationTables';
 
 /** In `answers`, the unscored closing question follows the items. */
 interface IQuestionnaireEntry extends IQuestionnaireAnswers {
@@ -16,6 +18,15 @@ interface IQuestionnaireEntry extends IQuestionnaireAnswers {
 interface IQuestionnaireProgress extends Omit<IQuestionnaireAnswers, 'patientId'> {
     assignmentId: string;
     isFinished: boolean;
+}
+
+function deriveDateKey(calendarDate: string): string {
+    return deriveId('questionnaireDate', calendarDate);
+}
+
+/** An answer describes the weeks before the date on which it was given, so an attempt resumes only on that date. */
+export function getResumableAnswers({ answers = [], contentKey }: TProgressState, today: string): TItemAnswers {
+    return contentKey === deriveDateKey(today) ? answers : [];
 }
 
 /** Creates the assessment, its history event and its flags. An item without an answer counts as skipped. */
@@ -48,10 +59,8 @@ export function buildQuestionnaireProgress(input: IQuestionnaireProgress, contex
     }
     const entry = { ...input, patientId: assignment.patientId, date: toCalendarDate(context.now) };
     if (!isFinished) {
-        return [
-            ...buildRiskFlags(entry, context),
-            ...buildProgressUpdate({ assignmentId, state: { attemptId, answers } }, context),
-        ];
+        const state = { attemptId, answers, contentKey: deriveDateKey(entry.date) };
+        return [...buildRiskFlags(entry, context), ...buildProgressUpdate({ assignmentId, state }, context)];
     }
     return [
         ...buildQuestionnaireEntry(entry, context),

@@ -3,8 +3,9 @@
 import { useState } from 'react';
 
 import type { IAssignmentTarget } from '@/domain/activities/completion';
+import { toCalendarDate } from '@/domain/dates';
 import type { IInstrument } from '@/domain/instruments/instruments';
-import { buildQuestionnaireProgress } from '@/domain/instruments/questionnaireAttempt';
+import { buildQuestionnaireProgress, getResumableAnswers } from '@/domain/instruments/questionnaireAttempt';
 import { isFlaggedAnswer } from '@/domain/instruments/riskFlags';
 import type { TItemAnswers } from '@/domain/instruments/scoring';
 import { toSaveState, type ISaveState } from '@/hooks/activities/saveState';
@@ -33,7 +34,7 @@ export function useQuestionnaireAttempt(
     questionCount: number,
     target: IAssignmentTarget | null,
 ): IQuestionnaireAttempt {
-    const { createId } = useServices();
+    const { clock, createId } = useServices();
     const progress = useInitialProgress(target);
     const mutation = useRecordMutation(buildQuestionnaireProgress);
     const hasFlaggedAnswer = (answers: TItemAnswers): boolean =>
@@ -41,7 +42,7 @@ export function useQuestionnaireAttempt(
     // Each opening is a new attempt, so an answer that is kept at a later visit raises a new flag.
     const [attemptId] = useState(createId);
     const [state, setState] = useState((): IAttemptState => {
-        const answers = progress.answers ?? [];
+        const answers = getResumableAnswers(progress, toCalendarDate(clock.getNow()));
         return {
             answers,
             questionIndex: Math.min(answers.length, questionCount - 1),

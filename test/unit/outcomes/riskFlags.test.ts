@@ -4,8 +4,14 @@ import { describe, it } from 'node:test';
 
 import { buildAssessmentInvalidation, buildAssessmentReinstatement } from '@/domain/assessments/assessmentChanges';
 import { buildWithdrawals } from '@/domain/assignments/assign';
+import { getProgressState } from '@/domain/assignments/progress';
+import { addDays, toCalendarDate } from '@/domain/dates';
 import { findInstrument } from '@/domain/instruments/instruments';
-import { buildQuestionnaireEntry, buildQuestionnaireProgress } from '@/domain/instruments/questionnaireAttempt';
+import {
+    buildQuestionnaireEntry,
+    buildQuestionnaireProgress,
+    getResumableAnswers,
+} from '@/domain/instruments/questionnaireAttempt';
 import { buildRiskFlagActions, listOpenRiskFlags } from '@/domain/instruments/riskFlags';
 import { buildUpdate } from '@/domain/records';
 import { MemoryRecords } from '@/test/support/memoryRecords';
@@ -106,6 +112,20 @@ describe('PHQ-9 item 9', () => {
             /deleted/,
         );
     });
+});
+
+describe('an unfinished questionnaire', () => {
+    for (const [dayCount, expectedAnswers] of [
+        [0, [3, 2]],
+        [1, []],
+    ]) {
+        it(`resumes with ${JSON.stringify(expectedAnswers)} after ${dayCount} days`, () => {
+            const { records, assignment, saveAnswers } = createAttempt();
+            saveAnswers([3, 2]);
+            const today = addDays(toCalendarDate(records.now), dayCount);
+            assert.deepEqual(getResumableAnswers(getProgressState(assignment.id, records), today), expectedAnswers);
+        });
+    }
 });
 
 describe('a finished questionnaire', () => {
