@@ -25,12 +25,13 @@ interface IAnswerFeedbackProps {
 
 export function AnswerFeedback({ question, answerIndex, hasPoints }: IAnswerFeedbackProps): ReactNode {
     const { t } = useTranslation('activities');
-    const localized = localizeRecord(question, useLanguage());
+    const language = useLanguage();
+    const { options, reason } = localizeRecord(question, language);
     const isCorrect = answerIndex === question.correctIndex;
     const tone = TONE_STYLES[isCorrect ? 'success' : 'warning'];
     const heading = t(isCorrect ? 'quiz.correct' : 'quiz.incorrect');
-    const correction = isCorrect ? '' : t('quiz.correctAnswerIs', { answer: localized.options[question.correctIndex] });
-    const reason = localized.reason || question.reason;
+    const correction = isCorrect ? '' : t('quiz.correctAnswerIs', { answer: options[question.correctIndex] });
+    const isReasonUntranslated = reason !== '' && question.translations[language]?.reason === '';
     useAnnouncement([heading, correction, reason].filter(Boolean).join('. '));
 
     return (
@@ -52,7 +53,7 @@ export function AnswerFeedback({ question, answerIndex, hasPoints }: IAnswerFeed
                 </AppText>
             ) : null}
             {reason ? <AppText variant="large">{reason}</AppText> : null}
-            {reason !== localized.reason && <Badge icon={Languages} label={t('quiz.untranslatedReason')} />}
+            {isReasonUntranslated && <Badge icon={Languages} label={t('quiz.untranslatedReason')} />}
         </View>
     );
 }

@@ -5,6 +5,8 @@ import type { IRecordReader } from '@/domain/records';
 import { getResourceFormat } from '@/domain/resources/format';
 import type { TRecord } from '@/domain/tables';
 
+const OPTIONAL_TRANSLATION_FIELDS = ['description', 'articleMarkdown', 'mediaUrl'] as const;
+
 export interface IResourceContent {
     resource: TRecord<'resources'>;
     questions: TRecord<'questions'>[];
@@ -43,28 +45,27 @@ export function getResourceContent(resource: TRecord<'resources'>, records: IRec
     return { resource, questions, steps, isComplete: itemCount > 0 && hasEveryItem };
 }
 
+function isFilled(value: unknown): boolean {
+    return typeof value === 'string' ? value.trim() !== '' : value !== null;
+}
+
 /** Returns `record` with its text in `language`. A value that has no translation keeps the record's own language. */
 export function localizeRecord<TValue extends ITranslatable>(record: TValue, language: TLanguage): TValue {
-    const translatedEntries = Object.entries(record.translations[language] ?? {}).filter(([, value]) => value !== null);
+    const translatedEntries = Object.entries(record.translations[language] ?? {}).filter(([, value]) =>
+        isFilled(value),
+    );
     return { ...record, ...Object.fromEntries(translatedEntries) };
 }
 
-/** Tells whether all of the resource exists in `language`. A questionnaire's items are not covered by this. */
+/** Does not cover a questionnaire's items, or a question's reason, which is marked where it is shown. */
 export function isFullyTranslated({ resource, questions, steps }: IResourceContent, language: TLanguage): boolean {
     if (resource.language === language) {
         return true;
     }
     const translation = resource.translations[language];
-    if (!translation) {
-        return false;
-    }
-    switch (getResourceFormat(resource)) {
-        case 'article':
-            return translation.articleMarkdown !== null;
-        case 'video':
-        case 'pdf':
-            return translation.mediaUrl !== null;
-        default:
-            return [...questions, ...steps].every((item) => item.translations[language] !== undefined);
-    }
+    return (
+        translation !== undefined &&
+        OPTIONAL_TRANSLATION_FIELDS.every((field) => isFilled(translation[field]) || !isFilled(resource[field])) &&
+        [...questions, ...steps].every((item) => item.translations[language] !== undefined)
+    );
 }
