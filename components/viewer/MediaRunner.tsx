@@ -36,6 +36,10 @@ export function MediaRunner({
     const progressUpdate = useRecordMutation(buildProgressUpdate);
     const completion = useRecordMutation(buildTaskCompletion);
     const isCompleted = useRecord('assignments', target?.assignmentId)?.status === 'completed';
+    const save = completion.isError ? toSaveState(completion) : toSaveState(progressUpdate);
+    // The video viewer states its own completion rule.
+    const hasHint = !isCompleted && format !== 'video';
+    const hasFooter = hasHint || isCompleted || save.isFailed;
     const Viewer = VIEWERS[format];
 
     if (!target) {
@@ -51,24 +55,27 @@ export function MediaRunner({
                     onComplete={() => completion.mutate(target)}
                 />
             </View>
-            <View className="gap-2 border-t border-border px-4 py-2">
-                <SaveFailureNotice save={completion.isError ? toSaveState(completion) : toSaveState(progressUpdate)} />
-                <View aria-live="polite" className="min-h-12 flex-row items-center gap-2">
-                    {isCompleted ? (
-                        <>
+            {hasFooter && (
+                <View className="gap-2 border-t border-border px-4 py-2">
+                    <SaveFailureNotice save={save} />
+                    {isCompleted && (
+                        <View role="alert" className="min-h-12 flex-row items-center gap-2">
                             <Icon icon={CircleCheck} color="success" size={24} />
                             <AppText variant="strong" tone="success" className="flex-1">
                                 {t('viewer.finished')}
                             </AppText>
                             <Button label={t('common:actions.done')} onPress={onClose} className="min-w-28" />
-                        </>
-                    ) : (
-                        <AppText tone="muted" className="flex-1 text-center">
-                            {t(format === 'video' ? 'viewer.videoHint' : 'viewer.documentHint')}
-                        </AppText>
+                        </View>
+                    )}
+                    {hasHint && (
+                        <View className="min-h-12 justify-center">
+                            <AppText tone="muted" className="text-center">
+                                {t('viewer.documentHint')}
+                            </AppText>
+                        </View>
                     )}
                 </View>
-            </View>
+            )}
         </>
     );
 }
