@@ -18,13 +18,14 @@ const ALL_ORIGINS = ['*'];
 
 const styles = StyleSheet.create({ webView: { backgroundColor: 'transparent' } });
 
-export function ArticleContent({ html, reporter }: IArticleContentProps): ReactNode {
+interface IArticleWebViewProps extends IArticleContentProps {
+    onProcessEnd: () => void;
+}
+
+function ArticleWebView({ html, reporter, onProcessEnd }: IArticleWebViewProps): ReactNode {
     const language = useLanguage();
     // Only Android applies the system's font scale to a web view, so `textZoom` turns that off and the CSS applies it.
     const css = buildArticleCss(useThemeColors(), useTextScale() * useWindowDimensions().fontScale);
-    // The system can end the web view's process to free memory, which leaves it blank.
-    const [processCount, setProcessCount] = useState(0);
-    const restartWebView = (): void => setProcessCount(processCount + 1);
 
     const source = useMemo(() => {
         const { scrollFraction = 0 } = reporter.getProgress();
@@ -33,7 +34,6 @@ export function ArticleContent({ html, reporter }: IArticleContentProps): ReactN
 
     return (
         <WebView
-            key={processCount}
             source={source}
             injectedJavaScript={ARTICLE_PAGE_SCRIPT}
             onMessage={({ nativeEvent }) =>
@@ -41,8 +41,8 @@ export function ArticleContent({ html, reporter }: IArticleContentProps): ReactN
             }
             originWhitelist={ALL_ORIGINS}
             onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
-            onContentProcessDidTerminate={restartWebView}
-            onRenderProcessGone={restartWebView}
+            onContentProcessDidTerminate={onProcessEnd}
+            onRenderProcessGone={onProcessEnd}
             dataDetectorTypes={['none']}
             allowsLinkPreview={false}
             textInteractionEnabled={false}
@@ -50,4 +50,10 @@ export function ArticleContent({ html, reporter }: IArticleContentProps): ReactN
             style={styles.webView}
         />
     );
+}
+
+/** The system can end the web view's process to free memory, which leaves it blank until it is remounted. */
+export function ArticleContent(props: IArticleContentProps): ReactNode {
+    const [restartCount, setRestartCount] = useState(0);
+    return <ArticleWebView key={restartCount} onProcessEnd={() => setRestartCount(restartCount + 1)} {...props} />;
 }

@@ -115,6 +115,15 @@ describe('ArticleViewer', () => {
         expect(runPageScript(webViewProps, 2600).scrollY).toBe(500);
     });
 
+    it("returns to the latest position after the system ends the web view's process", async () => {
+        const { webViewProps } = await openArticle();
+        runPageScript(webViewProps, 2600).scrollTo(0, 1000);
+
+        await fireEventAsync(screen.UNSAFE_getByType('WebView'), 'contentProcessDidTerminate');
+
+        expect(runPageScript(screen.UNSAFE_getByType('WebView').props, 2600).scrollY).toBe(1000);
+    });
+
     it('refuses to navigate, and hands no URL to the system', async () => {
         const { webViewProps } = await openArticle();
         expect(webViewProps.originWhitelist).toEqual(['*']);
