@@ -22,7 +22,7 @@ export interface IFinishedItem {
     resource: TRecord<'resources'>;
     /** The visit's results, oldest first, without those entered in error. Empty unless the resource is a quiz. */
     quizResults: TResult[];
-    /** The visit has results for the assignment, and all of them were entered in error. */
+    /** The assignment was removed as a mistake, or every result or assessment of it was entered in error. */
     isEnteredInError: boolean;
 }
 
@@ -74,6 +74,7 @@ export function listPatientVisits(patientId: string, records: IRecordReader): IV
 }
 
 function listFinishedItems(visit: TVisit, records: IRecordReader): IFinishedItem[] {
+    const assessments = records.listByRoot('assessments', visit.patientId);
     return visit.completedAssignmentIds.flatMap((assignmentId) => {
         const assignment = records.getRecord('assignments', assignmentId);
         const resource = assignment && records.getRecord('resources', assignment.resourceId);
@@ -81,9 +82,13 @@ function listFinishedItems(visit: TVisit, records: IRecordReader): IFinishedItem
             return [];
         }
         const visitResults = listResults(assignmentId, records).filter(({ id }) => visit.resultIds.includes(id));
-        const validResults = visitResults.filter(isValidResult);
-        const isEnteredInError = visitResults.length > 0 && validResults.length === 0;
-        const quizResults = getResourceFormat(resource) === 'quiz' ? validResults : [];
+        const attempts = [
+            ...visitResults,
+            ...assessments.filter((assessment) => assessment.assignmentId === assignmentId),
+        ];
+        const isEveryAttemptInError = attempts.length > 0 && attempts.every((attempt) => attempt.enteredInError);
+        const isEnteredInError = assignment.deleted || isEveryAttemptInError;
+        const quizResults = getResourceFormat(resource) === 'quiz' ? visitResults.filter(isValidResult) : [];
         return [{ assignmentId, resource, quizResults, isEnteredInError }];
     });
 }

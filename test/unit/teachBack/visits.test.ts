@@ -3,6 +3,8 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 
+import { buildTaskCompletion } from '@/domain/activities/completion';
+import { buildAssignmentRemoval } from '@/domain/assignments/patientAssignments';
 import { buildAssignmentCompletion } from '@/domain/assignments/progress';
 import { buildPointOutcome } from '@/domain/teachBack/pointChanges';
 import { buildVisitDismissal, buildVisitEnd } from '@/domain/teachBack/visits';
@@ -123,4 +125,29 @@ test('the education note reports the visit as plain text', () => {
 test('the education note leaves out a result entered in error', () => {
     scenario.markEnteredInError(scenario.saveAnswers(LAST_WRONG).id);
     assert.doesNotMatch(formatEnglishNote(), /anxiety|Question 4/i);
+});
+
+function completeResource(fields) {
+    const assignmentId = scenario.assignResource(scenario.addResource(fields)).id;
+    scenario.records.runBuilder(buildTaskCompletion, { assignmentId, visitId: scenario.visitId });
+    return scenario.records.getRecord('assignments', assignmentId);
+}
+
+test('the education note leaves out a video whose assignment was removed as a mistake', () => {
+    const assignment = completeResource({ type: 'video', activityKind: null, title: 'Inhaler video' });
+    assert.match(formatEnglishNote(), /Inhaler video/);
+    scenario.records.runBuilder(buildAssignmentRemoval, assignment);
+    assert.doesNotMatch(formatEnglishNote(), /Inhaler video/);
+});
+
+test('the education note leaves out a questionnaire whose assessment was entered in error', () => {
+    const { id, patientId } = completeResource({
+        activityKind: 'questionnaire',
+        instrumentId: 'gad-7',
+        title: 'GAD-7',
+    });
+    const assessment = scenario.records.addRecord('assessments', { patientId, assignmentId: id });
+    assert.match(formatEnglishNote(), /GAD-7/);
+    scenario.updateRecord('assessments', assessment.id, { enteredInError: true });
+    assert.doesNotMatch(formatEnglishNote(), /GAD-7/);
 });
