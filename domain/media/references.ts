@@ -1,4 +1,4 @@
-// Which media files a clinician's records need on a device.
+// Which media files a clinician's records need, on a device and on the server.
 
 import { isAssignmentActive } from '@/domain/assignments/status';
 import { DEFAULT_LANGUAGE } from '@/domain/languages';
@@ -7,7 +7,11 @@ import { listMediaUrls } from '@/domain/media/mediaUrl';
 import type { IRecordReader } from '@/domain/records';
 import { localizeRecord } from '@/domain/resources/content';
 import { getResourceFormat } from '@/domain/resources/format';
-import type { TFields } from '@/domain/tables';
+import { findLiveResource } from '@/domain/resources/liveResource';
+import type { TFields, TRecord } from '@/domain/tables';
+
+type TResourceMedia = Pick<TRecord<'resources'>, 'id' | 'deleted' | 'mediaUrl' | 'translations'>;
+type TConflictValue = Pick<TRecord<'conflicts'>, 'table' | 'recordId' | 'deleted' | 'fields'>;
 
 export interface IMediaSource {
     mediaUrl: string;
@@ -25,14 +29,22 @@ export function getMediaSource(
     return { mediaUrl: resource.mediaUrl, kind: format };
 }
 
-/** Includes deleted resources and unsettled conflicts, since the clinician can restore either. */
+/**
+ * Includes what the clinician can restore: the resources of a deleted disorder, and both sides of an unsettled
+ * conflict. Otherwise a resource that is itself deleted refers to nothing.
+ */
+export function selectReferencedMediaUrls(resources: TResourceMedia[], conflicts: TConflictValue[]): Set<string> {
+    const openConflicts = conflicts.filter(({ table, deleted }) => table === 'resources' && !deleted);
+    const conflictedIds = new Set(openConflicts.map(({ recordId }) => recordId));
+    const restorableResources = resources.filter(({ id, deleted }) => !deleted || conflictedIds.has(id));
+    return new Set([...restorableResources, ...openConflicts.map(({ fields }) => fields)].flatMap(listMediaUrls));
+}
+
 export function listReferencedMediaUrls(records: IRecordReader): Set<string> {
-    const resources = records.listRecords('resources', { includeDeleted: true });
-    const conflictValues = records
-        .listRecords('conflicts', { includeDeleted: true })
-        .filter((conflict) => conflict.table === 'resources' && !conflict.deleted)
-        .map((conflict) => conflict.fields);
-    return new Set([...resources, ...conflictValues].flatMap(listMediaUrls));
+    return selectReferencedMediaUrls(
+        records.listRecords('resources', { includeDeleted: true }),
+        records.listRecords('conflicts', { includeDeleted: true }),
+    );
 }
 
 /** Lists the media of a patient's active assignments, in the patient's language, each file once. */
@@ -40,8 +52,8 @@ export function listAssignedMedia(patientId: string, records: IRecordReader): IM
     const language = records.getRecord('patients', patientId)?.preferredLanguage ?? DEFAULT_LANGUAGE;
     const sourcesByUrl = new Map<string, IMediaSource>();
     for (const assignment of records.listByRoot('assignments', patientId).filter(isAssignmentActive)) {
-        const resource = records.getRecord('resources', assignment.resourceId);
-        const source = resource && !resource.deleted ? getMediaSource(localizeRecord(resource, language)) : null;
+        const resource = findLiveResource(assignment.resourceId, records);
+        const source = resource && getMediaSource(localizeRecord(resource, language));
         if (source) {
             sourcesByUrl.set(source.mediaUrl, source);
         }

@@ -3,10 +3,11 @@
 import { stat } from 'node:fs/promises';
 
 import dayjs from 'dayjs';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { fileTypeFromFile } from 'file-type';
 
-import { listMediaUrls, parseMediaId } from '@/domain/media/mediaUrl';
+import { parseMediaId } from '@/domain/media/mediaUrl';
+import { selectReferencedMediaUrls } from '@/domain/media/references';
 import type { IServerContext } from '@/server/context';
 import type { TTransaction } from '@/server/db/database';
 import { conflicts } from '@/server/db/schema/accountSchema';
@@ -23,17 +24,11 @@ export const UNREFERENCED_RETENTION_DAYS = 30;
 /** Longer than the server's inactivity timeout, so an upload that another instance is receiving is never removed. */
 const ABANDONED_UPLOAD_MINUTES = 5;
 
-/** Includes deleted resources and unsettled conflicts, since the clinician can restore either. */
 async function listReferencedMediaIds(transaction: TTransaction): Promise<Set<string | null>> {
-    const resourceFields = await transaction
-        .select({ mediaUrl: resources.mediaUrl, translations: resources.translations })
-        .from(resources);
-    const conflictRows = await transaction
-        .select({ fields: conflicts.fields })
-        .from(conflicts)
-        .where(and(eq(conflicts.table, 'resources'), eq(conflicts.deleted, false)));
-    const conflictFields = conflictRows.map(({ fields }) => fields);
-    return new Set([...resourceFields, ...conflictFields].flatMap(listMediaUrls).map(parseMediaId));
+    const { id, deleted, mediaUrl, translations } = resources;
+    const resourceRows = await transaction.select({ id, deleted, mediaUrl, translations }).from(resources);
+    const conflictRows = await transaction.select().from(conflicts).where(eq(conflicts.table, 'resources'));
+    return new Set([...selectReferencedMediaUrls(resourceRows, conflictRows)].map(parseMediaId));
 }
 
 /** A file has no row after a crash before the commit, or a restore of the database alone. It may be the only copy. */

@@ -185,6 +185,16 @@ describe('media service', () => {
         assert.deepEqual([saved.mediaUrl, unsavedUrl].map(device.media.isStored), [true, false]);
     });
 
+    it("uploads a waiting file after its resource's deletion is undone", async (test) => {
+        const [device] = await openDevices(test);
+        const document = await addDocumentOffline(device);
+        await device.syncDevice.updateRecord('resources', document.resourceId, { deleted: true });
+        await device.syncDevice.updateRecord('resources', document.resourceId, { deleted: false });
+        device.setOnline(true);
+        await waitForUpload(device, document);
+        assert.deepEqual(await listServerUrls(device), [document.mediaUrl]);
+    });
+
     it('removes a replaced file at the next start', async (test) => {
         const [device] = await openDevices(test);
         const documents = [await addUploadedDocument(device), await addUploadedDocument(device)];

@@ -59,9 +59,17 @@ describe('sweepMedia', () => {
         assert.equal(await isKeptAfter(), true);
     });
 
-    it("keeps a deleted resource's file", async () => {
+    it("removes a deleted resource's file", async () => {
         const { device, file, createResource, isKeptAfter } = await setUpAccount();
         await device.updateRecord('resources', await createResource({ mediaUrl: file.url }), { deleted: true });
+        await device.sync();
+        assert.equal(await isKeptAfter(), false);
+    });
+
+    it("keeps a deleted disorder's file, since the disorder can be restored", async () => {
+        const { device, file, createResource, isKeptAfter } = await setUpAccount();
+        const { disorderId } = device.getRecord('resources', await createResource({ mediaUrl: file.url }));
+        await device.updateRecord('disorders', disorderId, { deleted: true });
         await device.sync();
         assert.equal(await isKeptAfter(), true);
     });
