@@ -24,7 +24,7 @@ import { useClinicianServices } from '@/hooks/useClinicianServices';
 interface IMediaFieldProps {
     kind: TMediaFileKind;
     value: IMediaValue;
-    /** `mediaUrl` is null until there is a file or an acceptable address, so a form only has to require it. */
+    /** A typed address is passed on even when `findVideoUrlIssue` refuses it, so the form must validate it. */
     onChange: (value: IMediaValue) => void;
     error?: string;
     isOptional?: boolean;

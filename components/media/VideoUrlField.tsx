@@ -1,4 +1,4 @@
-// The address of a video on another host. Its value is null while the typed text is not an acceptable address.
+// The address of a video on another host. Its value is the typed text, valid or not, and null while that is blank.
 
 import Link from 'lucide-react-native/icons/link';
 import { type ReactNode, useState } from 'react';
@@ -24,7 +24,7 @@ export function VideoUrlField({ initialUrl, onChange, error }: IVideoUrlFieldPro
     function handleChange(newText: string): void {
         setIsTyping(Math.abs(newText.length - text.length) === 1);
         setText(newText);
-        onChange(findVideoUrlIssue(newText) === null ? newText.trim() : null);
+        onChange(newText.trim() || null);
     }
 
     return (

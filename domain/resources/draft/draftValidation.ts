@@ -3,6 +3,7 @@
 import { z } from 'zod';
 
 import { MAX_ITEM_COUNT, MIN_OPTION_COUNT } from '@/domain/limits';
+import { findVideoUrlIssue, parseMediaId } from '@/domain/media/mediaUrl';
 import {
     getItemTextPath,
     hasText,
@@ -20,6 +21,10 @@ import { reportIssue, toValueIssue } from '@/domain/validation/issues';
 type TFieldCheck = [path: string, value: unknown, schema: z.ZodType];
 
 const itemListSchema = z.array(z.unknown()).min(1).max(MAX_ITEM_COUNT);
+const videoUrlSchema = mediaUrlField.refine(
+    (url) => parseMediaId(url) !== null || findVideoUrlIssue(url) === null,
+    reportIssue('invalid_media_url'),
+);
 const correctOptionSchema = z.boolean().refine(Boolean, reportIssue('correct_index_out_of_range'));
 
 function listQuestionChecks(question: IQuestionDraft, path: string, draft: IResourceDraft): TFieldCheck[] {
@@ -88,7 +93,11 @@ function listFormatChecks(draft: IResourceDraft): TFieldCheck[] {
         case 'questionnaire':
             return [['instrumentId', draft.instrumentId, labelField]];
         case 'video':
-            return [['video.original', draft.video.original.mediaUrl, mediaUrlField]];
+            return listTextVersions(draft).map((version) => [
+                `video.${version}`,
+                draft.video[version].mediaUrl,
+                version === 'original' ? videoUrlSchema : videoUrlSchema.nullable(),
+            ]);
         case 'pdf':
             return [['pdf.original', draft.pdf.original.mediaUrl, mediaUrlField], sourceNoteCheck];
         case 'article':

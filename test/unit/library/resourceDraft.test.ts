@@ -67,6 +67,19 @@ describe('validating a draft', () => {
         });
     }
 
+    for (const version of ['original', 'translation']) {
+        it(`refuses a web page as the ${version} of a video`, () => {
+            const video = { ...ALL_FIELDS.video, [version]: { ...NO_MEDIA, mediaUrl: 'https://youtu.be/abc' } };
+            assert.deepEqual(listIssues(createTestDraft('video', { video, hasTranslation: true })), [
+                `video.${version}: invalid_media_url`,
+            ]);
+        });
+    }
+
+    it('accepts a translated video with no second file', () => {
+        assert.deepEqual(listIssues(createTestDraft('video', { video: ALL_FIELDS.video, hasTranslation: true })), []);
+    });
+
     const questionCases = [
         ['no prompt', createTestQuestion(' '), 'prompt.original: required'],
         ['one option', createTestQuestion('Ready?', ['Yes', '']), 'options.1.original: required'],
