@@ -11,7 +11,7 @@ import {
     getVisibleText,
     startPatientMode,
 } from '@/e2e/support/patientMode';
-import { createTestPdf, padFile, readTestVideo } from '@/test/support/mediaFiles';
+import { createTestPdf, JAPANESE_FONT, padFile, readTestVideo } from '@/test/support/mediaFiles';
 
 const LONG_ARTICLE = {
     title: 'Asthma article',
@@ -164,7 +164,7 @@ test('a one-page PDF completes without scrolling, and a file that cannot be show
 });
 
 test('unopened media is available offline only after Save for offline', async ({ page, clinician }) => {
-    const pdf = buildPdfFields('Inhaler leaflet', await uploadFile(clinician, createTestPdf()));
+    const pdf = buildPdfFields('Inhaler leaflet', await uploadFile(clinician, createTestPdf({ font: JAPANESE_FONT })));
     const { patient, resources } = await clinician.seedRecords((seed) => seedAssignedResources(seed, [pdf]));
     await clinician.signIn(page);
     await expectHomeCounts(page, { activeCount: 1, completedCount: 0 });

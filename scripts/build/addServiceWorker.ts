@@ -25,12 +25,9 @@ export async function addServiceWorker(webDirectory: string): Promise<void> {
         globDirectory: webDirectory,
         globPatterns: ['**/*'],
         // Replaces the default, which would omit the fonts and images that Metro writes to assets/node_modules.
-        globIgnores: ['metadata.json', '**/LICENSE*', 'pdfjs/cmaps/*'],
+        globIgnores: ['metadata.json', '**/LICENSE*'],
         maximumFileSizeToCacheInBytes: MAX_PRECACHED_FILE_BYTES,
         dontCacheBustURLsMatching: CONTENT_HASH_PATTERN,
-        // Only PDFs in some Chinese, Japanese and Korean encodings use a character map. Workbox precaches one file
-        // at a time, so the 168 maps would more than triple the number of requests before the app works offline.
-        runtimeCaching: [{ urlPattern: /\/pdfjs\/cmaps\/[\w-]+\.bcmap$/, handler: 'CacheFirst' }],
         navigateFallback: '/index.html',
         navigateFallbackDenylist: [API_PATH_PATTERN],
         // The first version controls the open page at once. A later one waits until the clinician accepts it.
