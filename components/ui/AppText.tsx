@@ -5,7 +5,7 @@ import { Text, type TextProps } from 'react-native';
 
 import { mergeClassNames } from '@/styles/classNames';
 
-const MAX_FULL_SIZE_TITLE_LENGTH = 26;
+const MAX_FULL_SIZE_TITLE_LENGTH = 24;
 
 const VARIANT_CLASSES = {
     display: 'font-heading text-3xl',

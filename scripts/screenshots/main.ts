@@ -13,7 +13,7 @@ import type { ITourScreen, TRouteTour } from '@/test/support/routeTour';
 import { createTestClinician } from '@/test/support/testClinician';
 
 const OUTPUT_DIRECTORY = 'docs/user/screenshots';
-const PHONE_VIEWPORT = { width: 390, height: 780 };
+const PHONE_VIEWPORT = { width: 390, height: 844 };
 const DESK_VIEWPORT = { width: 1280, height: 800 };
 /** Charts and transitions are animated in JavaScript, which Playwright's screenshot does not wait for. */
 const ANIMATION_DELAY_MS = 1000;
@@ -48,7 +48,7 @@ async function capturePatientModeScreens(page: Page, tour: TRouteTour): Promise<
     await enterTourPatientMode(page, tour);
     await saveScreenshot(page, 'patient-mode');
     await openScreen(page, tour.patientModeScreens.quiz);
-    await page.getByRole('radio').first().click();
+    await page.getByRole('radio').last().click();
     await getButton(page, 'Check answer').click();
     await saveScreenshot(page, 'quiz');
 }
