@@ -1,8 +1,16 @@
 // Videos, PDFs and articles: completing them in Patient mode, online and offline, and adding files in the editor.
 
 import { BYTES_PER_MEGABYTE } from '@/domain/limits';
+import { formatMediaUrl } from '@/domain/media/mediaUrl';
 import { expect, test } from '@/e2e/support/fixtures';
-import { buildPdfFields, buildVideoFields, pickPdf, seedAssignedResources, uploadFile } from '@/e2e/support/media';
+import {
+    buildPdfFields,
+    buildVideoFields,
+    pauseFileCopy,
+    pickPdf,
+    seedAssignedResources,
+    uploadFile,
+} from '@/e2e/support/media';
 import { goOffline, goOnline } from '@/e2e/support/network';
 import {
     exitPatientMode,
@@ -221,6 +229,42 @@ test('a file picked offline survives a restart and reaches a second device', asy
     await page.reload();
     await expect(secondPage.getByText('Leaflet page 1')).toBeAttached();
     await expect(uploadList).toBeHidden();
+});
+
+test('the editor saves a file only once it is copied, and uploads none from discarded changes', async ({
+    page,
+    clinician,
+}) => {
+    const { resources } = await clinician.seedRecords((seed) =>
+        seedAssignedResources(seed, [buildPdfFields('Inhaler leaflet', null)]),
+    );
+    await clinician.signIn(page);
+    await page.goto(`/resources/${resources[0].id}`);
+    await getButton(page, 'Edit').click();
+    await goOffline(page);
+
+    await pickPdf(page, createTestPdf());
+    await expect(page.getByText('Waiting to upload')).toBeVisible();
+    await getButton(page, 'Back').click();
+    await page.getByRole('alertdialog').getByRole('button', { name: 'Discard' }).click();
+
+    await getButton(page, 'Edit').click();
+    const resumeCopy = await pauseFileCopy(page);
+    await pickPdf(page, createTestPdf());
+    await expect(getButton(page, 'Choose a PDF')).toHaveAttribute('aria-busy', 'true');
+    await getButton(page, 'Save').click();
+    await expect(page.getByText('The file is still being added')).toBeVisible();
+    await resumeCopy();
+    await expect(page.getByText('Waiting to upload')).toBeVisible();
+    await getButton(page, 'Save').click();
+    await expect(page.getByText('Leaflet page 1')).toBeAttached();
+
+    await goOnline(page);
+    await expect(async () => {
+        const [{ mediaUrl }] = await clinician.fetchRecords('resources');
+        const { ids } = (await clinician.http.get('/media')).data;
+        expect(ids.map(formatMediaUrl)).toEqual([mediaUrl]);
+    }).toPass();
 });
 
 test('acceptance 10: a 30 MB PDF is rejected with the 25 MB limit message', async ({ page, clinician }) => {

@@ -18,8 +18,8 @@ import { ResourceFormatIcon } from '@/components/ui/ResourceFormat';
 import { MAX_MEDIA_MEGABYTES } from '@/domain/limits';
 import type { TMediaFileKind } from '@/domain/media/mediaFile';
 import { parseMediaId } from '@/domain/media/mediaUrl';
+import { useDiscardFile } from '@/hooks/media/useDiscardFile';
 import { type IMediaValue, useMediaPicker } from '@/hooks/media/useMediaPicker';
-import { useClinicianServices } from '@/hooks/useClinicianServices';
 
 interface IMediaFieldProps {
     kind: TMediaFileKind;
@@ -50,7 +50,7 @@ function AccessDeniedNotice({ kind }: { kind: TMediaFileKind }): ReactNode {
 
 export function MediaField({ kind, value, onChange, error, isOptional }: IMediaFieldProps): ReactNode {
     const { t } = useTranslation('media');
-    const { media } = useClinicianServices();
+    const discardFile = useDiscardFile();
     const fileUrl = value.mediaUrl !== null && parseMediaId(value.mediaUrl) !== null ? value.mediaUrl : null;
     const hasUrlField = kind === 'video' && fileUrl === null;
     const limit = MAX_MEDIA_MEGABYTES[kind];
@@ -58,8 +58,7 @@ export function MediaField({ kind, value, onChange, error, isOptional }: IMediaF
     function replaceValue(newValue: IMediaValue): void {
         onChange(newValue);
         if (fileUrl !== null) {
-            // If this fails, the file is removed at a later start, when no record refers to it.
-            media.discardFile(fileUrl).catch(() => undefined);
+            discardFile(fileUrl);
         }
     }
 

@@ -36,3 +36,18 @@ export async function pickPdf(page: Page, buffer: Buffer) {
     await getButton(page, 'Choose a PDF').click();
     await (await fileChooser).setFiles({ name: 'leaflet.pdf', mimeType: 'application/pdf', buffer });
 }
+
+/** Delays the app's copy of the next picked file, as a large file does, until the returned function is called. */
+export async function pauseFileCopy(page: Page) {
+    const pause = await page.evaluateHandle(() => {
+        const resolvers = Promise.withResolvers<void>();
+        const readBlob = Response.prototype.blob;
+        Response.prototype.blob = async function () {
+            Response.prototype.blob = readBlob;
+            await resolvers.promise;
+            return this.blob();
+        };
+        return resolvers;
+    });
+    return () => pause.evaluate(({ resolve }) => resolve());
+}

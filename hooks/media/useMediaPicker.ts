@@ -1,6 +1,6 @@
 // Picks a video or PDF, checks it on the device, and hands it to the media service.
 
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { findMediaFileIssue, type TMediaFileIssue, type TMediaFileKind } from '@/domain/media/mediaFile';
@@ -9,6 +9,7 @@ import { pickDocument } from '@/native/documentPicker';
 import type { IPickedDocument } from '@/services/files/types';
 
 const PICKER_MIME_TYPES: Record<TMediaFileKind, string[]> = { video: ['video/*'], pdf: ['application/pdf'] };
+const COPY_MUTATION_KEY = ['copyPickedFile'];
 
 export interface IMediaValue {
     mediaUrl: string | null;
@@ -28,6 +29,7 @@ export function useMediaPicker(kind: TMediaFileKind, onPick: (value: IMediaValue
     const { media } = useClinicianServices();
     const [issue, setIssue] = useState<TPickIssue | null>(null);
     const addFile = useMutation({
+        mutationKey: COPY_MUTATION_KEY,
         mutationFn: (file: IPickedDocument) => media.addFile(file, kind),
         onSuccess: (mediaUrl, file) => onPick({ mediaUrl, mediaFileName: file.name }),
         onError: () => setIssue('storage_full'),
@@ -51,4 +53,9 @@ export function useMediaPicker(kind: TMediaFileKind, onPick: (value: IMediaValue
     }
 
     return { pickFile, isCopying: addFile.isPending, issue, clearIssue: () => setIssue(null) };
+}
+
+/** A form that is saved during a copy does not have the picked file yet. */
+export function useIsCopyingPickedFile(): boolean {
+    return useIsMutating({ mutationKey: COPY_MUTATION_KEY }) > 0;
 }

@@ -3,6 +3,7 @@
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import { Notice } from '@/components/feedback/Notice';
 import { DraftLineField, DraftParagraphField } from '@/components/resources/editor/DraftTextFields';
@@ -17,13 +18,21 @@ import { findInstrument } from '@/domain/instruments/instruments';
 import { getTranslationLanguage } from '@/domain/languages';
 import { buildResourceSave, type IResourceSaveInput } from '@/domain/resources/draft/draftSave';
 import { resourceDraftSchema } from '@/domain/resources/draft/draftValidation';
-import { createResourceDraft, toResourceDraft, type IResourceDraft } from '@/domain/resources/draft/resourceDraft';
+import {
+    createResourceDraft,
+    listAddedMediaUrls,
+    toResourceDraft,
+    type IResourceDraft,
+} from '@/domain/resources/draft/resourceDraft';
 import { RESOURCE_FORMATS } from '@/domain/resources/format';
 import { useAppForm } from '@/hooks/forms/useAppForm';
+import { useDiscardFile } from '@/hooks/media/useDiscardFile';
+import { useIsCopyingPickedFile } from '@/hooks/media/useMediaPicker';
 import { useRecord } from '@/hooks/records/useRecord';
 import { useRecordMutation } from '@/hooks/records/useRecordMutation';
 import { useGoBack } from '@/hooks/ui/useGoBack';
 import { useLanguage } from '@/hooks/ui/useLanguage';
+import { useToast } from '@/hooks/ui/useToast';
 
 export function ResourceEditor({ disorderId, original }: Omit<IResourceSaveInput, 'draft'>): ReactNode {
     const { t } = useTranslation(['resources', 'common']);
@@ -32,6 +41,9 @@ export function ResourceEditor({ disorderId, original }: Omit<IResourceSaveInput
     const disorder = useRecord('disorders', disorderId);
     const clinicianLanguage = useLanguage();
     const save = useRecordMutation(buildResourceSave);
+    const showToast = useToast();
+    const discardFile = useDiscardFile();
+    const isCopyingFile = useIsCopyingPickedFile();
     const [initialDraft] = useState(() =>
         original ? toResourceDraft(original) : createResourceDraft('quiz', clinicianLanguage),
     );
@@ -53,9 +65,21 @@ export function ResourceEditor({ disorderId, original }: Omit<IResourceSaveInput
     // The errors of fields that these two values hide could not be corrected. The next save validates again.
     useEffect(() => clearErrors(), [clearErrors, format, hasTranslation]);
 
-    async function saveDraft(draft: IResourceDraft): Promise<void> {
+    const discardUnsavedFiles = useLatestCallback(() => {
+        if (!save.isPending) {
+            listAddedMediaUrls(getValues(), initialDraft).forEach(discardFile);
+        }
+    });
+    useEffect(() => discardUnsavedFiles, [discardUnsavedFiles]);
+
+    async function saveDraft(draft: IResourceDraft): Promise<boolean> {
+        if (isCopyingFile) {
+            showToast({ tone: 'info', message: t('fileCopying') });
+            return false;
+        }
         await save.mutateAsync({ disorderId, original, draft });
         goBack();
+        return true;
     }
 
     return (

@@ -151,3 +151,13 @@ export function listQuestionTexts({ prompt, options, reason }: IQuestionDraft): 
 export function isItemTranslated(itemTexts: TDraftText[], draft: IResourceDraft): boolean {
     return draft.hasTranslation && hasText(itemTexts, ['translation']);
 }
+
+function listDraftMediaUrls({ video, pdf }: IResourceDraft): string[] {
+    return [...Object.values(video), ...Object.values(pdf)].flatMap(({ mediaUrl }) => mediaUrl ?? []);
+}
+
+/** Includes the files of a format or translation that the draft no longer uses. */
+export function listAddedMediaUrls(draft: IResourceDraft, initialDraft: IResourceDraft): string[] {
+    const initialUrls = listDraftMediaUrls(initialDraft);
+    return listDraftMediaUrls(draft).filter((mediaUrl) => !initialUrls.includes(mediaUrl));
+}
