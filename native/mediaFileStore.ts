@@ -5,8 +5,8 @@ import * as FileSystem from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
-import { ApiError } from '@/services/api/apiError';
-import { buildMediaRequest } from '@/services/api/mediaApi';
+import { ApiError, hasStatus } from '@/services/api/apiError';
+import { buildMediaRequest, fetchMediaList } from '@/services/api/mediaApi';
 import type { IDownloadRequest } from '@/services/files/types';
 import type { IMediaFileStore, ITransferOptions } from '@/services/media/types';
 import type { IClinicianContext } from '@/services/session/types';
@@ -53,7 +53,7 @@ async function downloadToFile(
     }
 }
 
-export function createMediaFileStore({ clinicianId, apiBaseUrl, getToken }: IClinicianContext): IMediaFileStore {
+export function createMediaFileStore({ clinicianId, apiBaseUrl, getToken, http }: IClinicianContext): IMediaFileStore {
     const directoryUri = `${FileSystem.documentDirectory}media/${clinicianId}/`;
 
     return {
@@ -78,6 +78,12 @@ export function createMediaFileStore({ clinicianId, apiBaseUrl, getToken }: ICli
             try {
                 await downloadToFile(buildMediaRequest(mediaUrl, apiBaseUrl, getToken()), partialUri, options);
                 await FileSystem.moveAsync({ from: partialUri, to: directoryUri + name });
+            } catch (error) {
+                if (hasStatus(error, 401)) {
+                    // Only the HTTP client reads a 401's error code and ends the session, so it must receive one too.
+                    await fetchMediaList(http, options.signal);
+                }
+                throw error;
             } finally {
                 await deleteFile(partialUri);
             }

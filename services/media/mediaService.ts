@@ -106,7 +106,14 @@ export function createMediaService({ context, records, files }: IMediaServiceOpt
             throw new MediaUnavailableError('cancelled');
         }
         assertOnline();
-        return cache.downloadFile(source);
+        try {
+            return await cache.downloadFile(source);
+        } catch (error) {
+            // Waiting for a connection does not help when another host is unreachable from a connected device.
+            const isHostUnreachable = getUnavailableReason(error) === 'offline' && context.network.isOnline();
+            const isOtherHost = parseMediaId(source.mediaUrl) === null;
+            throw isHostUnreachable && isOtherHost ? new MediaUnavailableError('url_refused') : error;
+        }
     }
 
     return {

@@ -79,6 +79,26 @@ describe('downloads', () => {
         expect(fileSizesByUri.size).toBe(0);
     });
 
+    it('blames the address when another host is unreachable from a connected phone', async () => {
+        const { showViewer } = await launchMediaPhone();
+        await showViewer(VideoViewer, EXTERNAL_VIDEO);
+        const download = await takeNextDownload();
+        await act(async () => download.fail());
+        expect(await screen.findByText(/have the clinician check the address/)).toBeOnTheScreen();
+    });
+
+    it('ends the session on a 401', async () => {
+        const { api, services, showViewer } = await launchMediaPhone();
+        await showViewer(VideoViewer, VIDEO);
+        const download = await takeNextDownload();
+        await screen.unmountAsync();
+        api.isUnauthorized = true;
+
+        await act(async () => download.finish(401));
+
+        await waitFor(() => expect(services.sessionStore.state.getState().session?.token ?? null).toBeNull());
+    });
+
     it('opens a video offline once it has been opened online', async () => {
         const { showViewer } = await launchMediaPhone();
         await showViewer(VideoViewer, EXTERNAL_VIDEO);

@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import type { AxiosAdapter } from 'axios';
 import type { ComponentType, ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -48,13 +49,17 @@ let runningServices: IServices | undefined;
 
 afterEach(() => act(async () => runningServices?.sessionStore.stop()));
 
-export async function launchMediaPhone() {
+/** `uploadAdapter` takes the place of the in-memory API for `POST /media`. */
+export async function launchMediaPhone(uploadAdapter?: AxiosAdapter) {
     jest.useFakeTimers();
     const api = new MemoryApi();
     const { token, clinician } = api.accounts.createSession('ada@clinic.example');
     const services = createServices({
         platform: createPlatform(),
-        httpAdapter: api.adapter,
+        httpAdapter: (config) => {
+            const isUpload = config.method === 'post' && config.url === '/media';
+            return isUpload && uploadAdapter ? uploadAdapter(config) : api.adapter(config);
+        },
         createClinicianServices: (context) => createClinicianServices(context, api.createChangeFeed),
     });
     runningServices = services;
@@ -81,5 +86,5 @@ export async function launchMediaPhone() {
         return listeners;
     }
 
-    return { token, clinician, showComponent, showViewer };
+    return { api, services, token, clinician, showComponent, showViewer };
 }
