@@ -3,14 +3,11 @@
 import { buildResultCorrection, listResults } from '@/domain/activities/results';
 import { buildAssessmentInvalidation } from '@/domain/assessments/assessmentChanges';
 import { buildResourceAssignment } from '@/domain/assignments/assign';
-import { isAssignmentActive } from '@/domain/assignments/status';
+import { getDueOrderKey, isAssignmentActive } from '@/domain/assignments/status';
 import { buildHistoryCorrections } from '@/domain/history';
 import { buildUpdate, type IChange, type IChangeContext, type IRecordReader } from '@/domain/records';
 import { compareAscending, compareDescending } from '@/domain/sorting';
 import type { TRecord } from '@/domain/tables';
-
-/** Sorts after every calendar date. */
-const NO_DUE_DATE_KEY = '9999';
 
 export interface IAssignedResource {
     assignment: TRecord<'assignments'>;
@@ -22,7 +19,7 @@ export function listAssignedResources(patientId: string, records: IRecordReader)
     const assignments = records.listByRoot('assignments', patientId);
     const openAssignments = assignments
         .filter(isAssignmentActive)
-        .sort(compareAscending(({ dueDate, assignedAt, id }) => `${dueDate ?? NO_DUE_DATE_KEY} ${assignedAt} ${id}`));
+        .sort(compareAscending((assignment) => `${getDueOrderKey(assignment)} ${assignment.id}`));
     const completedAssignments = assignments
         .filter((assignment) => !isAssignmentActive(assignment))
         .sort(compareDescending(({ completedAt, assignedAt }) => completedAt ?? assignedAt));

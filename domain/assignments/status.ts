@@ -4,6 +4,9 @@ import type { TFields } from '@/domain/tables';
 
 type TAssignmentState = Pick<TFields<'assignments'>, 'status' | 'dueDate'>;
 
+/** Sorts after every calendar date. */
+const NO_DUE_DATE_KEY = '9999';
+
 export interface IAssignmentCounts {
     activeCount: number;
     completedCount: number;
@@ -20,6 +23,14 @@ export function isAssignmentOverdue(assignment: TAssignmentState, today: string)
 
 export function isAssignmentAvailable({ availableFrom }: { availableFrom: string | null }, today: string): boolean {
     return availableFrom === null || availableFrom <= today;
+}
+
+/** Orders open assignments by due date, with undated ones last, and then by when they were assigned. */
+export function getDueOrderKey({
+    dueDate,
+    assignedAt,
+}: Pick<TFields<'assignments'>, 'dueDate' | 'assignedAt'>): string {
+    return `${dueDate ?? NO_DUE_DATE_KEY} ${assignedAt}`;
 }
 
 export function countAssignments(assignments: TAssignmentState[], today: string): IAssignmentCounts {

@@ -1,6 +1,7 @@
 // What a patient's take-home handout can hold: articles, exercises, goals and the next appointment.
 
 import { selectUpcoming } from '@/domain/appointments/schedule';
+import { listActiveDisorderIds } from '@/domain/patients/patientDisorders';
 import { getTreatmentPlan } from '@/domain/patients/treatmentPlan';
 import type { IRecordReader } from '@/domain/records';
 import { getResourceContent, type IResourceContent } from '@/domain/resources/content';
@@ -25,10 +26,7 @@ export interface IHandout {
 /** Offers assigned resources and those of active disorders. With none assigned, it preselects all that it offers. */
 function listHandoutResources(patientId: string, records: IRecordReader): IHandoutResource[] {
     const assignedIds = new Set(records.listByRoot('assignments', patientId).map(({ resourceId }) => resourceId));
-    const activeDisorderIds = records
-        .listByRoot('patientDisorders', patientId)
-        .filter((link) => link.status === 'active')
-        .map((link) => link.disorderId);
+    const activeDisorderIds = listActiveDisorderIds(patientId, records);
     const offered = records
         .listRecords('resources')
         .filter((resource) => assignedIds.has(resource.id) || activeDisorderIds.includes(resource.disorderId))

@@ -1,11 +1,11 @@
 // The assignments that Patient mode offers one patient today. Its screens read assignments only through this module.
 
-import { isAssignmentAvailable } from '@/domain/assignments/status';
+import { getDueOrderKey, isAssignmentActive, isAssignmentAvailable } from '@/domain/assignments/status';
 import type { IRecordReader } from '@/domain/records';
 import { getResourceContent, type IResourceContent } from '@/domain/resources/content';
 import { getResourceFormat, type TResourceFormat } from '@/domain/resources/format';
 import { findLiveResource } from '@/domain/resources/liveResource';
-import { compareDescending } from '@/domain/sorting';
+import { compareAscending, compareDescending } from '@/domain/sorting';
 import type { TRecord } from '@/domain/tables';
 
 export interface IPatientTask {
@@ -32,12 +32,11 @@ export const TASK_TABLES = ['patients', 'assignments', 'disorders', 'resources',
 /** Among resources assigned together, teaching material comes before the quiz that tests it. */
 const FORMAT_ORDER: TResourceFormat[] = ['questionnaire', 'article', 'pdf', 'video', 'quiz', 'exercise'];
 
-const NO_DUE_DATE = '9999-12-31';
+const compareByDueDate = compareAscending((task: IPatientTask) => getDueOrderKey(task.assignment));
 
 function compareOpenTasks(first: IPatientTask, second: IPatientTask): number {
     return (
-        (first.assignment.dueDate ?? NO_DUE_DATE).localeCompare(second.assignment.dueDate ?? NO_DUE_DATE) ||
-        first.assignment.assignedAt.localeCompare(second.assignment.assignedAt) ||
+        compareByDueDate(first, second) ||
         FORMAT_ORDER.indexOf(first.format) - FORMAT_ORDER.indexOf(second.format) ||
         first.content.resource.title.localeCompare(second.content.resource.title)
     );
@@ -65,14 +64,14 @@ function listAvailableTasks({ patientId, today }: ITaskFilter, records: IRecordR
 
 /** A questionnaire is answered once for each assignment. Anything else can be repeated. */
 export function canOpenTask({ assignment, format }: IPatientTask): boolean {
-    return format !== 'questionnaire' || assignment.status !== 'completed';
+    return format !== 'questionnaire' || isAssignmentActive(assignment);
 }
 
 export function listPatientTasks(filter: ITaskFilter, records: IRecordReader): IPatientTasks {
     const tasks = listAvailableTasks(filter, records);
     return {
-        openTasks: tasks.filter(({ assignment }) => assignment.status !== 'completed').sort(compareOpenTasks),
-        completedTasks: tasks.filter(({ assignment }) => assignment.status === 'completed').sort(compareCompletedTasks),
+        openTasks: tasks.filter(({ assignment }) => isAssignmentActive(assignment)).sort(compareOpenTasks),
+        completedTasks: tasks.filter(({ assignment }) => !isAssignmentActive(assignment)).sort(compareCompletedTasks),
     };
 }
 

@@ -2,6 +2,9 @@
 
 import escapeHtml from 'escape-html';
 
+/** The content security policy of a page that runs no script and loads nothing. */
+export const STATIC_PAGE_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
+
 /** Markup that contains no unescaped user text. */
 export class SafeHtml {
     constructor(readonly markup: string) {}

@@ -1,14 +1,12 @@
 // The template of every printed page. It is self-contained, so it prints offline and loads nothing.
 
 import type { TLanguage } from '@/domain/languages';
-import { html, SafeHtml } from '@/services/printing/html';
+import { html, SafeHtml, STATIC_PAGE_POLICY } from '@/services/printing/html';
 
 /** Paper is white in both themes, so these are the light theme's values. */
 export const PRINT_COLORS = { text: '#1b2a2a', muted: '#53615f', accent: '#0b615d', border: '#cfc7b8' };
 
 export const PAGE_MARGIN_POINTS = 45;
-
-const CONTENT_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 
 const BASE_CSS = `
 @page { margin: ${PAGE_MARGIN_POINTS}pt; }
@@ -58,7 +56,7 @@ export function renderPrintPage({ language, title, subtitle, details, body, foot
             <head>
                 <meta charset="utf-8" />
                 <meta name="viewport" content="width=device-width, initial-scale=1" />
-                <meta http-equiv="Content-Security-Policy" content="${CONTENT_POLICY}" />
+                <meta http-equiv="Content-Security-Policy" content="${STATIC_PAGE_POLICY}" />
                 <title>${title}</title>
                 ${styleElement}
             </head>

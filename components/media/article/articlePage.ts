@@ -1,13 +1,13 @@
 // The whole HTML page that a phone's web view shows for an article.
 
+import { STATIC_PAGE_POLICY } from '@/services/printing/html';
+
 interface IArticlePageOptions {
     html: string;
     css: string;
     language: string;
     scrollFraction: number;
 }
-
-const CONTENT_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 
 /**
  * Restores the scroll position once images have loaded, then posts IScrollMetrics as JSON on every scroll and resize.
@@ -44,7 +44,7 @@ export function buildArticlePage({ html, css, language, scrollFraction }: IArtic
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<meta http-equiv="Content-Security-Policy" content="${CONTENT_POLICY}">
+<meta http-equiv="Content-Security-Policy" content="${STATIC_PAGE_POLICY}">
 <style>
 html { -webkit-text-size-adjust: 100%; -webkit-touch-callout: none; -webkit-user-select: none; user-select: none; }
 body { margin: 0; font-family: system-ui, sans-serif; }
