@@ -42,6 +42,13 @@ export function PdfContent({ uri, reporter, onFailure }: IMediaContentProps): Re
         }
     }, [reporter, pageNumber, pageCount]);
 
+    function handlePageChange(newPageNumber: number, newPageCount: number): void {
+        // When PDFKit has no current page, the iOS view reports NSNotFound + 1 as the page number.
+        if (newPageNumber <= newPageCount) {
+            setPageNumber(newPageNumber);
+        }
+    }
+
     return (
         <View className="flex-1">
             <GestureDetector gesture={selectionBlocker}>
@@ -56,7 +63,7 @@ export function PdfContent({ uri, reporter, onFailure }: IMediaContentProps): Re
                         maxScale={MAX_SCALE}
                         trustAllCerts={false}
                         onLoadComplete={(count) => (count > 0 ? setPageCount(count) : onFailure('pdf_damaged'))}
-                        onPageChanged={(page) => setPageNumber(page)}
+                        onPageChanged={handlePageChange}
                         onError={(error) => onFailure(getPdfFailure(error))}
                         renderActivityIndicator={() => <Spinner size="large" />}
                         style={style}

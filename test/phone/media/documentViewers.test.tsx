@@ -37,6 +37,15 @@ describe('PdfViewer', () => {
         expect(onComplete).toHaveBeenCalledTimes(1);
     });
 
+    it('ignores the page number that iOS reports when there is no current page', async () => {
+        const { sendMessage, onComplete } = await openPdf();
+        await sendMessage('loadComplete|3|612.0|792.0|[]');
+        await sendMessage('pageChanged|9223372036854775808|3');
+
+        expect(screen.getByText('Page 1 of 3')).toBeOnTheScreen();
+        expect(onComplete).not.toHaveBeenCalled();
+    });
+
     it('opens at the saved page', async () => {
         const { nativeView } = await openPdf({ pageNumber: 2 });
         expect(nativeView.props.page).toBe(2);
