@@ -2,7 +2,9 @@
 
 import type { Locator, Page } from '@playwright/test';
 
+import { addQuizAttempt } from '@/dev/seed/careRecords';
 import { expect, test } from '@/e2e/support/fixtures';
+import { buildVideoFields } from '@/e2e/support/media';
 import { goOffline } from '@/e2e/support/network';
 
 function getButton(scope: Page | Locator, name: string | RegExp) {
@@ -195,4 +197,54 @@ test('an article shows its reading grade and preview while it is written', async
     await page.keyboard.press('Escape');
     await getButton(page, 'Save').click();
     await expect.poll(() => clinician.fetchRecords('resources')).toMatchObject([{ type: 'document', articleMarkdown }]);
+});
+
+test('disorders are browsed by symptom', async ({ page, clinician }) => {
+    await clinician.seedRecords((seed) => seed.addDisorder({ symptomTags: ['Worry', 'Poor sleep'] }));
+    await clinician.signIn(page);
+    await page.getByRole('tab', { name: 'Disorder' }).click();
+
+    await page.getByRole('radio', { name: 'By symptom' }).click();
+
+    await expect(page.getByRole('heading', { name: 'Poor sleep' })).toBeVisible();
+    await expect(getButton(page, /^Generalized anxiety/)).toHaveCount(2);
+});
+
+test('a quiz shows the question that patients miss most', async ({ page, clinician }) => {
+    await clinician.seedRecords((seed) => {
+        const quiz = seed.addQuiz(seed.addDisorder());
+        for (const correctCount of [3, 4]) {
+            addQuizAttempt(seed, seed.assignResource(seed.addPatient(), quiz), correctCount);
+        }
+    });
+    await clinician.signIn(page);
+    await openDisorder(page);
+    await getButton(page, /^Anxiety basics/).click();
+
+    await getButton(page, 'Most missed').click();
+
+    await expect(page.getByRole('dialog')).toContainText(/Sample question 4\s*Missed by 1 of 2 patients/);
+});
+
+test("a web page as a video's translation blocks the save until it is corrected", async ({ page, clinician }) => {
+    const video = await clinician.seedRecords((seed) =>
+        seed.addRecord('resources', {
+            ...buildVideoFields('Inhaler video', 'https://videos.example/en.mp4'),
+            disorderId: seed.addDisorder().id,
+            translations: { es: { title: 'Video del inhalador' } },
+        }),
+    );
+    await clinician.signIn(page);
+    await page.goto(`/resources/${video.id}/edit`);
+    const translationUrlField = page.getByRole('textbox', { name: 'Or a video address' }).last();
+
+    await translationUrlField.fill('https://youtu.be/abc');
+    await getButton(page, 'Save').click();
+    await expect(page.getByText('This is a web page, not a video file.')).toBeVisible();
+    await translationUrlField.fill('https://videos.example/es.mp4');
+    await getButton(page, 'Save').click();
+
+    await expect
+        .poll(async () => (await clinician.fetchRecords('resources'))[0].translations.es.mediaUrl)
+        .toBe('https://videos.example/es.mp4');
 });
