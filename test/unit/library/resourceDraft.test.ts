@@ -136,6 +136,14 @@ describe('saving a new draft', () => {
         assert.deepEqual([...questions, ...steps], []);
     });
 
+    for (const format of ['pdf', 'article'] as const) {
+        it(`saves the guideline flag and source note of a ${format}`, () => {
+            const draft = createTestDraft(format, { ...ALL_FIELDS, isGuideline: true, sourceNote: 'Clinic policy' });
+            const { isGuideline, sourceNote } = saveNewDraft(draft).resource;
+            assert.deepEqual([isGuideline, sourceNote], [true, 'Clinic policy']);
+        });
+    }
+
     it('lists its questions in itemIds', () => {
         const { resource, questions } = saveNewDraft(createTestQuiz(['A', 'B']));
 
