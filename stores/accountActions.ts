@@ -12,9 +12,8 @@ import {
     requestAccountDeletion,
     type TAccountChanges,
 } from '@/services/api/accountApi';
-import { exchangeSignInCode } from '@/services/api/authApi';
+import { exchangeSignInCode, revokeToken } from '@/services/api/authApi';
 import type { IPlatform } from '@/services/platform/types';
-import { tryRevokeToken } from '@/services/session/endedSessions';
 import { applyLocalChanges, applyServerAccount, type ISession } from '@/services/session/session';
 import type { LockStore, TPinResult } from '@/stores/lockStore';
 import type { SessionStore } from '@/stores/sessionStore';
@@ -117,7 +116,8 @@ export function createAccountActions(options: IAccountActionsOptions): IAccountA
             try {
                 await replacePin(proof, pin);
             } finally {
-                void tryRevokeToken(http, proof.token);
+                // If this fails, the token is stored nowhere and expires unused.
+                revokeToken(http, proof.token).catch(() => undefined);
             }
             await lockStore.acceptIdentity();
         },

@@ -5,10 +5,18 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import type { ISignInResponse } from '@/domain/api/account';
+import { fetchAccount } from '@/services/api/accountApi';
+import { revokeToken } from '@/services/api/authApi';
 import type { IPlatform } from '@/services/platform/types';
 import type { IClinicianData } from '@/services/session/clinicianData';
 import type { IClinicianServices } from '@/services/session/clinicianServices';
-import { createEndedSessionList, type IEndedSession, tryRevokeToken } from '@/services/session/endedSessions';
+import {
+    createEndedSessionList,
+    getTokenAnswer,
+    type IEndedSession,
+    type TTokenAnswer,
+} from '@/services/session/endedSessions';
+import { createRetainedChangesValue, createSessionWithChanges } from '@/services/session/retainedChanges';
 import { createSecureValue } from '@/services/session/secureValue';
 import { type ISession, mergeEndReasons, REMOVAL_SCOPES, type TSessionEndReason } from '@/services/session/session';
 import type { LockStore } from '@/stores/lockStore';
@@ -83,13 +91,16 @@ export class SessionStore {
     }
 
     /** Rejects if the session cannot be stored. */
-    async beginSession({ token, clinician }: ISignInResponse): Promise<void> {
+    async beginSession(response: ISignInResponse): Promise<void> {
         await this.runInOrder(async () => {
             if (!this.hasInstanceLock || this.state.getState().session !== null) {
                 throw new Error('beginSession requires the instance lock and no current session.');
             }
-            await this.options.lockStore.clearLocks();
-            await this.storedSession.write({ token, clinician, pendingChanges: null, endReason: null });
+            const { platform, lockStore } = this.options;
+            const retainedChanges = createRetainedChangesValue(platform.secureStorage, response.clinician.id);
+            await lockStore.clearLocks();
+            await this.storedSession.write(createSessionWithChanges(response, await retainedChanges.read()));
+            await retainedChanges.remove();
         });
         await this.runTransition(() => this.loadSession());
     }
@@ -128,23 +139,23 @@ export class SessionStore {
     /** Revokes the tokens of ended sessions, and removes whatever local data the server's answers call for. */
     async settleEndedSessions(): Promise<void> {
         for (const endedSession of await this.endedSessions.list()) {
-            const answer = await tryRevokeToken(this.options.http, endedSession.token);
+            const { clinicianId, token, hasCopy } = endedSession;
+            // Revoking would turn the next answer into `session_revoked`, and so let a bare 401 remove the copy.
+            const sendRequest = hasCopy && !this.isSignedIn(clinicianId) ? fetchAccount : revokeToken;
+            const answer = await getTokenAnswer(sendRequest(this.options.http, token));
             if (answer !== null) {
                 await this.runInOrder(() => this.settleEndedSession(endedSession, answer));
             }
         }
     }
 
-    private async settleEndedSession(
-        { clinicianId, token }: IEndedSession,
-        answer: TSessionEndReason | 'revoked',
-    ): Promise<void> {
+    private async settleEndedSession({ clinicianId, token }: IEndedSession, answer: TTokenAnswer): Promise<void> {
         if (this.state.getState().status !== 'ready') {
             return;
         }
         const { clinicianData } = this.options;
-        const isSignedInAgain = this.state.getState().session?.clinician.id === clinicianId;
-        const scope = answer === 'revoked' ? null : REMOVAL_SCOPES[answer];
+        const isSignedInAgain = this.isSignedIn(clinicianId);
+        const scope = answer === 'accepted' ? null : REMOVAL_SCOPES[answer];
         if (!isSignedInAgain && scope !== null) {
             await clinicianData.removeData(clinicianId, scope);
         }
@@ -195,6 +206,10 @@ export class SessionStore {
         }
     }
 
+    private isSignedIn(clinicianId: string): boolean {
+        return this.state.getState().session?.clinician.id === clinicianId;
+    }
+
     private isPatientModeOn(): boolean {
         return this.options.lockStore.state.getState().patientMode !== null;
     }
@@ -206,13 +221,18 @@ export class SessionStore {
         }
     }
 
-    private async closeSession({ token, clinician }: ISession, reason: TSessionEndReason): Promise<void> {
+    private async closeSession(session: ISession, reason: TSessionEndReason): Promise<void> {
+        const { token, clinician, pendingChanges, serverValues } = session;
         await this.unloadSession('loading');
+        if (pendingChanges !== null) {
+            const retainedChanges = createRetainedChangesValue(this.options.platform.secureStorage, clinician.id);
+            await retainedChanges.write({ pendingChanges, serverValues });
+        }
         const scope = REMOVAL_SCOPES[reason];
         if (scope !== null) {
             await this.options.clinicianData.removeData(clinician.id, scope);
         }
-        await this.endedSessions.add({ clinicianId: clinician.id, token });
+        await this.endedSessions.add({ clinicianId: clinician.id, token, hasCopy: scope === null });
         await this.storedSession.remove();
         this.state.setState({ status: 'ready', lastEndReason: reason });
     }

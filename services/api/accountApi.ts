@@ -1,21 +1,24 @@
 // The endpoints of the signed-in clinician's account.
 
-import type { AxiosInstance } from 'axios';
+import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 
 import type { IClinician, IDeviceSession } from '@/domain/api/account';
 import { formatBearerHeader } from '@/services/api/httpClient';
 
 export type TAccountChanges = Partial<Pick<IClinician, 'displayName' | 'pinHash'>>;
 
-export async function fetchAccount(http: AxiosInstance): Promise<IClinician> {
-    const response = await http.get<IClinician>('/account');
+/** `token` replaces the current session's token for one request. */
+function buildTokenConfig(token: string | undefined): AxiosRequestConfig {
+    return token === undefined ? {} : { headers: { Authorization: formatBearerHeader(token) } };
+}
+
+export async function fetchAccount(http: AxiosInstance, token?: string): Promise<IClinician> {
+    const response = await http.get<IClinician>('/account', buildTokenConfig(token));
     return response.data;
 }
 
-/** `token` replaces the current session's token for this request. */
 export async function patchAccount(http: AxiosInstance, changes: TAccountChanges, token?: string): Promise<IClinician> {
-    const headers = token === undefined ? {} : { Authorization: formatBearerHeader(token) };
-    const response = await http.patch<IClinician>('/account', changes, { headers });
+    const response = await http.patch<IClinician>('/account', changes, buildTokenConfig(token));
     return response.data;
 }
 

@@ -3,6 +3,7 @@
 import { createScopedStorage } from '@/services/platform/scopedStorage';
 import type { IKeyValueStorage, IPlatform } from '@/services/platform/types';
 import type { IClinicianServices } from '@/services/session/clinicianServices';
+import { createRetainedChangesValue } from '@/services/session/retainedChanges';
 import type { IClinicianContext, TRemovalScope } from '@/services/session/types';
 
 export interface IClinicianData {
@@ -26,7 +27,7 @@ async function stopServices(services: IClinicianServices): Promise<void> {
 
 export function createClinicianData(options: IClinicianDataOptions): IClinicianData {
     const { platform, createClinicianServices, ...apiAccess } = options;
-    const { apiBaseUrl, clock, network, appState, createId, cipherKeys } = platform;
+    const { apiBaseUrl, clock, network, appState, createId, cipherKeys, secureStorage } = platform;
 
     function getStorage(clinicianId: string): IKeyValueStorage<Uint8Array> {
         return createScopedStorage(platform.storage, `clinician/${clinicianId}/`);
@@ -39,14 +40,18 @@ export function createClinicianData(options: IClinicianDataOptions): IClinicianD
         return createClinicianServices({ clinicianId, storage, cipher, ...device, ...apiAccess });
     }
 
-    async function hasData(clinicianId: string): Promise<boolean> {
+    async function hasStoredValues(clinicianId: string): Promise<boolean> {
         const keys = await getStorage(clinicianId).listKeys('');
         return keys.length > 0;
     }
 
     return {
         stopServices,
-        hasData,
+
+        async hasData(clinicianId) {
+            const retainedChanges = await createRetainedChangesValue(secureStorage, clinicianId).read();
+            return retainedChanges !== null || hasStoredValues(clinicianId);
+        },
         async startServices(clinicianId) {
             const services = await buildServices(clinicianId);
             try {
@@ -68,8 +73,9 @@ export function createClinicianData(options: IClinicianDataOptions): IClinicianD
             if (scope === 'all') {
                 const storage = getStorage(clinicianId);
                 await storage.removeMany(await storage.listKeys(''));
+                await createRetainedChangesValue(secureStorage, clinicianId).remove();
             }
-            if (!(await hasData(clinicianId))) {
+            if (!(await hasStoredValues(clinicianId))) {
                 await cipherKeys.removeKey(clinicianId);
             }
         },

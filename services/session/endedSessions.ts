@@ -1,18 +1,19 @@
 // The tokens of sessions that have ended on this device. A token is kept until the server has revoked it, and while
 // its clinician's queued edits are stored here, since only that token can detect the removal of the account.
 
-import type { AxiosInstance } from 'axios';
-
 import type { TAuthErrorCode } from '@/domain/api/errors';
 import { getAuthErrorCode } from '@/services/api/apiError';
-import { revokeToken } from '@/services/api/authApi';
 import type { ISecureStorage } from '@/services/platform/types';
 import { createSecureValue } from '@/services/session/secureValue';
 
 export interface IEndedSession {
     clinicianId: string;
     token: string;
+    /** The session ended for a reason that leaves the synced records on the device. */
+    hasCopy: boolean;
 }
+
+export type TTokenAnswer = TAuthErrorCode | 'accepted';
 
 export interface IEndedSessionList {
     list(): Promise<IEndedSession[]>;
@@ -46,12 +47,7 @@ export function createEndedSessionList(secureStorage: ISecureStorage): IEndedSes
     };
 }
 
-/** Resolves to `revoked`, to the code that the server refused `token` with, or to null when it gave no answer. */
-export async function tryRevokeToken(http: AxiosInstance, token: string): Promise<TAuthErrorCode | 'revoked' | null> {
-    try {
-        await revokeToken(http, token);
-        return 'revoked';
-    } catch (error) {
-        return getAuthErrorCode(error);
-    }
+/** Resolves to how the server treated the token of `request`, or to null when it gave no answer. */
+export function getTokenAnswer(request: Promise<unknown>): Promise<TTokenAnswer | null> {
+    return request.then(() => 'accepted', getAuthErrorCode);
 }

@@ -2,7 +2,7 @@
 
 import type { ISecureStorage } from '@/services/platform/types';
 
-interface ISecureValue<TValue> {
+export interface ISecureValue<TValue> {
     read(): Promise<TValue | null>;
     write(value: TValue): Promise<void>;
     remove(): Promise<void>;

@@ -1,6 +1,6 @@
 // The signed-in session as the device stores it, and what each way of ending it removes.
 
-import type { IClinician } from '@/domain/api/account';
+import type { IClinician, ISignInResponse } from '@/domain/api/account';
 import type { TAuthErrorCode } from '@/domain/api/errors';
 import type { TAccountChanges } from '@/services/api/accountApi';
 import type { TRemovalScope } from '@/services/session/types';
@@ -13,6 +13,8 @@ export interface ISession {
     clinician: IClinician;
     /** A name or PIN that was changed on this device and has not reached the server. */
     pendingChanges: TAccountChanges | null;
+    /** The name and PIN hash as last fetched. */
+    serverValues: Required<TAccountChanges>;
     /** Stored before any data is removed, so that the removal resumes after Patient mode or a crash. */
     endReason: TSessionEndReason | null;
 }
@@ -34,6 +36,14 @@ export function mergeEndReasons(current: TSessionEndReason | null, next: TSessio
     return current === null || getSize(next) > getSize(current) ? next : current;
 }
 
+function pickServerValues({ displayName, pinHash }: IClinician): ISession['serverValues'] {
+    return { displayName, pinHash };
+}
+
+export function createSession({ token, clinician }: ISignInResponse): ISession {
+    return { token, clinician, pendingChanges: null, serverValues: pickServerValues(clinician), endReason: null };
+}
+
 export function applyLocalChanges(session: ISession, changes: TAccountChanges): ISession {
     return {
         ...session,
@@ -49,7 +59,8 @@ export function applyServerAccount(
     sentChanges: TAccountChanges | null,
 ): ISession {
     const pendingChanges = session.pendingChanges === sentChanges ? null : session.pendingChanges;
-    return { ...session, clinician: { ...account, ...pendingChanges }, pendingChanges };
+    const clinician = { ...account, ...pendingChanges };
+    return { ...session, clinician, pendingChanges, serverValues: pickServerValues(account) };
 }
 
 export function isAccountSetUp({ displayName, pinHash }: IClinician): boolean {

@@ -48,6 +48,13 @@ function waitForSignIn(expectedReason) {
     return waitUntil(() => device.state.status === 'ready' && device.state.lastEndReason === expectedReason);
 }
 
+async function endSessionWithBare401() {
+    device.hasUnknownToken = true;
+    await reconnect();
+    await waitForSignIn('unauthorized');
+    device.hasUnknownToken = false;
+}
+
 function enterPatientMode() {
     return device.services.lockStore.enterPatientMode({ patientId: randomUUID(), visitId: randomUUID() });
 }
@@ -78,12 +85,36 @@ test('a restart with no network keeps the session, the records and the PIN', asy
 
 describe('a 401', () => {
     test('with the code unauthorized erases nothing', async () => {
-        device.hasUnknownToken = true;
-        await reconnect();
-        await waitForSignIn('unauthorized');
+        await endSessionWithBare401();
 
         assert.match(await device.readStoredText(), /"Synced"/);
         assert.match(await device.readStoredText(), /"Queued"/);
+    });
+
+    test('with the code unauthorized erases nothing later either, if the server accepts the token again', async () => {
+        await endSessionWithBare401();
+        await device.services.sessionStore.settleEndedSessions();
+        await device.services.sessionStore.settleEndedSessions();
+
+        assert.match(await device.readStoredText(), /"Synced"/);
+    });
+
+    test('with the code unauthorized leaves a copy that a sign-out from elsewhere removes', async () => {
+        await endSessionWithBare401();
+        await device.services.sessionStore.settleEndedSessions();
+        await revokeEverySession();
+        await device.services.sessionStore.settleEndedSessions();
+
+        assert.doesNotMatch(await device.readStoredText(), /"Synced"/);
+    });
+
+    test('with the code unauthorized leaves a token that the next sign-in revokes', async () => {
+        const { token } = device.state.session;
+        await endSessionWithBare401();
+        await device.signIn(email);
+        await device.services.sessionStore.settleEndedSessions();
+
+        assert.equal((await server.request('GET', '/account', { token })).status, 401);
     });
 
     test('with the code session_revoked removes the copy and keeps the queue', async () => {
@@ -203,6 +234,53 @@ describe('the name and PIN', () => {
         await waitUntil(() => otherDevice.state.session.clinician.displayName === 'Dr. Costa');
 
         assert.equal(await otherDevice.services.account.checkPin(NEW_PIN), 'accepted');
+    });
+
+    test('sync at the next sign-in when a 401 ends the session first', async () => {
+        await device.services.account.updateAccount({ displayName: 'Dr. Costa', pin: NEW_PIN });
+        await endSessionWithBare401();
+        await device.restart();
+        await device.signIn(email);
+        await device.services.account.syncAccount();
+
+        const otherDevice = await openDevice();
+        assert.equal(otherDevice.state.session.clinician.displayName, 'Dr. Costa');
+        assert.equal(await otherDevice.services.account.checkPin(NEW_PIN), 'accepted');
+    });
+
+    test('of an ended session give way, field by field, to a change made on another device', async () => {
+        await device.services.account.updateAccount({ displayName: 'Dr. Costa', pin: '9999' });
+        await endSessionWithBare401();
+        const otherDevice = await openDevice();
+        await otherDevice.services.account.updateAccount({ pin: NEW_PIN });
+        await otherDevice.services.account.syncAccount();
+
+        await device.signIn(email);
+
+        assert.equal(device.state.session.clinician.displayName, 'Dr. Costa');
+        assert.equal(await device.services.account.checkPin(NEW_PIN), 'accepted');
+    });
+
+    test('of an ended session do not reach the next clinician', async () => {
+        await device.services.account.updateAccount({ displayName: 'Dr. Costa' });
+        await endSessionWithBare401();
+
+        await device.signIn(`${randomUUID()}@clinic.example`);
+
+        assert.equal(device.state.session.clinician.displayName, '');
+    });
+
+    test('of an ended session leave the device when the account is removed', async () => {
+        await reconnect();
+        device.isOffline = true;
+        await device.services.account.updateAccount({ displayName: 'Dr. Costa' });
+        await device.services.sessionStore.endSession('signed_out');
+        await reconnect();
+        await device.services.sessionStore.settleEndedSessions();
+        await removeAccount();
+        await device.services.sessionStore.settleEndedSessions();
+
+        assert.doesNotMatch([...device.secureStorage.values.values()].join(), /Dr\. Costa/);
     });
 });
 
