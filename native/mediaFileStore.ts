@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import { ApiError, hasStatus } from '@/services/api/apiError';
+import { hasHtmlContent } from '@/services/api/httpClient';
 import { buildMediaRequest, fetchMediaList } from '@/services/api/mediaApi';
 import type { IDownloadRequest } from '@/services/files/types';
 import type { IMediaFileStore, ITransferOptions } from '@/services/media/types';
@@ -48,7 +49,7 @@ async function downloadToFile(
     if (!response) {
         throw new ApiError('cancelled');
     }
-    if (response.status !== 200) {
+    if (response.status !== 200 || hasHtmlContent(response.headers)) {
         throw new ApiError('refused', response.status);
     }
 }

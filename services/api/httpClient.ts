@@ -1,9 +1,15 @@
 // The app's one axios client: base URL, bearer header, timeout, typed errors and the report of a 401.
 
-import { type AxiosAdapter, type AxiosError, type AxiosInstance, create as createAxios } from 'axios';
+import {
+    type AxiosAdapter,
+    type AxiosError,
+    type AxiosInstance,
+    type AxiosResponse,
+    create as createAxios,
+} from 'axios';
 
 import type { TAuthErrorCode } from '@/domain/api/errors';
-import { getAuthErrorCode, toApiError } from '@/services/api/apiError';
+import { ApiError, getAuthErrorCode, toApiError } from '@/services/api/apiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -18,6 +24,20 @@ export interface IHttpClientOptions {
 
 export function formatBearerHeader(token: string): string {
     return `Bearer ${token}`;
+}
+
+/** The API never returns HTML. A captive portal or a proxy that does has not passed the request on. */
+export function hasHtmlContent(headers: object): boolean {
+    return Object.entries(headers).some(
+        ([name, value]) => name.toLowerCase() === 'content-type' && String(value).startsWith('text/html'),
+    );
+}
+
+function rejectHtmlResponse(response: AxiosResponse): AxiosResponse {
+    if (hasHtmlContent(response.headers)) {
+        throw new ApiError('offline');
+    }
+    return response;
 }
 
 /** A request that sets its own `Authorization` header keeps it, and `Authorization: false` sends none. */
@@ -37,7 +57,7 @@ export function createHttpClient({ baseUrl, adapter, getToken, onUnauthorized }:
         return config;
     });
 
-    http.interceptors.response.use(undefined, (error: AxiosError) => {
+    http.interceptors.response.use(rejectHtmlResponse, (error: AxiosError) => {
         const apiError = toApiError(error);
         const authErrorCode = getAuthErrorCode(apiError);
         if (authErrorCode !== null && hasCurrentToken(error)) {

@@ -10,7 +10,7 @@ export interface ISyncApi {
     pushEdits(request: IPushRequest, signal: AbortSignal): Promise<IPushResponse>;
 }
 
-/** A captive portal answers 200 with a page of its own, which means that the server was not reached. */
+/** A body without a stamp is not from the server, and must not reach the checkpoint. */
 function readBody<TBody extends { lastStamp: number }>({ data }: AxiosResponse<TBody | null>): TBody {
     if (typeof data?.lastStamp !== 'number') {
         throw new ApiError('offline');

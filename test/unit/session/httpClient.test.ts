@@ -42,6 +42,14 @@ test('a dropped connection is an offline error', async (context) => {
     await assert.rejects(http.get('/account'), { kind: 'offline', status: null });
 });
 
+test("a captive portal's page with status 200 is an offline error", async (context) => {
+    const { http } = await createClient(context, (_request, response) => {
+        response.writeHead(200, { 'Content-Type': 'text/html; charset=utf-8' }).end('<h1>Guest Wi-Fi</h1>');
+    });
+
+    await assert.rejects(http.get('/account'), { kind: 'offline' });
+});
+
 test('a missing response is a timeout error', async (context) => {
     const { http } = await createClient(context, () => {});
 
