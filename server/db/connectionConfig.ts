@@ -5,7 +5,7 @@ import { userInfo } from 'node:os';
 import type pg from 'pg';
 import { parseIntoClientConfig } from 'pg-connection-string';
 
-import { isLoopbackHost } from '@/server/loopback';
+import { isLoopbackHost } from '@/domain/loopback';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 

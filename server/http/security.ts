@@ -1,13 +1,16 @@
 // Security headers, the browser app's content policy, and the check that a proxy's client used TLS.
 
+import type { IncomingMessage } from 'node:http';
+
 import type { NextFunction, Request, RequestHandler, Response } from 'express';
 import helmet from 'helmet';
 
+import { isLoopbackHost } from '@/domain/loopback';
 import { HttpError } from '@/server/http/httpError';
-import { isLoopbackHost } from '@/server/loopback';
 
 const SELF = "'self'";
 const NONE = "'none'";
+const PLAIN_PROTOCOLS = ['http', 'ws'];
 
 /** The srcdoc iframes that show articles and printouts inherit this policy. */
 const CONTENT_POLICY = {
@@ -36,9 +39,14 @@ export function createSecurityHeaders(): RequestHandler {
     });
 }
 
-/** Refuses a request that a proxy reports having received over plain HTTP. */
+/** Tells whether a proxy reports having received the request without TLS, under a host other than loopback. */
+export function isForwardedWithoutTls({ headers }: IncomingMessage): boolean {
+    const hostname = String(headers['x-forwarded-host'] ?? headers.host).replace(/:\d+$/, '');
+    return PLAIN_PROTOCOLS.includes(String(headers['x-forwarded-proto'])) && !isLoopbackHost(hostname);
+}
+
 export function rejectForwardedPlainHttp(request: Request, _response: Response, next: NextFunction): void {
-    if (request.get('X-Forwarded-Proto') === 'http' && !isLoopbackHost(request.hostname ?? '')) {
+    if (isForwardedWithoutTls(request)) {
         throw new HttpError(403, 'tls_required', 'This server accepts only https requests.');
     }
     next();

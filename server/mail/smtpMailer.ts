@@ -2,7 +2,7 @@
 
 import { createTransport } from 'nodemailer';
 
-import { isLoopbackHost } from '@/server/loopback';
+import { isLoopbackHost } from '@/domain/loopback';
 import { RecipientRejectedError, type IMailer } from '@/server/mail/mailer';
 
 /** Short enough that the app receives the error before its own 15 s timeout. */

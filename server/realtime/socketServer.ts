@@ -8,6 +8,7 @@ import type { IServerEvents } from '@/domain/api/events';
 import { AuthError } from '@/server/auth/authError';
 import { createTokenAuthenticator } from '@/server/auth/sessions';
 import type { IServerDependencies } from '@/server/context';
+import { isForwardedWithoutTls } from '@/server/http/security';
 import { createClusterAdapter } from '@/server/realtime/clusterAdapter';
 
 /** A device sends nothing but its token. */
@@ -54,6 +55,8 @@ export async function startSocketServer(
         serveClient: false,
         cors: { origin: allowedOrigins },
         maxHttpBufferSize: MAX_MESSAGE_BYTES,
+        // A handshake does not pass through the Express app.
+        allowRequest: (request, callback) => callback(null, !isForwardedWithoutTls(request)),
     });
 
     async function admitSocket(socket: TSocket, next: (error?: ExtendedError) => void): Promise<void> {

@@ -101,4 +101,14 @@ describe('browser app', () => {
 
         assert.deepEqual([status, body.error.code], [403, 'tls_required']);
     });
+
+    for (const [protocol, expectedStatus] of Object.entries({ http: 403, ws: 403, https: 200 })) {
+        it(`answers ${expectedStatus} to a socket handshake that reached the proxy over ${protocol}`, async () => {
+            const headers = { 'X-Forwarded-Proto': protocol, 'X-Forwarded-Host': 'kenwell.clinic.example' };
+
+            const { status } = await server.request('GET', '/socket.io/?EIO=4&transport=polling', { headers });
+
+            assert.equal(status, expectedStatus);
+        });
+    }
 });
