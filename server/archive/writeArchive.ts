@@ -23,6 +23,8 @@ export async function writeArchive(
     const { rowCounts, mediaRows } = await database.withOwner(
         ownerId,
         async (transaction) => {
+            // The transaction waits for a slow client. It holds no row lock, and the response has its own timeout.
+            await transaction.$client.query('set local idle_in_transaction_session_timeout = 0');
             // A 4-digit PIN is easily recovered from its hash.
             const { pinHash, ...account } = await getClinician(transaction, ownerId);
             await addJsonEntry(zip, 'account.json', account);

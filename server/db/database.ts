@@ -9,6 +9,8 @@ import { buildConnectionConfig } from '@/server/db/connectionConfig';
 import { migrateDatabase } from '@/server/db/migrate';
 import { OWNER_SETTING } from '@/server/db/policies';
 
+/** Releases the row locks of an instance that froze, or lost its network, without closing its connections. */
+const IDLE_TRANSACTION_TIMEOUT = '10s';
 const MAX_CONNECTION_COUNT = 10;
 
 export type TTransaction = Omit<NodePgDatabase, 'transaction'> & { $client: pg.PoolClient };
@@ -41,9 +43,10 @@ function createPool(connection: pg.ClientConfig, queryRole: string, logger: Logg
             client.on('error', (error) => logger.warn({ err: error }, 'database connection lost'));
             await client.query(
                 `select set_config('role', $1, false),
-                    set_config('TimeZone', 'UTC', false),
+                    set_config('idle_in_transaction_session_timeout', $2, false),
+                        set_config('TimeZone', 'UTC', false),
                     set_config('DateStyle', 'ISO', false)`,
-                [queryRole],
+                [queryRole, IDLE_TRANSACTION_TIMEOUT],
             );
         },
     });

@@ -33,7 +33,7 @@ async function startServerProcess(context, port = 0) {
         await killProcess();
         await rm(directory, { recursive: true });
     });
-    return { port: await server.waitForPort(), killProcess };
+    return { port: await server.waitForPort(), killProcess, freezeProcess: () => server.sendSignal('SIGSTOP') };
 }
 
 async function setUpQueuedEdits(context, port?: number) {
@@ -46,7 +46,7 @@ async function setUpQueuedEdits(context, port?: number) {
 }
 
 /** Starts the engine, holds its push inside the transaction by locking a table, and calls `interrupt` meanwhile. */
-async function interruptPush(device, interrupt: (client: pg.Client) => Promise<unknown>) {
+async function holdPush(device, interrupt: (client: pg.Client) => unknown) {
     const client = new pg.Client(buildConnectionConfig(getServer().testDatabase.url));
     await client.connect();
     try {
@@ -59,10 +59,17 @@ async function interruptPush(device, interrupt: (client: pg.Client) => Promise<u
             return rowCount > 0;
         });
         await interrupt(client);
-        await waitUntil(() => device.engine.getStatus().failure !== null);
     } finally {
         await client.end();
     }
+}
+
+/** Returns the engine's status once `interrupt` has made the held push fail. */
+async function interruptPush(device, interrupt: (client: pg.Client) => Promise<unknown>) {
+    await holdPush(device, async (client) => {
+        await interrupt(client);
+        await waitUntil(() => device.engine.getStatus().failure !== null);
+    });
     const { failure, pendingEdits } = device.engine.getStatus();
     return { failure, pendingCount: pendingEdits.length };
 }
@@ -92,6 +99,17 @@ test('a second instance takes over the push of one that was killed before its co
     device.http.defaults.baseURL = getServer().url;
 
     await assertAppliedOnce(device, otherDevice);
+});
+
+test("an instance that freezes during a push does not keep the clinician's row locked", async (context) => {
+    const { port, freezeProcess } = await startServerProcess(context);
+    const { device, otherDevice } = await setUpQueuedEdits(context, port);
+    await holdPush(device, freezeProcess);
+    await otherDevice.createRecord('patients');
+
+    await otherDevice.engine.syncNow();
+
+    assert.equal(otherDevice.store.getQueuedEditCount(), 0);
 });
 
 test('a second instance does not repeat a push that one committed before it was killed', async (context) => {
