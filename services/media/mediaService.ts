@@ -55,6 +55,14 @@ export function createMediaService({ context, records, files }: IMediaServiceOpt
         return queue.listUploads().map(({ mediaUrl }) => mediaUrl);
     }
 
+    /** The server removes an uploaded file after 30 days, unless a record that refers to it has synced. */
+    function listUnsyncedResourceUrls(): string[] {
+        return records
+            .listRecords('resources', { includeDeleted: true })
+            .filter(({ id }) => records.getSyncState('resources', id).state !== 'synced')
+            .flatMap(listMediaUrls);
+    }
+
     /** An upload is queued before its file is written, so a crash between the two leaves an upload with no file. */
     async function loadState(): Promise<void> {
         await Promise.all([cache.loadIndex(), queue.loadUploads()]);
@@ -144,7 +152,8 @@ export function createMediaService({ context, records, files }: IMediaServiceOpt
             if (scope === 'all') {
                 await queue.removeUploads(listQueuedUrls());
             }
-            await removeDownloads();
+            const keptUrls = scope === 'all' ? [] : [...listQueuedUrls(), ...listUnsyncedResourceUrls()];
+            await cache.removeFiles(cache.listFilesExcept(keptUrls));
         },
 
         async addFile(file, kind) {

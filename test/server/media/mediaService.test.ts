@@ -169,6 +169,15 @@ describe('media service', () => {
         );
     });
 
+    it('keeps an uploaded file at sign-out while the edit that refers to it is queued', async (test) => {
+        const [device] = await openDevices(test);
+        const document = await device.addDocument();
+        await waitForUpload(device, document);
+        await device.signOut('synced');
+        await device.restart();
+        assert.equal(device.media.isStored(document.mediaUrl), true);
+    });
+
     it('removes waiting files too when the account is removed', async (test) => {
         const [device] = await openDevices(test);
         await addDocumentOffline(device);
