@@ -1,7 +1,7 @@
 // A picked file on a phone: the copy that the picker made in the app's cache directory.
 
 import type { DocumentPickerAsset } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import type { IPickedDocument } from '@/services/files/types';
 
@@ -21,4 +21,12 @@ export function createPickedFile({ name, uri, mimeType }: DocumentPickerAsset): 
             }
         },
     };
+}
+
+/** Deletes the unencrypted copies that were never released, as when the app was killed during an import. */
+export function removePickedFiles(): void {
+    const directory = new Directory(Paths.cache, 'DocumentPicker');
+    if (directory.exists) {
+        directory.delete();
+    }
 }

@@ -4,10 +4,18 @@ import type { DocumentPickerAsset } from 'expo-document-picker';
 
 import type { IPickedDocument } from '@/services/files/types';
 
+const objectUrls = new Set<string>();
+
+function releaseObjectUrl(objectUrl: string): void {
+    URL.revokeObjectURL(objectUrl);
+    objectUrls.delete(objectUrl);
+}
+
 export function createPickedFile({ name, uri, file }: DocumentPickerAsset): IPickedDocument {
     if (!file) {
         throw new Error('expo-document-picker returned an asset without "file".');
     }
+    objectUrls.add(uri);
     return {
         name,
         sizeBytes: file.size,
@@ -15,6 +23,11 @@ export function createPickedFile({ name, uri, file }: DocumentPickerAsset): IPic
         uri,
         blob: file,
         readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-        release: () => URL.revokeObjectURL(uri),
+        release: () => releaseObjectUrl(uri),
     };
+}
+
+/** Revokes the page's access to the picked files that were never released. */
+export function removePickedFiles(): void {
+    objectUrls.forEach(releaseObjectUrl);
 }

@@ -3,14 +3,26 @@
 import { removeSharedFiles } from '@/native/fileSharing';
 import { createMediaFileStore } from '@/native/mediaFileStore';
 import { requestPersistentStorage } from '@/native/persistentStorage';
+import { removePickedFiles } from '@/native/pickedFile';
 import { createChangeFeed as createSocketChangeFeed } from '@/services/api/changeFeed';
 import { createMediaService } from '@/services/media/mediaService';
 import type { IClinicianServices } from '@/services/session/clinicianServices';
 import { createQueryCacheStorage } from '@/services/session/queryCacheStorage';
 import { createRecordServices } from '@/services/session/recordServices';
 import type { IClinicianContext, IClinicianService } from '@/services/session/types';
+import { clearRecentPatient } from '@/stores/recentPatientStore';
 
-const sharedFileCleanup: IClinicianService = { start: removeSharedFiles, stop: removeSharedFiles };
+function removeTemporaryFiles(): void {
+    removeSharedFiles();
+    removePickedFiles();
+}
+
+/** Covers what lies outside the clinician's encrypted storage. */
+const unencryptedDataCleanup: IClinicianService = {
+    start: removeTemporaryFiles,
+    stop: removeTemporaryFiles,
+    removeLocalData: clearRecentPatient,
+};
 
 export async function createClinicianServices(
     context: IClinicianContext,
@@ -29,6 +41,6 @@ export async function createClinicianServices(
         syncEngine: records.syncEngine,
         media,
         queryCacheStorage,
-        lifecycles: [records, media, queryCacheStorage, sharedFileCleanup],
+        lifecycles: [records, media, queryCacheStorage, unencryptedDataCleanup],
     };
 }

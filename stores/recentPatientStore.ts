@@ -18,3 +18,7 @@ export const useRecentPatientStore = create<IRecentPatientState>()(
         { name: 'kenwell.recentPatient', storage: createJSONStorage(() => AsyncStorage) },
     ),
 );
+
+export function clearRecentPatient(): void {
+    useRecentPatientStore.setState({ patientId: null });
+}

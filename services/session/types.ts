@@ -13,7 +13,7 @@ export interface IClinicianService {
     /** Resolves once the service will send no further request and write nothing more. */
     stop(): Promise<void> | void;
     /** Called after `stop`, on a new instance that was never started. */
-    removeLocalData?(scope: TRemovalScope): Promise<void>;
+    removeLocalData?(scope: TRemovalScope): Promise<void> | void;
 }
 
 export interface IClinicianContext extends Pick<

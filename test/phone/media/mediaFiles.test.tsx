@@ -22,6 +22,7 @@ import { fillField, pressButton } from '@/test/phone/support/testPhone';
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('@/native/pickedFile', () => ({
     createPickedFile: ({ size, ...asset }) => ({ ...asset, sizeBytes: size, release() {} }),
+    removePickedFiles() {},
 }));
 
 const EXTERNAL_VIDEO = { ...VIDEO, mediaUrl: 'https://videos.example/inhaler.mp4' };

@@ -45,6 +45,14 @@ describe('import', () => {
         expect(readBytes).not.toHaveBeenCalled();
     });
 
+    test('a copy that an interrupted import left is deleted at the next start', async () => {
+        setPickedFile(new Uint8Array(12));
+
+        await launchSignedInApp();
+
+        expect(contentsByUri.has(PICKED_URI)).toBe(false);
+    });
+
     test('a workbook is imported offline, and its copy is deleted', async () => {
         const { phone } = await openScreen('/transfer/import');
         await phone.setOnline(false);
