@@ -6,14 +6,14 @@ import { listReferencedMediaUrls } from '@/domain/media/references';
 import type { IRecordReader } from '@/domain/records';
 import { ApiError, hasStatus } from '@/services/api/apiError';
 import { fetchMediaList, uploadMedia } from '@/services/api/mediaApi';
+import { getRetryDelayMs } from '@/services/api/retryDelay';
 import type { IMediaCache } from '@/services/media/mediaCache';
 import { type ITransfer, startTransfer } from '@/services/media/transfer';
 import type { IMediaFileStore, TUploadErrorCode } from '@/services/media/types';
 import type { IUploadQueue } from '@/services/media/uploadQueue';
 import type { IClinicianContext } from '@/services/session/types';
 
-const INITIAL_RETRY_DELAY_MS = 2_000;
-const MAX_RETRY_DELAY_MS = 5 * 60_000;
+const RETRY_DELAY_RANGE = { initialMs: 2_000, maxMs: 5 * 60_000 };
 
 interface IUploaderOptions {
     context: Pick<IClinicianContext, 'http' | 'network'>;
@@ -59,7 +59,7 @@ export function createUploader({ context, records, files, cache, queue }: IUploa
     let runningPass: Promise<void> | null = null;
     let isPassRequested = false;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
-    let retryDelayMs = INITIAL_RETRY_DELAY_MS;
+    let failureCount = 0;
 
     function listLocalMedia(): ILocalMedia[] {
         const queuedUrls = queue.listUploads().map(({ mediaUrl }) => mediaUrl);
@@ -125,23 +125,17 @@ export function createUploader({ context, records, files, cache, queue }: IUploa
         }
     }
 
-    function scheduleRetry(): void {
-        retryTimer = setTimeout(requestPass, retryDelayMs);
-        retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
-    }
-
     async function runPass(): Promise<void> {
         const hasFailed = await sendMissingFiles().then(
             () => queue.listUploads().some(({ status }) => status === 'waiting'),
             () => true,
         );
         runningPass = null;
+        failureCount = hasFailed ? failureCount + 1 : 0;
         if (isPassRequested) {
             requestPass();
         } else if (hasFailed) {
-            scheduleRetry();
-        } else {
-            retryDelayMs = INITIAL_RETRY_DELAY_MS;
+            retryTimer = setTimeout(requestPass, getRetryDelayMs(failureCount, RETRY_DELAY_RANGE));
         }
     }
 

@@ -15,12 +15,11 @@ interface IRecordServices extends IClinicianService {
 
 interface IRecordServicesOptions {
     createChangeFeed: (options: IChangeFeedOptions) => IChangeFeed;
-    onServerRestored?: () => void;
 }
 
 export async function createRecordServices(
     context: IClinicianContext,
-    { createChangeFeed, onServerRestored }: IRecordServicesOptions,
+    { createChangeFeed }: IRecordServicesOptions,
 ): Promise<IRecordServices> {
     const { clinicianId, storage, cipher, clock, createId, network, appState } = context;
     const store = await openLocalStore({ ownerId: clinicianId, storage, cipher, clock, createId });
@@ -31,7 +30,7 @@ export async function createRecordServices(
         onAccountChanged: context.refreshAccount,
     });
     const api = createSyncApi(context.http);
-    const syncEngine = createSyncEngine({ store, api, changeFeed, network, clock, onServerRestored });
+    const syncEngine = createSyncEngine({ store, api, changeFeed, network, clock });
     let unsubscribeFromAppState: TUnsubscribe | undefined;
 
     return {

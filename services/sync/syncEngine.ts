@@ -1,6 +1,7 @@
 // Decides when to sync, and runs one request at a time: pushes first, then pulls.
 
 import type { IChangeFeed } from '@/services/api/changeFeed';
+import { getRetryDelayMs } from '@/services/api/retryDelay';
 import type { ISyncApi } from '@/services/api/syncApi';
 import type { IClock, INetworkMonitor, TUnsubscribe } from '@/services/platform/types';
 import { Listeners } from '@/services/records/listeners';
@@ -13,8 +14,7 @@ import type { ISyncEngine, ISyncStatus } from '@/services/sync/types';
 
 export type { ISyncEngine };
 
-const MIN_RETRY_DELAY_MS = 1_000;
-const MAX_RETRY_DELAY_MS = 60_000;
+const RETRY_DELAY_RANGE = { initialMs: 1_000, maxMs: 60_000 };
 
 interface ISyncEngineOptions {
     store: ILocalStore;
@@ -22,14 +22,6 @@ interface ISyncEngineOptions {
     changeFeed: IChangeFeed;
     network: INetworkMonitor;
     clock: IClock;
-    /** Called when the server turns out to have been restored from a backup, and so may lack uploaded files. */
-    onServerRestored?: () => void;
-}
-
-/** Exponential back-off. The jitter keeps devices from retrying together after an outage. */
-function getRetryDelayMs(failureCount: number): number {
-    const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
-    return delayMs * (0.5 + Math.random() / 2);
 }
 
 class SyncEngine implements ISyncEngine {
@@ -179,7 +171,8 @@ class SyncEngine implements ISyncEngine {
         this.currentRun = null;
         this.failureCount = failure ? this.failureCount + 1 : 0;
         if (failure && failure !== 'unauthorized' && this.subscriptions) {
-            this.retryTimer = setTimeout(() => void this.syncNow(), getRetryDelayMs(this.failureCount));
+            const delayMs = getRetryDelayMs(this.failureCount, RETRY_DELAY_RANGE);
+            this.retryTimer = setTimeout(() => void this.syncNow(), delayMs);
         }
         this.updateStatus({ isSyncing: false, failure });
     }
@@ -195,7 +188,6 @@ class SyncEngine implements ISyncEngine {
                     throw error;
                 }
                 await inbox.recordServerRestore();
-                this.options.onServerRestored?.();
             }
         }
         if (!this.isSentLogPruned) {

@@ -14,6 +14,7 @@ import { createSyncApi } from '@/services/api/syncApi';
 import { Listeners } from '@/services/records/listeners';
 import { openLocalStore, type ILocalStore } from '@/services/records/localStore';
 import { createSyncEngine, type ISyncEngine } from '@/services/sync/syncEngine';
+import { isServerRestoredError } from '@/services/sync/syncFailure';
 import { createNodeCipher, FaultyStorage } from '@/test/support/faultyStorage';
 import { buildTestCreate, type TTestFields } from '@/test/support/recordBuilders';
 
@@ -59,6 +60,10 @@ export class SyncDevice {
         const { ownerId, baseUrl, adapter, changeFeed, createId = randomUUID } = this.options;
         const { storage, cipher, clock } = this;
         this.http = createHttpClient({ baseUrl, adapter, getToken: () => this.options.token, onUnauthorized() {} });
+        this.http.interceptors.response.use(undefined, (error) => {
+            this.restoreCount += isServerRestoredError(error) ? 1 : 0;
+            throw error;
+        });
         const api = createSyncApi(this.http);
         const intercept = (call) => (request, signal) => {
             this.requests.push(request);
@@ -73,7 +78,6 @@ export class SyncDevice {
             changeFeed: changeFeed ?? { subscribe: () => () => {} },
             network: { isOnline: () => true, subscribe: (listener) => this.networkListeners.subscribe(listener) },
             clock,
-            onServerRestored: () => (this.restoreCount += 1),
         });
         await this.store.waitUntilLoaded();
         return this;
