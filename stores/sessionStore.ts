@@ -224,13 +224,13 @@ export class SessionStore {
     private async closeSession(session: ISession, reason: TSessionEndReason): Promise<void> {
         const { token, clinician, pendingChanges, serverValues } = session;
         await this.unloadSession('loading');
-        if (pendingChanges !== null) {
-            const retainedChanges = createRetainedChangesValue(this.options.platform.secureStorage, clinician.id);
-            await retainedChanges.write({ pendingChanges, serverValues });
-        }
         const scope = REMOVAL_SCOPES[reason];
         if (scope !== null) {
             await this.options.clinicianData.removeData(clinician.id, scope);
+        }
+        if (pendingChanges !== null && scope !== 'all') {
+            const retainedChanges = createRetainedChangesValue(this.options.platform.secureStorage, clinician.id);
+            await retainedChanges.write({ pendingChanges, serverValues });
         }
         await this.endedSessions.add({ clinicianId: clinician.id, token, hasCopy: scope === null });
         await this.storedSession.remove();
