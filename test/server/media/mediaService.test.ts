@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
 import { ApiError } from '@/services/api/apiError';
+import { backUpAccount } from '@/test/server/sync/simulation/accountBackup';
 import { openMediaDevice } from '@/test/support/mediaDevice';
 import { createTestPdf } from '@/test/support/mediaFiles';
 import { createPickedDocument } from '@/test/support/memoryMediaFiles';
@@ -116,6 +117,20 @@ describe('media service', () => {
         await second.syncDevice.sync();
         await waitUntil(async () => (await listServerUrls(second)).length > 0);
         assert.deepEqual(await listServerUrls(second), [document.mediaUrl]);
+    });
+
+    it('uploads a file again when a sync finds that the server was restored from before it', async (test) => {
+        const [device] = await openDevices(test);
+        const { database, mediaStore } = getServer().context;
+        const { ownerId } = device.syncDevice.options;
+        const restoreAccount = await backUpAccount(database, ownerId);
+        const document = await addUploadedDocument(device);
+        await device.restart();
+        await restoreAccount();
+        await mediaStore.removeOwnerFiles(ownerId);
+        await device.syncDevice.sync();
+        await waitUntil(async () => (await listServerUrls(device)).length > 0);
+        assert.deepEqual(await listServerUrls(device), [document.mediaUrl]);
     });
 
     it('reports a file that another device has not uploaded as not arrived', async (test) => {
