@@ -9,8 +9,10 @@ import { ScoreBadge } from '@/components/activities/ScoreBadge';
 import { SyncStateIcon } from '@/components/sync/SyncStateIcon';
 import { Badge } from '@/components/ui/Badge';
 import { isAssignmentAvailable, isAssignmentOverdue } from '@/domain/assignments/status';
+import { findLiveResource } from '@/domain/resources/liveResource';
 import type { TRecord } from '@/domain/tables';
 import { useBestResult } from '@/hooks/activities/useBestResult';
+import { useStoreSnapshot } from '@/hooks/records/useStoreSnapshot';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useToday } from '@/hooks/ui/useNow';
 import type { TTone } from '@/styles/tones';
@@ -28,6 +30,8 @@ export function AssignmentBadges({ assignment }: { assignment: TAssignment }): R
     const { formatMonthDay } = useFormatters();
     const today = useToday();
     const bestResult = useBestResult(assignment.id);
+    // Another device can delete a resource before this device's assignment of it has synced.
+    const isResourceDeleted = useStoreSnapshot((store) => !findLiveResource(assignment.resourceId, store));
     const { status, availableFrom } = assignment;
     return (
         <View className="flex-row flex-wrap gap-2 pt-1">
@@ -37,6 +41,7 @@ export function AssignmentBadges({ assignment }: { assignment: TAssignment }): R
             {availableFrom !== null && !isAssignmentAvailable(assignment, today) && (
                 <Badge label={t('opensOn', { date: formatMonthDay(availableFrom) })} />
             )}
+            {isResourceDeleted && status !== 'completed' && <Badge tone="warning" label={t('resourceDeleted')} />}
             <SyncStateIcon table="assignments" id={assignment.id} hasLabel isHiddenWhenSynced />
         </View>
     );

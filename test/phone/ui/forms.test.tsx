@@ -67,6 +67,13 @@ test('a date from the system picker is saved as its local calendar date', async 
     expect(onSubmit).toHaveBeenCalledWith({ ...defaultValues, date: '2016-03-01' });
 });
 
+test('the calendar allows dates before 1970', async () => {
+    await renderSheet();
+    await pressButton('Open calendar');
+
+    expect(screen.UNSAFE_getByType(DateTimePicker).props.minimumDate.getFullYear()).toBe(1900);
+});
+
 test('a time from the system picker is saved as HH:mm', async () => {
     const { onSubmit } = await renderSheet();
     await pressButton(/^Time/);
