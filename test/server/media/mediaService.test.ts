@@ -125,7 +125,6 @@ describe('media service', () => {
         const { ownerId } = device.syncDevice.options;
         const restoreAccount = await backUpAccount(database, ownerId);
         const document = await addUploadedDocument(device);
-        await device.restart();
         await restoreAccount();
         await mediaStore.removeOwnerFiles(ownerId);
         await device.syncDevice.sync();
