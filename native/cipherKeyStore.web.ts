@@ -7,6 +7,8 @@ import type { ICipherKeyStore } from '@/services/platform/types';
 const ALGORITHM = 'AES-GCM';
 const IV_LENGTH = 12;
 
+const textEncoder = new TextEncoder();
+const textDecoder = new TextDecoder();
 const keyStore = createStore('kenwell-keys', 'keys');
 
 async function loadOrGenerateKey(keyId: string): Promise<CryptoKey> {
@@ -26,7 +28,7 @@ export const cipherKeyStore: ICipherKeyStore = {
         return {
             async encrypt(text) {
                 const iv = crypto.getRandomValues(new Uint8Array(IV_LENGTH));
-                const body = await crypto.subtle.encrypt({ name: ALGORITHM, iv }, key, new TextEncoder().encode(text));
+                const body = await crypto.subtle.encrypt({ name: ALGORITHM, iv }, key, textEncoder.encode(text));
                 const ciphertext = new Uint8Array(IV_LENGTH + body.byteLength);
                 ciphertext.set(iv);
                 ciphertext.set(new Uint8Array(body), IV_LENGTH);
@@ -34,8 +36,8 @@ export const cipherKeyStore: ICipherKeyStore = {
             },
             async decrypt(ciphertext) {
                 const iv = ciphertext.slice(0, IV_LENGTH);
-                const body = ciphertext.slice(IV_LENGTH);
-                return new TextDecoder().decode(await crypto.subtle.decrypt({ name: ALGORITHM, iv }, key, body));
+                const body = ciphertext.subarray(IV_LENGTH) as Uint8Array<ArrayBuffer>;
+                return textDecoder.decode(await crypto.subtle.decrypt({ name: ALGORITHM, iv }, key, body));
             },
         };
     },

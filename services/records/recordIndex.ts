@@ -5,9 +5,15 @@ import { getRootTable } from '@/domain/sync/tableGraph';
 import { isTableName, TABLE_NAMES, type TRecord, type TTableName, type TUntypedRecord } from '@/domain/tables';
 import type { IRecordScope, IStoreEvent } from '@/services/records/types';
 
-interface IRecordGroup {
+interface ITableEntry {
     version: number;
     records: Map<string, TUntypedRecord>;
+}
+
+/** The records of one table under one root. Most groups hold a few, for which an array is cheaper than a map. */
+interface IRecordGroup {
+    version: number;
+    records: TUntypedRecord[];
 }
 
 interface IRootEntry {
@@ -18,14 +24,14 @@ interface IRootEntry {
 /** Shared by all indexes, so that a value cached for one index never matches a version of another. */
 let latestVersion = 0;
 
-function createGroup(): IRecordGroup {
+function createTableEntry(): ITableEntry {
     return { version: 0, records: new Map() };
 }
 
 export class RecordIndex implements IRecordReader {
-    private readonly tables = Object.fromEntries(TABLE_NAMES.map((table) => [table, createGroup()])) as Record<
+    private readonly tables = Object.fromEntries(TABLE_NAMES.map((table) => [table, createTableEntry()])) as Record<
         TTableName,
-        IRecordGroup
+        ITableEntry
     >;
     private readonly roots = new Map<string, IRootEntry>();
     private event = { tables: new Set<TTableName>(), rootIds: new Set<string>() };
@@ -46,8 +52,8 @@ export class RecordIndex implements IRecordReader {
     }
 
     listByRoot<TName extends TTableName>(table: TName, rootId: string, options?: IListOptions): TRecord<TName>[] {
-        const records = [...(this.roots.get(rootId)?.groups[table]?.records.values() ?? [])];
-        return (options?.includeDeleted ? records : records.filter(({ deleted }) => !deleted)) as TRecord<TName>[];
+        const records = this.roots.get(rootId)?.groups[table]?.records ?? [];
+        return (options?.includeDeleted ? [...records] : records.filter(({ deleted }) => !deleted)) as TRecord<TName>[];
     }
 
     getRootVersion(rootId: string): number {
@@ -66,14 +72,20 @@ export class RecordIndex implements IRecordReader {
             this.removeRecord(table, record.id);
         }
         records.set(record.id, record);
-        this.markChanged(table, record.rootId).records.set(record.id, record);
+        const group = this.markChanged(table, record.rootId);
+        if (previousRecord?.rootId === record.rootId) {
+            group.records[group.records.indexOf(previousRecord)] = record;
+        } else {
+            group.records.push(record);
+        }
     }
 
     removeRecord(table: TTableName, id: string): void {
         const record = this.tables[table].records.get(id);
         if (record) {
             this.tables[table].records.delete(id);
-            this.markChanged(table, record.rootId).records.delete(id);
+            const group = this.markChanged(table, record.rootId);
+            group.records.splice(group.records.indexOf(record), 1);
         }
     }
 
@@ -84,7 +96,7 @@ export class RecordIndex implements IRecordReader {
             root = { version: 0, groups: {} };
             this.roots.set(rootId, root);
         }
-        const group = (root.groups[table] ??= createGroup());
+        const group = (root.groups[table] ??= { version: 0, records: [] });
         latestVersion += 1;
         group.version = latestVersion;
         root.version = latestVersion;
