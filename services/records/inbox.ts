@@ -31,7 +31,7 @@ export class Inbox {
         return { since, tier, lastSeen: lastSeenStamp };
     }
 
-    /** Shows the page's records at once. `storePages` stores them, so a root that spans pages is written once. */
+    /** Shows the page's records at once. `storePages` stores them, so a shard that spans pages is written once. */
     applyPage(tier: TStorageTier | undefined, page: IPullResponse): Promise<void> {
         const { core } = this;
         return core.runExclusive(async () => {

@@ -1,18 +1,22 @@
-// The device's copy of the server's records, stored under `<tier>/<root id>`.
+// The device's copy of the server's records, stored under `<tier>/<table>/<shard>`.
 // The index holds each of them directly, unless queued edits overlay it.
 
 import type { TRecordsByTable } from '@/domain/api/sync';
 import { RecordMap } from '@/domain/sync/recordMap';
-import { ERASABLE_TABLES, listDistinctKeys, listTablesOfTier, type IRecordKey } from '@/domain/sync/tableGraph';
+import { ERASABLE_TABLES, listDistinctKeys, type IRecordKey } from '@/domain/sync/tableGraph';
 import { getTable, isTableName, TABLE_NAMES, type TTableName, type TUntypedRecord } from '@/domain/tables';
 import type { TStorageTier } from '@/domain/tables/defineTable';
 import type { EditQueue } from '@/services/records/editQueue';
 import type { EncryptedValues } from '@/services/records/encryptedValues';
 import { overlayEdits } from '@/services/records/overlayEdits';
 import type { RecordIndex } from '@/services/records/recordIndex';
+import { getShard } from '@/services/records/storageFormat';
 import type { IQueuedEdit } from '@/services/records/types';
 
-const TABLES_BY_TIER = { summary: listTablesOfTier('summary'), bulk: listTablesOfTier('bulk') };
+function parseKey(key: string): { table: string; shard: number } {
+    const [, table, shard] = key.split('/');
+    return { table, shard: Number(shard) };
+}
 
 /** Lists the tables of `recordsByTable` that this version of the app knows. */
 export function listKnownTables(recordsByTable: TRecordsByTable): [TTableName, TUntypedRecord[]][] {
@@ -36,9 +40,10 @@ export class RecordCache {
     ) {}
 
     async loadTier(tier: TStorageTier): Promise<{ valueCount: number; unreadableCount: number }> {
-        const { entries, unreadableKeys } = await this.values.readByPrefix<TRecordsByTable>(`${tier}/`);
-        for (const [, recordsByTable] of entries) {
-            for (const [table, records] of listKnownTables(recordsByTable)) {
+        const { entries, unreadableKeys } = await this.values.readByPrefix<TUntypedRecord[]>(`${tier}/`);
+        for (const [key, records] of entries) {
+            const { table } = parseKey(key);
+            if (isTableName(table)) {
                 records.forEach((record) => this.setServerRecord(table, record));
             }
         }
@@ -90,25 +95,18 @@ export class RecordCache {
         }
     }
 
-    /** Stores every root that has changed. After a failure, the next call tries them again. */
+    /** Stores every shard that has changed. After a failure, the next call tries them again. */
     async flush(): Promise<void> {
-        const entries = [...this.dirtyKeys].map((key): [string, TRecordsByTable] => [key, this.buildValue(key)]);
-        const isEmpty = ([, value]: [string, TRecordsByTable]): boolean => Object.keys(value).length === 0;
-        await this.values.removeMany(entries.filter(isEmpty).map(([key]) => key));
-        await this.values.writeMany(entries.filter((entry) => !isEmpty(entry)));
+        const entries = [...this.dirtyKeys].map((key): [string, TUntypedRecord[]] => [key, this.listShardRecords(key)]);
+        await this.values.removeMany(entries.filter(([, records]) => records.length === 0).map(([key]) => key));
+        await this.values.writeMany(entries.filter(([, records]) => records.length > 0));
         this.dirtyKeys.clear();
     }
 
-    private buildValue(key: string): TRecordsByTable {
-        const [tier, rootId] = key.split('/') as [TStorageTier, string];
-        const value: TRecordsByTable = {};
-        for (const table of TABLES_BY_TIER[tier]) {
-            const records = this.listServerRecords(table, rootId);
-            if (records.length > 0) {
-                value[table] = records;
-            }
-        }
-        return value;
+    private listShardRecords(key: string): TUntypedRecord[] {
+        const { table, shard } = parseKey(key);
+        const rootIds = this.index.listRootIdsOfShard(shard);
+        return isTableName(table) ? rootIds.flatMap((rootId) => this.listServerRecords(table, rootId)) : [];
     }
 
     private listServerRecords(table: TTableName, rootId: string): TUntypedRecord[] {
@@ -120,7 +118,7 @@ export class RecordCache {
     }
 
     private markDirty(table: TTableName, rootId: string): void {
-        this.dirtyKeys.add(`${getTable(table).tier}/${rootId}`);
+        this.dirtyKeys.add(`${getTable(table).tier}/${table}/${getShard(rootId)}`);
     }
 
     private removeServerRecord(table: TTableName, record: TUntypedRecord): void {

@@ -3,6 +3,7 @@
 import type { IListOptions, IRecordReader } from '@/domain/records';
 import { getRootTable } from '@/domain/sync/tableGraph';
 import { isTableName, TABLE_NAMES, type TRecord, type TTableName, type TUntypedRecord } from '@/domain/tables';
+import { getShard, SHARD_COUNT } from '@/services/records/storageFormat';
 import type { IRecordScope, IStoreEvent } from '@/services/records/types';
 
 interface ITableEntry {
@@ -34,6 +35,7 @@ export class RecordIndex implements IRecordReader {
         ITableEntry
     >;
     private readonly roots = new Map<string, IRootEntry>();
+    private readonly rootIdsByShard = Array.from({ length: SHARD_COUNT }, (): string[] => []);
     private event = { tables: new Set<TTableName>(), rootIds: new Set<string>() };
 
     getRecord<TName extends TTableName>(table: TName, id: string): TRecord<TName> | undefined {
@@ -54,6 +56,10 @@ export class RecordIndex implements IRecordReader {
     listByRoot<TName extends TTableName>(table: TName, rootId: string, options?: IListOptions): TRecord<TName>[] {
         const records = this.roots.get(rootId)?.groups[table]?.records ?? [];
         return (options?.includeDeleted ? [...records] : records.filter(({ deleted }) => !deleted)) as TRecord<TName>[];
+    }
+
+    listRootIdsOfShard(shard: number): readonly string[] {
+        return this.rootIdsByShard[shard];
     }
 
     getRootVersion(rootId: string): number {
@@ -95,6 +101,7 @@ export class RecordIndex implements IRecordReader {
         if (!root) {
             root = { version: 0, groups: {} };
             this.roots.set(rootId, root);
+            this.rootIdsByShard[getShard(rootId)].push(rootId);
         }
         const group = (root.groups[table] ??= { version: 0, records: [] });
         latestVersion += 1;

@@ -11,6 +11,17 @@ export const CHECKPOINT_KEY = 'checkpoint';
 export const QUEUE_PREFIX = 'queue/';
 export const SENT_PREFIX = 'sent/';
 
+/**
+ * A table is stored as this many values. Each value costs a storage request and a cipher call, which dominate
+ * start-up and sync if every patient has their own. A synced edit rewrites one shard, after the save has finished.
+ */
+export const SHARD_COUNT = 64;
+
+/** Uses the last byte of `rootId`, which is evenly distributed in random, derived and time-ordered UUIDs. */
+export function getShard(rootId: string): number {
+    return Number.parseInt(rootId.slice(-2), 16) % SHARD_COUNT;
+}
+
 export class UnsupportedFormatError extends Error {
     override readonly name = 'UnsupportedFormatError';
 }

@@ -4,6 +4,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { MemoryApi } from '@/dev/memoryApi/memoryApi';
+import { getShard } from '@/services/records/storageFormat';
 import { buildTestCreate } from '@/test/support/recordBuilders';
 import { listKeyKinds, openMemoryDevice } from '@/test/unit/sync/memoryDevices';
 
@@ -28,7 +29,7 @@ test('a save writes one queue key, and its sync rewrites one record key', async 
 
     await device.sync();
     const recordKeys = device.storage.writtenKeys.filter((key) => /summary|bulk/.test(key));
-    assert.deepEqual(recordKeys, [`records/${device.options.ownerId}/summary/${patientId}`]);
+    assert.deepEqual(recordKeys, [`records/${device.options.ownerId}/summary/patients/${getShard(patientId)}`]);
 });
 
 test('no stored value holds patient data in the clear', async () => {
