@@ -32,7 +32,7 @@ const HISTORY_ACTIONS = {
 
 export type THistoryAction = keyof typeof HISTORY_ACTIONS;
 
-export interface IHistoryEventInput {
+interface IHistoryEventInput {
     patientId: string;
     sourceId: string;
     detail: NonNullable<THistoryFields['detail']> & { action: THistoryAction };

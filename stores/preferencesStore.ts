@@ -6,8 +6,8 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { TLanguage } from '@/domain/languages';
 
-export type TAppearance = 'system' | 'light' | 'dark';
-export type TLanguagePreference = 'system' | TLanguage;
+type TAppearance = 'system' | 'light' | 'dark';
+type TLanguagePreference = 'system' | TLanguage;
 
 interface IPreferencesState {
     appearance: TAppearance;

@@ -2,7 +2,7 @@
 
 import type { IInstrumentText } from '@/domain/instruments/instruments';
 
-export interface IQuestion {
+interface IQuestion {
     prompt: string;
     options: string[];
     isScored: boolean;

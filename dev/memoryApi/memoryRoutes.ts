@@ -16,8 +16,8 @@ export interface IMemoryRequest {
 }
 
 /** Keyed by method and path, such as `GET /account`. */
-export type TPublicRoutes = Record<string, (request: IMemoryRequest) => unknown>;
-export type TClinicianRoutes = Record<string, (request: IMemoryRequest, session: IMemorySession) => unknown>;
+type TPublicRoutes = Record<string, (request: IMemoryRequest) => unknown>;
+type TClinicianRoutes = Record<string, (request: IMemoryRequest, session: IMemorySession) => unknown>;
 
 function updateClinician(account: IMemoryAccount, changes: Partial<IClinician>): IClinician {
     account.clinician = { ...account.clinician, ...changes };

@@ -9,7 +9,7 @@ const MIN_SILVER_PCT = 70;
 
 export type TBadge = 'gold' | 'silver' | 'keep_going';
 
-export interface IQuizScore {
+interface IQuizScore {
     points: number;
     possiblePoints: number;
     scorePct: number;

@@ -46,7 +46,7 @@ export function isOutcomeDue({ status, startsAt }: TAppointment, now: Date): boo
     return status === 'scheduled' && now.getTime() - Date.parse(startsAt) >= OUTCOME_DELAY_MS;
 }
 
-export function isUpcoming(appointment: TAppointment, now: Date): boolean {
+function isUpcoming(appointment: TAppointment, now: Date): boolean {
     return appointment.status === 'scheduled' && getEndMs(appointment) > now.getTime();
 }
 

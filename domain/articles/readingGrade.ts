@@ -3,7 +3,7 @@
 import { syllable } from 'syllable';
 
 export const TARGET_READING_GRADE = 6;
-export const MAX_SENTENCE_WORD_COUNT = 20;
+const MAX_SENTENCE_WORD_COUNT = 20;
 
 const MIN_COMPLEX_SYLLABLE_COUNT = 3;
 
@@ -17,12 +17,12 @@ const BLOCK_BOUNDARY = /\n\s*\n|\|/;
 const SENTENCE_BOUNDARY = /(?<=[.!?]["'”’)]?)(?<!\b(?:Dr|Mr|Mrs|Ms)\.) (?![a-z])/;
 const WORD = /[\p{L}\p{N}]/u;
 
-export interface ISentence {
+interface ISentence {
     text: string;
     words: string[];
 }
 
-export interface IReadingGrade {
+interface IReadingGrade {
     grade: number;
     /** The sentences of more than MAX_SENTENCE_WORD_COUNT words, in the order of the text. */
     longSentences: ISentence[];

@@ -18,7 +18,7 @@ export interface IDisorderLink {
     disorderId: string;
 }
 
-export interface IAssignmentInput {
+interface IAssignmentInput {
     patientId: string;
     resourceId: string;
     dueDate: string | null;
@@ -32,13 +32,13 @@ function listMatchingAssignments(input: IAssignmentInput, records: IRecordReader
         .filter(({ resourceId, dueDate }) => resourceId === input.resourceId && dueDate === input.dueDate);
 }
 
-export function hasActiveDisorder({ patientId, disorderId }: IDisorderLink, records: IRecordReader): boolean {
+function hasActiveDisorder({ patientId, disorderId }: IDisorderLink, records: IRecordReader): boolean {
     return records
         .listByRoot('patientDisorders', patientId)
         .some((link) => link.disorderId === disorderId && link.status === 'active');
 }
 
-export function hasOpenAssignment(input: IAssignmentInput, records: IRecordReader): boolean {
+function hasOpenAssignment(input: IAssignmentInput, records: IRecordReader): boolean {
     return listMatchingAssignments(input, records).some(
         (assignment) => !assignment.deleted && isAssignmentActive(assignment),
     );

@@ -16,7 +16,7 @@ const COMPLETION_ACTIONS: Record<TResourceFormat, THistoryAction> = {
     article: 'document_completed',
 };
 
-export interface ICompletionInput {
+interface ICompletionInput {
     assignment: TRecord<'assignments'>;
     resource: TRecord<'resources'>;
     /** The result or assessment of this attempt. A video or document has none, and so has one history event. */

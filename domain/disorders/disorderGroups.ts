@@ -8,7 +8,7 @@ export type TDisorderGrouping = 'category' | 'symptom';
 
 type TGroupedDisorder = Pick<TDisorderText, 'name' | 'category' | 'symptomTags'> & { code: string | null };
 
-export interface IDisorderGroup<TDisorder> {
+interface IDisorderGroup<TDisorder> {
     /** Empty for the disorders that have no symptom tag. */
     label: string;
     disorders: TDisorder[];

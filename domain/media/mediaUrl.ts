@@ -26,7 +26,7 @@ const VIDEO_PAGE_HOSTS = [
     'youtube.com',
 ];
 
-export type TVideoUrlIssue = 'not_https' | 'web_page' | 'playlist';
+type TVideoUrlIssue = 'not_https' | 'web_page' | 'playlist';
 
 export function formatMediaUrl(mediaId: string): string {
     return `/media/${mediaId}`;

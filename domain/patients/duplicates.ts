@@ -4,7 +4,7 @@ import type { IRecordReader } from '@/domain/records';
 import { normalizeSearchText } from '@/domain/search';
 import type { TFields, TRecord } from '@/domain/tables';
 
-export type TPatientIdentity = Pick<TFields<'patients'>, 'firstName' | 'lastName' | 'dob'>;
+type TPatientIdentity = Pick<TFields<'patients'>, 'firstName' | 'lastName' | 'dob'>;
 
 /** Ignores case, accents, apostrophes, hyphens, full stops, word order, and how the words are split between the names. */
 export function getDuplicateKey({ firstName, lastName, dob }: TPatientIdentity): string {

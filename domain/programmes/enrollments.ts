@@ -10,7 +10,7 @@ import type { TRecord } from '@/domain/tables';
 
 export type TEnrollment = TRecord<'enrollments'>;
 
-export interface IEnrollmentProgress {
+interface IEnrollmentProgress {
     status: 'running' | 'finished' | 'stopped';
     completedCount: number;
     /** Includes the assignments that stopping withdrew, so that a stopped programme does not look finished. */

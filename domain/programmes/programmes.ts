@@ -16,7 +16,7 @@ export type TProgramme = TRecord<'programmes'>;
 
 export type TProgrammeItem = TProgramme['items'][number];
 
-export interface IScheduledResource {
+interface IScheduledResource {
     resourceId: string;
     availableFrom: string;
     dueDate: string;

@@ -4,7 +4,7 @@ import type { TVersionOrder } from '@/domain/sync/fieldVersions';
 import type { TUntypedFields } from '@/domain/tables';
 import { ASSIGNMENT_STATUSES } from '@/domain/tables/educationTables';
 
-export interface IPartitionedFields {
+interface IPartitionedFields {
     /** Merged by time. */
     contestedFields: TUntypedFields;
     /** Written whatever their time. */

@@ -19,7 +19,7 @@ export interface ILosingValue {
     fields: TUntypedFields;
 }
 
-export interface IMergeResult {
+interface IMergeResult {
     /** The values of the edit that become current. */
     winningFields: TUntypedFields;
     /** The values, of the edit or of the record, that lost a conflict and must be kept. */

@@ -24,7 +24,7 @@ export interface IPushWrites {
     stampRange: IStampRange;
 }
 
-export interface IPushOutcome {
+interface IPushOutcome {
     response: IPushResponse;
     /** Null when the push changes nothing. */
     writes: IPushWrites | null;

@@ -33,7 +33,7 @@ export interface ITableRules<TField extends string = string, TTable extends stri
     isAppendOnly: boolean;
 }
 
-export interface ITableDefinition<TShape extends z.ZodRawShape> extends ITableRules<keyof TShape & string> {
+interface ITableDefinition<TShape extends z.ZodRawShape> extends ITableRules<keyof TShape & string> {
     fields: TShape;
     /** Finds the first broken rule that spans fields or depends on the date. */
     findIssue?: (fields: z.output<z.ZodObject<TShape>>, context: IValidationContext) => IFieldIssue | null;

@@ -71,7 +71,7 @@ export type TUntypedFields = Record<string, unknown>;
 export type TUntypedRecord = IRecordMetadata & TUntypedFields;
 
 /** A table's description, for code that handles every table in the same way. */
-export interface IUntypedTable extends ITableRules<string, TTableName> {
+interface IUntypedTable extends ITableRules<string, TTableName> {
     fields: Record<string, z.ZodType>;
     findIssue?: (fields: TUntypedFields, context: IValidationContext) => IFieldIssue | null;
 }

@@ -5,7 +5,7 @@ import type { IRecordReader } from '@/domain/records';
 import { getResourceContent } from '@/domain/resources/content';
 import type { TRecord } from '@/domain/tables';
 
-export interface IMissedQuestion {
+interface IMissedQuestion {
     question: TRecord<'questions'>;
     /** The patients who have answered the question. */
     patientCount: number;

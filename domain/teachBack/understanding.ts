@@ -5,7 +5,7 @@ import type { IRecordReader } from '@/domain/records';
 import { getResourceFormat } from '@/domain/resources/format';
 import type { TRecord } from '@/domain/tables';
 
-export interface IDisorderScores {
+interface IDisorderScores {
     disorder: TRecord<'disorders'>;
     firstScorePct: number;
     bestScorePct: number;

@@ -10,7 +10,7 @@ import type { IOpenedMedia } from '@/services/media/types';
 const RETRY_DELAY_MS = 3_000;
 const TEMPORARY_REASONS: TUnavailableReason[] = ['offline', 'not_arrived', 'server_error', 'cancelled'];
 
-export type TOpenedMediaState =
+type TOpenedMediaState =
     { status: 'opening' } | { status: 'open'; uri: string } | { status: 'unavailable'; reason: TUnavailableReason };
 
 /** The calling component must be remounted when `mediaUrl` changes. */

@@ -22,7 +22,7 @@ export const RATE_LIMITS = {
 
 type TRateLimitName = keyof typeof RATE_LIMITS;
 
-export interface IRateLimiter {
+interface IRateLimiter {
     /** Counts `useCount` uses by `key`, by default one, and throws a 429 if they exceed the limit. */
     consume(key: string, useCount?: number): Promise<void>;
     /** Returns one use to `key`. */

@@ -26,7 +26,7 @@ const STOP_WORDS = new Set(
     ),
 );
 
-export interface IReferenceIndex {
+interface IReferenceIndex {
     /** Throws a 404 HttpError for an unknown code. */
     getInfo(code: string): IReferenceInfo;
     suggestCodes(name: string): IReferenceCode[];

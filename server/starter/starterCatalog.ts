@@ -5,7 +5,7 @@ import { listStarterResources } from '@/domain/starter/starterResources';
 import { HttpError } from '@/server/http/httpError';
 import { loadStarterTopics } from '@/server/starter/starterFiles';
 
-export interface IStarterCatalog {
+interface IStarterCatalog {
     summaries: IStarterTopicSummary[];
     videoSlugs: string[];
     /** Throws a 404 HttpError for an unknown slug. */

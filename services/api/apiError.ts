@@ -4,7 +4,7 @@ import { AxiosError } from 'axios';
 
 import type { IApiError, IApiErrorBody, TAuthErrorCode } from '@/domain/api/errors';
 
-export type TApiErrorKind =
+type TApiErrorKind =
     /** The server could not be reached. */
     | 'offline'
     /** No response arrived within the timeout. The server may have handled the request. */

@@ -13,7 +13,7 @@ import { ApiError, getAuthErrorCode, toApiError } from '@/services/api/apiError'
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
-export interface IHttpClientOptions {
+interface IHttpClientOptions {
     baseUrl: string;
     /** Replaces the platform's transport. */
     adapter?: AxiosAdapter;

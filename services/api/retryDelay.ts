@@ -1,6 +1,6 @@
 // Exponential back-off. The jitter keeps devices from retrying together after an outage.
 
-export interface IRetryDelayRange {
+interface IRetryDelayRange {
     initialMs: number;
     maxMs: number;
 }

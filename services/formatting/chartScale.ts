@@ -5,7 +5,7 @@ import dayjs from 'dayjs';
 const MAX_INTERVAL_COUNT = 6;
 const STEP_MULTIPLIERS = [1, 2, 5, 10];
 
-export interface IValueScale {
+interface IValueScale {
     min: number;
     max: number;
     ticks: number[];

@@ -1,6 +1,6 @@
 // Converts between a calendar date and the text that a person types for it, in a locale's day, month and year order.
 
-export type TDatePart = 'day' | 'month' | 'year';
+type TDatePart = 'day' | 'month' | 'year';
 
 export const DATE_SEPARATOR = '/';
 

@@ -29,7 +29,7 @@ interface ILocalMedia {
     fileName: string;
 }
 
-export interface IUploader {
+interface IUploader {
     /** Starts a pass now, or right after the one that is running. */
     requestPass: () => void;
     abortUpload(mediaUrl: string): void;

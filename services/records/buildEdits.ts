@@ -11,7 +11,7 @@ import { getTable, TABLE_NAMES, type TUntypedFields } from '@/domain/tables';
 import { idField } from '@/domain/validation/fields';
 import type { IQueuedEdit } from '@/services/records/types';
 
-export interface IEditContext extends IChangeContext {
+interface IEditContext extends IChangeContext {
     /** The origin of the first edit. */
     origin: IEditOrigin;
     erasedPatientIds: ReadonlySet<string>;

@@ -13,7 +13,7 @@ export class StorageError extends Error {
     override readonly name = 'StorageError';
 }
 
-export interface IReadResult<TValue> {
+interface IReadResult<TValue> {
     entries: [string, TValue][];
     unreadableKeys: string[];
 }

@@ -15,7 +15,7 @@ export interface IEndedSession {
 
 export type TTokenAnswer = TAuthErrorCode | 'accepted';
 
-export interface IEndedSessionList {
+interface IEndedSessionList {
     list(): Promise<IEndedSession[]>;
     add(endedSession: IEndedSession): Promise<void>;
     remove(token: string): Promise<void>;

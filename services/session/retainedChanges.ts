@@ -6,7 +6,7 @@ import type { ISecureStorage } from '@/services/platform/types';
 import { createSecureValue, type ISecureValue } from '@/services/session/secureValue';
 import { applyLocalChanges, createSession, type ISession } from '@/services/session/session';
 
-export type TRetainedChanges = Pick<ISession, 'pendingChanges' | 'serverValues'>;
+type TRetainedChanges = Pick<ISession, 'pendingChanges' | 'serverValues'>;
 
 export function createRetainedChangesValue(
     secureStorage: ISecureStorage,

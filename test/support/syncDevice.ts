@@ -31,7 +31,7 @@ interface IDeviceOptions {
 type TSyncRequest = Partial<IPushRequest & IPullQuery>;
 
 /** Sits between the engine and the server. It may change, delay or fail a request, or its response. */
-export type TInterceptor = (request: TSyncRequest, send: (request?: object) => Promise<any>) => Promise<any>;
+type TInterceptor = (request: TSyncRequest, send: (request?: object) => Promise<any>) => Promise<any>;
 
 export class SyncDevice {
     readonly storage = new FaultyStorage();

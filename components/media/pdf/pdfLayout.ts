@@ -23,17 +23,17 @@ export interface IPdfGeometry {
     contentBounds: IContentBounds;
 }
 
-export interface IViewportSize {
+interface IViewportSize {
     width: number;
     height: number;
 }
 
-export interface IPageBox {
+interface IPageBox {
     top: number;
     height: number;
 }
 
-export interface IPdfLayout {
+interface IPdfLayout {
     pageWidth: number;
     pages: IPageBox[];
     /** The offset that is just below the last page's content. */

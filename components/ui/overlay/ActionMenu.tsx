@@ -24,7 +24,7 @@ interface IActionMenuProps {
     actions: (IMenuAction | false)[];
 }
 
-export function ActionSheet({ title, actions, onClose }: IActionMenuProps & { onClose: () => void }): ReactNode {
+function ActionSheet({ title, actions, onClose }: IActionMenuProps & { onClose: () => void }): ReactNode {
     function runAction(action: IMenuAction): void {
         onClose();
         action.onPress();

@@ -15,7 +15,7 @@ import type {
 
 const SURNAME_FIRST_HEADER = /^apellido|last.{0,10}first/i;
 
-export interface IParseOptions {
+interface IParseOptions {
     mapping: TColumnMapping;
     today: string;
     /** The clinician's answers. Each applies only where its column does not settle the question. */

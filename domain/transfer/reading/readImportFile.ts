@@ -20,7 +20,7 @@ const OTHER_SIGNATURES = [
 ];
 const DECODE_STEP_BYTES = 65_536;
 
-export interface IImportSource {
+interface IImportSource {
     sizeBytes: number;
     /** Is not called for a file over the size limit. */
     readBytes(): Promise<Uint8Array>;

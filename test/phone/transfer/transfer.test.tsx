@@ -6,12 +6,12 @@ import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
 
 import { pickDocument } from '@/native/documentPicker';
+import { contentsByUri, File } from '@/test/phone/support/mocks/fileClasses';
 import { launchSignedInApp, pressButton } from '@/test/phone/support/testPhone';
-import { contentsByUri, File } from '@/test/phone/transfer/memoryFiles';
 import { buildWorkbook } from '@/test/support/workbooks';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-file-system', () => require('./memoryFiles'));
+jest.mock('expo-file-system', () => require('../support/mocks/fileClasses'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const PICKED_URI = 'file:///cache/DocumentPicker/copy';

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { DAY_MS, MINUTE_MS } from '@/test/support/server';
 import { USE_CASES } from '@/test/server/sync/simulation/useCases';
 
-export const DEVICE_COUNT = 3;
+const DEVICE_COUNT = 3;
 
 const CLOCK_OFFSETS_MS = [0, 0, MINUTE_MS, -MINUTE_MS, 3 * DAY_MS, -3 * DAY_MS, 365 * DAY_MS, -365 * DAY_MS];
 const NETWORK_FAULTS = ['lost', 'lost', 'late', 'unauthorized', 'overloaded'] as const;

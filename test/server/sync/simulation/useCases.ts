@@ -12,7 +12,7 @@ import { buildTestCreate } from '@/test/support/recordBuilders';
 /** The simulated proxy refuses a whole push that contains this text. */
 export const REFUSED_TEXT = 'REFUSED';
 
-export interface IUseCaseContext extends IChangeContext {
+interface IUseCaseContext extends IChangeContext {
     /** Picks the record. */
     choice: number;
     /** Picks what is done to it. */
