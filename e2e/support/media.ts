@@ -31,9 +31,9 @@ export function seedAssignedResources(seed: ClinicSeed, resourceFields: object[]
     return { patient, resources };
 }
 
-export async function pickPdf(page: Page, buffer: Buffer) {
+export async function pickPdf(page: Page, buffer: Buffer, buttonName = 'Choose a PDF') {
     const fileChooser = page.waitForEvent('filechooser');
-    await getButton(page, 'Choose a PDF').click();
+    await getButton(page, buttonName).click();
     await (await fileChooser).setFiles({ name: 'leaflet.pdf', mimeType: 'application/pdf', buffer });
 }
 
