@@ -2,8 +2,10 @@
 
 import dayjs from 'dayjs';
 
+import { HOUR_MS } from '@/domain/durations';
+
 const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
-const MAX_UTC_OFFSET_MS = 14 * 60 * 60 * 1000;
+const MAX_UTC_OFFSET_MS = 14 * HOUR_MS;
 
 /** Returns the calendar date of `instant` in the device's time zone. */
 export function toCalendarDate(instant: Date | string): string {

@@ -1,5 +1,7 @@
 // The rules of the PIN lockout and of the idle lock.
 
+import { MINUTE_MS } from '@/domain/durations';
+
 export const PIN_ATTEMPTS_PER_LOCKOUT = 5;
 export const LOCKOUT_SECONDS = 60;
 /** Outside Patient mode, this many wrong PINs in a row end the session. */
@@ -8,7 +10,6 @@ export const MAX_WRONG_PIN_COUNT = 15;
 export const IDLE_TIMEOUT_OPTIONS_MINUTES = [1, 5, 15, 30, 60] as const;
 export const DEFAULT_IDLE_TIMEOUT_MINUTES = 15;
 
-const MS_PER_MINUTE = 60_000;
 /** Automatic time synchronization can move a clock back by this much. */
 const CLOCK_CORRECTION_TOLERANCE_MS = 5_000;
 
@@ -30,7 +31,7 @@ export function hasIdleTimeoutElapsed(
     const wallElapsedMs = now.wallMs - lastActivity.wallMs;
     const monotonicElapsedMs = now.monotonicMs - lastActivity.monotonicMs;
     const hasClockMovedBack = wallElapsedMs < -CLOCK_CORRECTION_TOLERANCE_MS;
-    return hasClockMovedBack || Math.max(wallElapsedMs, monotonicElapsedMs) >= timeoutMinutes * MS_PER_MINUTE;
+    return hasClockMovedBack || Math.max(wallElapsedMs, monotonicElapsedMs) >= timeoutMinutes * MINUTE_MS;
 }
 
 export function countAttemptsBeforeLockout(wrongPinCount: number): number {

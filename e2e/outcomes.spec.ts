@@ -1,4 +1,5 @@
 import { addAppointment, addAssessment, addQuizAttempt, addTreatmentPlan } from '@/dev/seed/careRecords';
+import { DAY_MS } from '@/domain/durations';
 import { CLINIC_SETTINGS_ID } from '@/domain/tables/accountTables';
 import { expect, test } from '@/e2e/support/fixtures';
 import { goOffline, goOnline } from '@/e2e/support/network';
@@ -146,7 +147,7 @@ test('the progress report of a very full record fits one page, and keeps markup 
             const disorder = seed.addDisorder({ name });
             seed.assignDisorder(patient, disorder);
             addQuizAttempt(seed, seed.assignResource(patient, seed.addQuiz(disorder, { title: name })), 4);
-            seed.now = new Date(Date.now() - index * 7 * 86_400_000);
+            seed.now = new Date(Date.now() - index * 7 * DAY_MS);
             ['PHQ-9', 'GAD-7', name].forEach((title) => addAssessment(seed, patient, { title, score: 4 + index * 2 }));
         }
     });

@@ -1,9 +1,8 @@
 import { addAppointment, addAssessment, addQuizAttempt } from '@/dev/seed/careRecords';
 import { toCalendarDate } from '@/domain/dates';
+import { DAY_MS } from '@/domain/durations';
 import { expect, test } from '@/e2e/support/fixtures';
 import { chooseMenuAction, getSection, openProfile, saveSheet } from '@/e2e/support/profile';
-
-const DAY_MS = 86_400_000;
 
 test('a weekly series warns of an overlap, and keeps its time after the clocks change', async ({
     clinician,

@@ -2,7 +2,9 @@
 
 import { Workbox } from 'workbox-window';
 
-const UPDATE_CHECK_INTERVAL_MS = 60 * 60 * 1000;
+import { HOUR_MS } from '@/domain/durations';
+
+const UPDATE_CHECK_INTERVAL_MS = HOUR_MS;
 
 /** `applyUpdate` activates the downloaded version and reloads the page. */
 type TUpdateListener = (applyUpdate: () => void) => void;

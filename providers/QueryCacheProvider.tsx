@@ -5,6 +5,7 @@ import { type Query, QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { DAY_MS } from '@/domain/durations';
 import type { IQueryCacheStorage } from '@/services/session/queryCacheStorage';
 
 interface IQueryCacheProviderProps {
@@ -13,7 +14,7 @@ interface IQueryCacheProviderProps {
     children: ReactNode;
 }
 
-const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1_000;
+const MAX_CACHE_AGE_MS = 30 * DAY_MS;
 
 /** A query opts in with `meta: { isPersisted: true }`. Only responses that can be fetched again may do so. */
 function shouldDehydrateQuery(query: Query): boolean {

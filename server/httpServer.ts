@@ -5,13 +5,14 @@ import http from 'node:http';
 import https from 'node:https';
 import type { AddressInfo } from 'node:net';
 
+import { HOUR_MS } from '@/domain/durations';
 import { createApp, type IAppConfig } from '@/server/app';
 import type { IServerContext, IServerDependencies } from '@/server/context';
 import { startSocketServer } from '@/server/realtime/socketServer';
 
 const SERVER_OPTIONS: http.ServerOptions = {
     // Long enough to upload the largest video at 0.5 Mbit/s.
-    requestTimeout: 60 * 60_000,
+    requestTimeout: HOUR_MS,
     // Longer than the 60 s for which proxies commonly reuse an idle connection.
     keepAliveTimeout: 65_000,
 };

@@ -4,6 +4,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
+import { SECOND_MS } from '@/domain/durations';
 import {
     DEFAULT_IDLE_TIMEOUT_MINUTES,
     hasIdleTimeoutElapsed,
@@ -37,7 +38,6 @@ interface IStoredLock {
     lastActivity: IClockReading;
 }
 
-const MS_PER_SECOND = 1_000;
 const AFTER_CORRECT_PIN = { isIdleLocked: false, wrongPinCount: 0, lockoutSecondsLeft: 0 };
 /** Locked, so that a session whose stored lock is missing asks for the PIN. */
 const INITIAL_STATE: ILockState = {
@@ -183,18 +183,18 @@ export class LockStore {
     /** Counts on the monotonic clock and stores the seconds left, so time passes only while the app runs. */
     private restartCountdown(): void {
         clearInterval(this.countdownTimer);
-        const durationMs = this.state.getState().lockoutSecondsLeft * MS_PER_SECOND;
+        const durationMs = this.state.getState().lockoutSecondsLeft * SECOND_MS;
         if (durationMs === 0) {
             return;
         }
         const deadlineMs = this.clock.getMonotonicMs() + durationMs;
         this.countdownTimer = setInterval(() => {
             const remainingMs = Math.max(0, deadlineMs - this.clock.getMonotonicMs());
-            this.state.setState({ lockoutSecondsLeft: Math.ceil(remainingMs / MS_PER_SECOND) });
+            this.state.setState({ lockoutSecondsLeft: Math.ceil(remainingMs / SECOND_MS) });
             this.runInOrder(() => this.write()).catch(ignoreWriteError);
             if (remainingMs === 0) {
                 clearInterval(this.countdownTimer);
             }
-        }, MS_PER_SECOND);
+        }, SECOND_MS);
     }
 }

@@ -9,10 +9,10 @@ import { DEMO_PATIENTS, type IDemoPatient } from '@/dev/demo/demoPatients';
 import { addAppointment, addAssessment, addQuizAttempt, addTreatmentPlan } from '@/dev/seed/careRecords';
 import { ClinicSeed } from '@/dev/seed/clinicSeed';
 import { addDays, toCalendarDate } from '@/domain/dates';
+import { DAYS_PER_WEEK } from '@/domain/durations';
 import { buildUpdate } from '@/domain/records';
 import type { TRecord } from '@/domain/tables';
 
-const DAYS_PER_WEEK = 7;
 const PLAN_REVIEW_DAY = 21;
 const VISIT_TIME = '10:00';
 

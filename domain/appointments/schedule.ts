@@ -3,12 +3,12 @@
 import dayjs from 'dayjs';
 
 import { addDays } from '@/domain/dates';
+import { DAY_MS, MINUTE_MS } from '@/domain/durations';
 import type { IRecordReader } from '@/domain/records';
 import { compareAscending, compareDescending } from '@/domain/sorting';
 import type { TRecord } from '@/domain/tables';
 
-const MINUTE_MS = 60_000;
-const OUTCOME_DELAY_MS = 24 * 60 * MINUTE_MS;
+const OUTCOME_DELAY_MS = DAY_MS;
 
 type TAppointment = TRecord<'appointments'>;
 

@@ -1,11 +1,10 @@
 // The rows that one push reads and changes, held in memory so that the merge itself does no I/O.
 
+import { MICROSECONDS_PER_MILLISECOND } from '@/domain/durations';
 import type { IFieldVersion } from '@/domain/sync/fieldVersions';
 import { RecordMap } from '@/domain/sync/recordMap';
 import { ERASABLE_TABLES, type IRecordKey } from '@/domain/sync/tableGraph';
 import { TABLE_NAMES, type TTableName, type TUntypedRecord } from '@/domain/tables';
-
-const MICROSECONDS_PER_MILLISECOND = 1_000;
 
 export interface ISyncedRow {
     table: TTableName;

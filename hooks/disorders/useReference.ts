@@ -4,12 +4,13 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { useDebounce } from 'use-debounce';
 
 import type { IReferenceCode, IReferenceInfo } from '@/domain/api/reference';
+import { DAY_MS } from '@/domain/durations';
 import { nameField } from '@/domain/validation/fields';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
 import { fetchCodeSuggestions, fetchReferenceInfo } from '@/services/api/referenceApi';
 
-const STALE_TIME_MS = 24 * 60 * 60 * 1_000;
+const STALE_TIME_MS = DAY_MS;
 const SUGGESTION_DEBOUNCE_MS = 250;
 
 export function useReferenceInfo(code: string): UseQueryResult<IReferenceInfo | null> {

@@ -2,10 +2,9 @@
 
 import { useTranslation } from 'react-i18next';
 
+import { DAYS_PER_WEEK } from '@/domain/durations';
 import { countScheduledAssignments, getLastDueDay, type TProgramme } from '@/domain/programmes/programmes';
 import { useLiveItems } from '@/hooks/programmes/useProgrammes';
-
-const DAYS_PER_WEEK = 7;
 
 export function useProgrammeSizeText(programme: TProgramme): string {
     const { t } = useTranslation('programmes');

@@ -4,8 +4,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { AppState, type NativeEventSubscription } from 'react-native';
 
 import { toCalendarDate } from '@/domain/dates';
-
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '@/domain/durations';
 
 const listeners = new Set<() => void>();
 let timer: ReturnType<typeof setTimeout> | undefined;

@@ -1,6 +1,7 @@
 // Sends the upload queue to the server, one file at a time. Each pass first compares this device's files with the
 // server's list, which skips a file whose response was lost and queues one that a restored server no longer has.
 
+import { MINUTE_MS } from '@/domain/durations';
 import { parseMediaId } from '@/domain/media/mediaUrl';
 import { listReferencedMediaUrls } from '@/domain/media/references';
 import type { IRecordReader } from '@/domain/records';
@@ -13,7 +14,7 @@ import type { IMediaFileStore, TUploadErrorCode } from '@/services/media/types';
 import type { IUploadQueue } from '@/services/media/uploadQueue';
 import type { IClinicianContext } from '@/services/session/types';
 
-const RETRY_DELAY_RANGE = { initialMs: 2_000, maxMs: 5 * 60_000 };
+const RETRY_DELAY_RANGE = { initialMs: 2_000, maxMs: 5 * MINUTE_MS };
 
 interface IUploaderOptions {
     context: Pick<IClinicianContext, 'http' | 'network'>;

@@ -1,11 +1,12 @@
 // The edits that the server accepted in the last 30 days, kept so that they can be replayed to a restored server.
 // Each push is stored under `sent/<stamp>/<id>`. A stamp is a server time, so the device's clock expires nothing.
 
+import { DAY_MS, MICROSECONDS_PER_MILLISECOND } from '@/domain/durations';
 import type { EncryptedValues } from '@/services/records/encryptedValues';
 import { SENT_PREFIX } from '@/services/records/storageFormat';
 import type { IQueuedEdit } from '@/services/records/types';
 
-const RETENTION_MICROSECONDS = 30 * 24 * 60 * 60 * 1_000_000;
+const RETENTION_MICROSECONDS = 30 * DAY_MS * MICROSECONDS_PER_MILLISECOND;
 
 function parseStamp(key: string): number {
     return Number(key.slice(SENT_PREFIX.length).split('/')[0]);

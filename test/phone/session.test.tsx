@@ -3,9 +3,8 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { AppState, BackHandler, DeviceEventEmitter } from 'react-native';
 
+import { MINUTE_MS } from '@/domain/durations';
 import { enterPin, fillField, launchSignedInApp, pressButton, TestPhone } from '@/test/phone/support/testPhone';
-
-const MINUTE_MS = 60_000;
 
 async function launchInPatientMode() {
     const { phone, clinician } = await launchSignedInApp();

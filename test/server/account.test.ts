@@ -3,7 +3,8 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 
-import { DAY_MS, startTestServer, type TTestServer } from '@/test/support/server';
+import { DAY_MS } from '@/domain/durations';
+import { startTestServer, type TTestServer } from '@/test/support/server';
 import { waitForSocketEvent } from '@/test/support/serverClient';
 
 describe('account', () => {

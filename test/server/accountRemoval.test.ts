@@ -6,9 +6,10 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
 
+import { DAY_MS, MINUTE_MS } from '@/domain/durations';
 import { removeDueAccounts } from '@/server/account/accountRemoval';
 import { updateClinician } from '@/server/account/clinicians';
-import { DAY_MS, MINUTE_MS, startTestServer, type TTestServer } from '@/test/support/server';
+import { startTestServer, type TTestServer } from '@/test/support/server';
 import { fillOwnedTables, listOwnedTables, listTablesContaining } from '@/test/support/serverRows';
 import { waitUntil } from '@/test/support/waitUntil';
 

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, afterEach, before, beforeEach, describe, test } from 'node:test';
 
+import { DAY_MS } from '@/domain/durations';
 import { removeDueAccounts } from '@/server/account/accountRemoval';
 import { startTestServer } from '@/test/support/server';
 import { SessionDevice } from '@/test/support/sessionDevice';
@@ -10,7 +11,6 @@ import { waitUntil } from '@/test/support/waitUntil';
 
 const PIN = '2468';
 const NEW_PIN = '1357';
-const FIFTEEN_DAYS_MS = 15 * 24 * 60 * 60 * 1_000;
 
 const openDevices = [];
 let server, email, device;
@@ -35,7 +35,7 @@ async function revokeEverySession() {
 
 async function removeAccount() {
     await revokeEverySession();
-    server.clock.advanceTime(FIFTEEN_DAYS_MS);
+    server.clock.advanceTime(15 * DAY_MS);
     await removeDueAccounts(server.context);
 }
 

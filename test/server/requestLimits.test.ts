@@ -6,10 +6,11 @@ import http from 'node:http';
 import { after, before, describe, it } from 'node:test';
 import { gzipSync } from 'node:zlib';
 
+import { MINUTE_MS } from '@/domain/durations';
 import { MAX_PUSH_BYTES } from '@/domain/limits';
 import { RATE_LIMITS } from '@/server/http/rateLimiter';
 import { deleteExpiredRows } from '@/server/jobs/expiredRows';
-import { createUniqueEmail, MINUTE_MS, startTestServer, type TTestServer } from '@/test/support/server';
+import { createUniqueEmail, startTestServer, type TTestServer } from '@/test/support/server';
 
 describe('request limits', () => {
     let server: TTestServer;

@@ -8,11 +8,12 @@ import { after, before, describe, it } from 'node:test';
 
 import { unzipSync } from 'fflate';
 
+import { DAY_MS } from '@/domain/durations';
 import { removeDueAccounts } from '@/server/account/accountRemoval';
 import { createApp } from '@/server/app';
 import { SESSION_IDLE_DAYS } from '@/server/auth/sessions';
 import { createTestPdf, createUploadForm } from '@/test/support/mediaFiles';
-import { DAY_MS, startTestServer, type TTestServer } from '@/test/support/server';
+import { startTestServer, type TTestServer } from '@/test/support/server';
 import { connectSocket, type ITestResponse } from '@/test/support/serverClient';
 import { fillOwnedTables, listOwnedTables, SAMPLE_TEXT } from '@/test/support/serverRows';
 

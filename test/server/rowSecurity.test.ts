@@ -5,9 +5,10 @@ import { after, before, describe, it } from 'node:test';
 
 import { sql } from 'drizzle-orm';
 
+import { DAY_MS } from '@/domain/durations';
 import { TABLE_NAMES } from '@/domain/tables';
 import { removeDueAccounts } from '@/server/account/accountRemoval';
-import { DAY_MS, startTestServer, type TTestServer } from '@/test/support/server';
+import { startTestServer, type TTestServer } from '@/test/support/server';
 import {
     createEmptyDatabase,
     createUniqueName,

@@ -3,8 +3,9 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 
+import { DAY_MS } from '@/domain/durations';
 import { SESSION_IDLE_DAYS } from '@/server/auth/sessions';
-import { DAY_MS, startTestServer, type TTestServer } from '@/test/support/server';
+import { startTestServer, type TTestServer } from '@/test/support/server';
 import { waitForSocketEvent } from '@/test/support/serverClient';
 
 describe('sessions', () => {

@@ -3,8 +3,9 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 
+import { MINUTE_MS } from '@/domain/durations';
 import { createSmtpMailer } from '@/server/mail/smtpMailer';
-import { createUniqueEmail, MINUTE_MS, startTestServer, type TTestServer } from '@/test/support/server';
+import { createUniqueEmail, startTestServer, type TTestServer } from '@/test/support/server';
 import { listTablesContaining } from '@/test/support/serverRows';
 import { startSmtpServer, UNKNOWN_MAILBOX, type TSmtpServer } from '@/test/support/serverSmtp';
 

@@ -10,6 +10,7 @@ import {
 } from '@/domain/activities/quizAttempt';
 import { buildResultCorrection } from '@/domain/activities/results';
 import { getProgressState } from '@/domain/assignments/progress';
+import { MINUTE_MS } from '@/domain/durations';
 import { buildUpdate } from '@/domain/records';
 import { getResourceContent } from '@/domain/resources/content';
 import type { TRecord, TTableName } from '@/domain/tables';
@@ -26,8 +27,6 @@ export const WRONG = 1;
 export const ALL_CORRECT = [CORRECT, CORRECT, CORRECT, CORRECT];
 export const LAST_WRONG = [CORRECT, CORRECT, CORRECT, WRONG];
 export const ALL_WRONG = [WRONG, WRONG, WRONG, WRONG];
-
-const MINUTE_MS = 60_000;
 
 export class QuizScenario {
     readonly records = new MemoryRecords();

@@ -17,9 +17,6 @@ import { createMediaStore } from '@/server/media/mediaStore';
 import { connectSocket, sendRequest, type IRequestOptions } from '@/test/support/serverClient';
 import { createTestDatabase, type ITestDatabase } from '@/test/support/serverDatabase';
 
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
-
 const MEDIA_QUOTA_BYTES = 1024 ** 3;
 
 interface ITestServerOptions {

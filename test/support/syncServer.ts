@@ -4,6 +4,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before } from 'node:test';
 
+import { HOUR_MS } from '@/domain/durations';
 import type { TTableName } from '@/domain/tables';
 import { SAMPLE_FIELDS } from '@/test/support/recordBuilders';
 import { createUniqueEmail, startTestServer, type TTestServer, type TTestSession } from '@/test/support/server';
@@ -15,7 +16,7 @@ export function formatInstant(offsetMs = 0) {
 
 /** The record was created an hour ago, so that a test can date its edits after that. */
 export function buildCreateEdit(table: TTableName, fields = {}, overrides = {}) {
-    const edit = { editId: randomUUID(), table, id: randomUUID(), updatedAt: formatInstant(-3_600_000), base: null };
+    const edit = { editId: randomUUID(), table, id: randomUUID(), updatedAt: formatInstant(-HOUR_MS), base: null };
     return { ...edit, fields: { ...SAMPLE_FIELDS[table], ...fields }, ...overrides };
 }
 

@@ -5,10 +5,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { describe, it } from 'node:test';
 
+import { MINUTE_MS } from '@/domain/durations';
 import { removeAbandonedUploads } from '@/server/media/sweepMedia';
 import { createTestPdf, createUploadForm, padFile } from '@/test/support/mediaFiles';
 import { listStoredFileNames, startPartialUpload } from '@/test/support/mediaServer';
-import { MINUTE_MS, startTestServer } from '@/test/support/server';
+import { startTestServer } from '@/test/support/server';
 import { prepareEnvironment, spawnServer } from '@/test/support/serverProcess';
 import { waitUntil } from '@/test/support/waitUntil';
 

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
+import { DAY_MS } from '@/domain/durations';
 import { media } from '@/server/db/schema/mediaSchema';
 import { sweepMedia, UNREFERENCED_RETENTION_DAYS } from '@/server/media/sweepMedia';
 import { createTestPdf, createUploadForm } from '@/test/support/mediaFiles';
-import { DAY_MS } from '@/test/support/server';
 import { openDevice, setUpSyncServer } from '@/test/support/syncServer';
 
 describe('sweepMedia', () => {

@@ -3,9 +3,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { DAY_MS } from '@/domain/durations';
 import { createChangeFeed } from '@/services/api/changeFeed';
 import { buildTestCreate } from '@/test/support/recordBuilders';
-import { createUniqueEmail, DAY_MS } from '@/test/support/server';
+import { createUniqueEmail } from '@/test/support/server';
 import { setUpSyncServer } from '@/test/support/syncServer';
 import { waitUntil } from '@/test/support/waitUntil';
 

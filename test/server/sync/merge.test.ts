@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { DAY_MS, MINUTE_MS } from '@/test/support/server';
+import { DAY_MS, MINUTE_MS } from '@/domain/durations';
 import { buildUpdateEdit, formatInstant, setUpSyncServer } from '@/test/support/syncServer';
 
 const { createClients } = setUpSyncServer();

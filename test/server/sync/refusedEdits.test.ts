@@ -3,9 +3,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { DAY_MS } from '@/domain/durations';
 import { ApiError } from '@/services/api/apiError';
 import { buildTestCreate } from '@/test/support/recordBuilders';
-import { DAY_MS } from '@/test/support/server';
 import { formatInstant, setUpSyncServer } from '@/test/support/syncServer';
 
 const { openDevices } = setUpSyncServer();

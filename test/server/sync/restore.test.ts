@@ -4,8 +4,9 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { test } from 'node:test';
 
+import { DAY_MS } from '@/domain/durations';
 import { removeDueAccounts } from '@/server/account/accountRemoval';
-import { createUniqueEmail, DAY_MS, startTestServer } from '@/test/support/server';
+import { createUniqueEmail, startTestServer } from '@/test/support/server';
 import { createEmptyDatabase } from '@/test/support/serverDatabase';
 import { listTablesContaining } from '@/test/support/serverRows';
 import { createContractClient, setUpSyncServer } from '@/test/support/syncServer';

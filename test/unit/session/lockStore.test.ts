@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { afterEach, beforeEach, describe, mock, test } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
 
+import { MINUTE_MS } from '@/domain/durations';
 import { hashPin } from '@/domain/pin';
 import { LockStore } from '@/stores/lockStore';
 import { createMemorySecureStorage } from '@/test/support/memorySecureStorage';
 
 const PIN = '2468';
 const PATIENT_MODE = { patientId: 'patient-1', visitId: 'visit-1' };
-const MINUTE_MS = 60_000;
 
 let secureStorage, wallMs, monotonicMs, lockStore, pinHash;
 

@@ -3,11 +3,12 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 
+import { DAY_MS } from '@/domain/durations';
 import { buildPointOutcome } from '@/domain/teachBack/pointChanges';
 import { listOpenPoints, needsTeachingAgain } from '@/domain/teachBack/points';
 import { ALL_CORRECT, ALL_WRONG, CORRECT, LAST_WRONG, QuizScenario, WRONG } from '@/test/support/quizScenario';
 
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+const YEAR_MS = 365 * DAY_MS;
 
 let scenario: QuizScenario;
 

@@ -2,6 +2,7 @@
 
 import assert from 'node:assert/strict';
 
+import { DAY_MS } from '@/domain/durations';
 import { deriveId } from '@/domain/ids';
 import { buildUpdate, type IChange } from '@/domain/records';
 import { ApiError } from '@/services/api/apiError';
@@ -11,7 +12,7 @@ import { assertDeviceAgrees, assertInvariants } from '@/test/server/sync/simulat
 import { SaveHistory } from '@/test/server/sync/simulation/saveHistory';
 import { SteppedSync } from '@/test/server/sync/simulation/steppedSync';
 import * as useCases from '@/test/server/sync/simulation/useCases';
-import { createUniqueEmail, DAY_MS, type TTestServer, type TTestSession } from '@/test/support/server';
+import { createUniqueEmail, type TTestServer, type TTestSession } from '@/test/support/server';
 import { SyncDevice } from '@/test/support/syncDevice';
 import { createContractClient } from '@/test/support/syncServer';
 

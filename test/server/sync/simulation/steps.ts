@@ -2,7 +2,7 @@
 
 import fc from 'fast-check';
 
-import { DAY_MS, MINUTE_MS } from '@/test/support/server';
+import { DAY_MS, MINUTE_MS } from '@/domain/durations';
 import { USE_CASES } from '@/test/server/sync/simulation/useCases';
 
 const DEVICE_COUNT = 3;
