@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import { SetupError } from '@/dev/setupError';
 
-const OPTIONS = ['--lan', '--reset'];
+const COMMAND_LINE_OPTIONS = ['--lan', '--reset'];
 
 export interface IDevSettings {
     /** The PostgreSQL server and login. The app's data is in `databaseName`, whichever database this URL names. */
@@ -43,9 +43,9 @@ function findLanAddress(): string {
 }
 
 export function readDevSettings(options: string[], environment: Record<string, string | undefined>): IDevSettings {
-    const unknownOption = options.find((option) => !OPTIONS.includes(option));
+    const unknownOption = options.find((option) => !COMMAND_LINE_OPTIONS.includes(option));
     if (unknownOption !== undefined) {
-        throw new SetupError(`Unknown option ${unknownOption}. The options are ${OPTIONS.join(' and ')}.`);
+        throw new SetupError(`Unknown option ${unknownOption}. The options are ${COMMAND_LINE_OPTIONS.join(' and ')}.`);
     }
     const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
     const result = environmentSchema.safeParse(Object.fromEntries(nonEmptyEntries));

@@ -8,7 +8,7 @@ export const PIN_LENGTH = 4;
 
 /** Hermes has no JIT compiler, so this count is bounded by the time that a phone takes to check a PIN. */
 const ITERATION_COUNT = 4_000;
-const PIN_HASH_FORMAT = /^pbkdf2-sha256\$([1-9]\d{0,5})\$([^$]+)\$[0-9a-f]{64}$/;
+const PIN_HASH_PATTERN = /^pbkdf2-sha256\$([1-9]\d{0,5})\$([^$]+)\$[0-9a-f]{64}$/;
 
 /** `salt` is a new random string without `$`, such as a UUID. */
 export async function hashPin(pin: string, salt: string, iterationCount = ITERATION_COUNT): Promise<string> {
@@ -18,7 +18,7 @@ export async function hashPin(pin: string, salt: string, iterationCount = ITERAT
 
 /** No PIN matches a malformed `pinHash`. */
 export async function verifyPin(pin: string, pinHash: string): Promise<boolean> {
-    const match = PIN_HASH_FORMAT.exec(pinHash);
+    const match = PIN_HASH_PATTERN.exec(pinHash);
     if (match === null) {
         return false;
     }

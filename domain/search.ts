@@ -1,21 +1,21 @@
 // Text matching that ignores case, accents, apostrophes and word order.
 
-const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
-const APOSTROPHES = /['’‘ʼʻ`´]/g;
-const SEPARATORS = /[\s,;/()‐–—-]+/g;
+const COMBINING_ACCENTS_PATTERN = /[\u0300-\u036f]/g;
+const APOSTROPHES_PATTERN = /['’‘ʼʻ`´]/g;
+const SEPARATORS_PATTERN = /[\s,;/()‐–—-]+/g;
 
 /** Letters whose mark is part of the glyph, so Unicode decomposition leaves them unchanged. */
 const BASE_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe' };
-const UNDECOMPOSABLE_LETTERS = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
+const UNDECOMPOSABLE_LETTERS_PATTERN = new RegExp(`[${Object.keys(BASE_LETTERS).join('')}]`, 'g');
 
 export function normalizeSearchText(text: string): string {
     return text
-        .replace(APOSTROPHES, '')
+        .replace(APOSTROPHES_PATTERN, '')
         .normalize('NFKD')
         .toLowerCase()
-        .replace(COMBINING_ACCENTS, '')
-        .replace(UNDECOMPOSABLE_LETTERS, (letter) => BASE_LETTERS[letter])
-        .replace(SEPARATORS, ' ')
+        .replace(COMBINING_ACCENTS_PATTERN, '')
+        .replace(UNDECOMPOSABLE_LETTERS_PATTERN, (letter) => BASE_LETTERS[letter])
+        .replace(SEPARATORS_PATTERN, ' ')
         .trim();
 }
 

@@ -9,13 +9,13 @@ import { expect, test } from '@/e2e/support/fixtures';
 import { submitSignIn } from '@/e2e/support/signIn';
 import {
     closeSheet,
-    enterTourPatientMode,
+    enterDemoPatientMode,
     openScreen,
     openSheet,
-    seedRouteTour,
+    seedRouteCatalog,
     waitForScreen,
-} from '@/e2e/support/tour';
-import type { ITourScreen } from '@/test/support/routeTour';
+} from '@/e2e/support/screens';
+import type { IRouteEntry } from '@/test/support/routeCatalog';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -56,9 +56,9 @@ async function expectNoViolations(page: Page, screenName: string) {
     expect.soft(failures, screenName).toEqual([]);
 }
 
-async function checkScreens(page: Page, screensByName: Record<string, ITourScreen>) {
-    for (const [screenName, tourScreen] of Object.entries(screensByName)) {
-        await openScreen(page, tourScreen);
+async function checkScreens(page: Page, screensByName: Record<string, IRouteEntry>) {
+    for (const [screenName, routeEntry] of Object.entries(screensByName)) {
+        await openScreen(page, routeEntry);
         await expectNoViolations(page, screenName);
         for (const buttonName of SHEET_BUTTONS_BY_SCREEN[screenName] ?? []) {
             await openSheet(page, buttonName);
@@ -74,20 +74,20 @@ for (const displayOptions of DISPLAY_OPTIONS) {
 
         test('no screen violates WCAG 2.2 AA', async ({ page, server, clinician, openDevice }) => {
             test.slow();
-            const tour = await seedRouteTour(clinician.http);
+            const routeCatalog = await seedRouteCatalog(clinician.http);
 
             const newAccountPage = await openDevice();
-            await newAccountPage.goto(tour.publicScreens.signIn.url);
-            await waitForScreen(newAccountPage, tour.publicScreens.signIn);
+            await newAccountPage.goto(routeCatalog.publicScreens.signIn.url);
+            await waitForScreen(newAccountPage, routeCatalog.publicScreens.signIn);
             await expectNoViolations(newAccountPage, 'signIn');
             await submitSignIn(newAccountPage, server, `${randomUUID()}@clinic.example`);
-            await waitForScreen(newAccountPage, tour.publicScreens.welcome);
+            await waitForScreen(newAccountPage, routeCatalog.publicScreens.welcome);
             await expectNoViolations(newAccountPage, 'welcome');
 
             await clinician.signIn(page);
-            await checkScreens(page, tour.clinicianScreens);
-            await enterTourPatientMode(page, tour);
-            await checkScreens(page, tour.patientModeScreens);
+            await checkScreens(page, routeCatalog.clinicianScreens);
+            await enterDemoPatientMode(page, routeCatalog);
+            await checkScreens(page, routeCatalog.patientModeScreens);
         });
     });
 }

@@ -100,9 +100,9 @@ test('acceptance 6: five wrong PINs lock the exit for 60 s, and no other patient
 
     await getButton(page, 'Exit Patient mode').click();
     const pinField = page.getByRole('textbox', { name: 'Enter your PIN' });
-    for (const remainingTries of ['4 tries', '3 tries', '2 tries', '1 try']) {
+    for (const remainingAttempts of ['4 tries', '3 tries', '2 tries', '1 try']) {
         await pinField.fill('0000');
-        await expect(page.getByText(`Wrong PIN. ${remainingTries} left.`)).toBeVisible();
+        await expect(page.getByText(`Wrong PIN. ${remainingAttempts} left.`)).toBeVisible();
     }
     await pinField.fill('0000');
     await expect(page.getByRole('timer')).toContainText(/Locked\. Try again in (60|5\d) s\./);

@@ -6,6 +6,6 @@ import { useServices } from '@/hooks/useServices';
 
 export function useIsOnline(): boolean {
     const { network } = useServices();
-    const subscribe = useCallback((listener: () => void) => network.subscribe(listener), [network]);
-    return useSyncExternalStore(subscribe, () => network.isOnline());
+    const subscribeToNetwork = useCallback((listener: () => void) => network.subscribe(listener), [network]);
+    return useSyncExternalStore(subscribeToNetwork, () => network.isOnline());
 }

@@ -4,10 +4,10 @@ import { deleteItemAsync, getItemAsync, setItemAsync, WHEN_UNLOCKED_THIS_DEVICE_
 
 import type { ISecureStorage } from '@/services/platform/types';
 
-const OPTIONS = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+const KEYCHAIN_OPTIONS = { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY };
 
 export const secureStorage: ISecureStorage = {
-    getItem: (key) => getItemAsync(key, OPTIONS),
-    setItem: (key, value) => setItemAsync(key, value, OPTIONS),
-    removeItem: (key) => deleteItemAsync(key, OPTIONS),
+    getItem: (key) => getItemAsync(key, KEYCHAIN_OPTIONS),
+    setItem: (key, value) => setItemAsync(key, value, KEYCHAIN_OPTIONS),
+    removeItem: (key) => deleteItemAsync(key, KEYCHAIN_OPTIONS),
 };

@@ -45,7 +45,7 @@ export async function startHttpServer(dependencies: IServerDependencies, config:
     server.setTimeout(INACTIVITY_TIMEOUT_MS);
     socketServer.attach(server);
 
-    async function close(): Promise<void> {
+    async function closeServer(): Promise<void> {
         // A keep-alive connection stays open after its last response unless it is closed here.
         const idleCheckTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
         const shutdownTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
@@ -57,8 +57,8 @@ export async function startHttpServer(dependencies: IServerDependencies, config:
     try {
         await once(server.listen(config.port, config.host), 'listening');
     } catch (error) {
-        await close();
+        await closeServer();
         throw error;
     }
-    return { port: (server.address() as AddressInfo).port, context, close };
+    return { port: (server.address() as AddressInfo).port, context, close: closeServer };
 }

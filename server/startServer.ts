@@ -45,7 +45,7 @@ export async function startServer({ config, mailer, logger }: IStartOptions): Pr
     let httpServer: IRunningServer | undefined;
     let scheduler: IScheduler | undefined;
 
-    async function close(): Promise<void> {
+    async function closeServer(): Promise<void> {
         await Promise.all([httpServer?.close(), scheduler?.stop()]);
         await database.close();
     }
@@ -56,9 +56,9 @@ export async function startServer({ config, mailer, logger }: IStartOptions): Pr
             config,
         );
         scheduler = await startScheduler(httpServer.context, SCHEDULED_JOBS);
-        return { ...httpServer, close };
+        return { ...httpServer, close: closeServer };
     } catch (error) {
-        await close();
+        await closeServer();
         throw error;
     }
 }

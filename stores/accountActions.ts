@@ -28,7 +28,7 @@ export interface IAccountActions {
     checkPin: (pin: string) => Promise<TPinResult>;
     /** Takes effect on this device at once, with or without a network. */
     updateAccount: (update: IAccountUpdate) => Promise<void>;
-    /** Sets a new PIN on the proof of a fresh sign-in code, with the effect of a correct PIN. */
+    /** Sets a new PIN after verifying a new sign-in code, with the effect of a correct PIN. */
     resetPin: (request: { code: string; pin: string }) => Promise<void>;
     requestDeletion: () => Promise<void>;
     cancelDeletion: () => Promise<void>;
@@ -79,15 +79,15 @@ export function createAccountActions(options: IAccountActionsOptions): IAccountA
         void syncAccount();
     }
 
-    /** Uses the proof's own token, since the session's token may already have been refused in Patient mode. */
-    async function replacePin(proof: ISignInResponse, pin: string): Promise<void> {
-        if (proof.clinician.id !== getSession().clinician.id) {
+    /** Uses `reauthentication.token`, since the session's token may already have been refused in Patient mode. */
+    async function replacePin(reauthentication: ISignInResponse, pin: string): Promise<void> {
+        if (reauthentication.clinician.id !== getSession().clinician.id) {
             // The address signed in to a new account, so the account on this device has been removed.
             await sessionStore.endSession('account_removed');
             return;
         }
         const changes = { pinHash: await hashPin(pin, platform.createId()) };
-        await patchAccount(http, changes, proof.token);
+        await patchAccount(http, changes, reauthentication.token);
         await saveChanges(changes);
     }
 
@@ -112,12 +112,12 @@ export function createAccountActions(options: IAccountActionsOptions): IAccountA
             if (lockStore.state.getState().lockoutSecondsLeft > 0) {
                 throw new Error('resetPin is not allowed while lockoutSecondsLeft is above 0.');
             }
-            const proof = await exchangeSignInCode(http, { email: getSession().clinician.authUserId, code });
+            const reauthentication = await exchangeSignInCode(http, { email: getSession().clinician.authUserId, code });
             try {
-                await replacePin(proof, pin);
+                await replacePin(reauthentication, pin);
             } finally {
                 // If this fails, the token is stored nowhere and expires unused.
-                revokeToken(http, proof.token).catch(() => undefined);
+                revokeToken(http, reauthentication.token).catch(() => undefined);
             }
             await lockStore.acceptIdentity();
         },

@@ -81,7 +81,7 @@ export class SessionStore {
         await this.start();
     }
 
-    /** Stops all use of storage and forgets what was read from it, for another instance to take over. */
+    /** Stops all use of storage and discards what was read from it, for another instance to take over. */
     stop(): Promise<void> {
         return this.runInOrder(async () => {
             this.hasInstanceLock = false;
@@ -136,20 +136,20 @@ export class SessionStore {
         await this.runTransition(() => this.closeSessionIfEnded());
     }
 
-    /** Revokes the tokens of ended sessions, and removes whatever local data the server's answers call for. */
-    async settleEndedSessions(): Promise<void> {
+    /** Revokes the tokens of ended sessions, and removes the local data that each response requires. */
+    async cleanUpEndedSessions(): Promise<void> {
         for (const endedSession of await this.endedSessions.list()) {
             const { clinicianId, token, hasCopy } = endedSession;
-            // Revoking would turn the next answer into `session_revoked`, and so let a bare 401 remove the copy.
+            // Revoking would turn the next answer into `session_revoked`, and so let `unauthorized` remove the copy.
             const sendRequest = hasCopy && !this.isSignedIn(clinicianId) ? fetchAccount : revokeToken;
             const answer = await getTokenAnswer(sendRequest(this.options.http, token));
             if (answer !== null) {
-                await this.runInOrder(() => this.settleEndedSession(endedSession, answer));
+                await this.runInOrder(() => this.cleanUpEndedSession(endedSession, answer));
             }
         }
     }
 
-    private async settleEndedSession({ clinicianId, token }: IEndedSession, answer: TTokenAnswer): Promise<void> {
+    private async cleanUpEndedSession({ clinicianId, token }: IEndedSession, answer: TTokenAnswer): Promise<void> {
         if (this.state.getState().status !== 'ready') {
             return;
         }

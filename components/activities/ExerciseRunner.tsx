@@ -1,4 +1,4 @@
-// Runs an exercise: a checklist that completes when every step is ticked.
+// Runs an exercise: a checklist that completes when every step is checked.
 
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
@@ -23,7 +23,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 interface IStepCardProps {
     stepNumber: number;
     text: string;
-    isTicked: boolean;
+    isChecked: boolean;
     isDisabled: boolean;
     onPress: () => void;
 }
@@ -34,25 +34,25 @@ const getStepStyles = tv({
         box: 'size-8 items-center justify-center rounded-lg border-2',
     },
     variants: {
-        isTicked: {
+        isChecked: {
             true: { card: 'border-success bg-success-soft', box: 'border-success bg-success' },
             false: { card: 'border-border bg-surface hover:border-field-border', box: 'border-field-border' },
         },
     },
 });
 
-function StepCard({ stepNumber, text, isTicked, isDisabled, onPress }: IStepCardProps): ReactNode {
+function StepCard({ stepNumber, text, isChecked, isDisabled, onPress }: IStepCardProps): ReactNode {
     const { t } = useTranslation('activities');
-    const styles = getStepStyles({ isTicked });
+    const styles = getStepStyles({ isChecked });
     return (
         <Checkable
             role="checkbox"
-            isChecked={isTicked}
+            isChecked={isChecked}
             disabled={isDisabled}
             onPress={onPress}
             className={styles.card()}
         >
-            <View className={styles.box()}>{isTicked && <Icon icon={Check} color="surface" size={22} />}</View>
+            <View className={styles.box()}>{isChecked && <Icon icon={Check} color="surface" size={22} />}</View>
             <View className="flex-1">
                 <AppText variant="label" tone="muted">
                     {t('exercise.step', { number: stepNumber })}
@@ -66,18 +66,18 @@ function StepCard({ stepNumber, text, isTicked, isDisabled, onPress }: IStepCard
 export function ExerciseRunner({ content, target, isCalmMode, onClose }: IRunnerProps): ReactNode {
     const { t } = useTranslation('activities');
     const language = useLanguage();
-    const { attempt, save, toggleTick, restartExercise } = useExerciseAttempt(content, target);
+    const { attempt, save, toggleChecked, restartExercise } = useExerciseAttempt(content, target);
     const { description } = localizeRecord(content.resource, language);
-    const tickedCount = attempt.tickedStepIds.length;
+    const checkedCount = attempt.checkedStepIds.length;
     const isFinished = isExerciseFinished(attempt);
     useAnnouncement(isFinished ? t('exercise.finished') : undefined);
 
     const header = (
         <>
             <AppText variant="label" tone="muted">
-                {t('exercise.position', { value: tickedCount, total: content.steps.length })}
+                {t('exercise.position', { value: checkedCount, total: content.steps.length })}
             </AppText>
-            <ProgressBar label={t('exercise.progress')} value={tickedCount} max={content.steps.length} size="lg" />
+            <ProgressBar label={t('exercise.progress')} value={checkedCount} max={content.steps.length} size="lg" />
         </>
     );
     const congratulation = (
@@ -112,9 +112,9 @@ export function ExerciseRunner({ content, target, isCalmMode, onClose }: IRunner
                         key={step.id}
                         stepNumber={index + 1}
                         text={localizeRecord(step, language).text}
-                        isTicked={attempt.tickedStepIds.includes(step.id)}
+                        isChecked={attempt.checkedStepIds.includes(step.id)}
                         isDisabled={isFinished}
-                        onPress={() => toggleTick(step.id)}
+                        onPress={() => toggleChecked(step.id)}
                     />
                 ))}
             </View>

@@ -1,4 +1,4 @@
-// Settles, moves, cancels or removes an appointment.
+// Sets the outcome of an appointment, or reschedules, cancels or removes it.
 
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';

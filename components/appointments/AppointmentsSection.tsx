@@ -1,4 +1,4 @@
-// A patient's appointments: those still to settle and to come, then the past ones.
+// A patient's appointments: those that need an outcome or are upcoming, then the past ones.
 
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';

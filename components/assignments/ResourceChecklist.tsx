@@ -1,4 +1,4 @@
-// A searchable list of the library's resources, grouped by disorder, from which several are ticked.
+// A searchable list of the library's resources, grouped by disorder, from which several are selected.
 
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';

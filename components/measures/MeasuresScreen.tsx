@@ -31,7 +31,7 @@ function MeasureRow({ measure, onEdit }: { measure: TRecord<'measures'>; onEdit:
     const { formatNumber } = useFormatters();
     const saveDeletion = useUndoableSave(buildMeasureDeletion);
     const { name, unit, minValue, maxValue, betterDirection, target } = measure;
-    const facts = [
+    const subtitleParts = [
         t('measures.range', { min: formatNumber(minValue), max: formatNumber(maxValue), unit }).trim(),
         t(`measures.directions.${betterDirection}`),
         target !== null && t('target', { value: formatNumber(target) }),
@@ -49,7 +49,7 @@ function MeasureRow({ measure, onEdit }: { measure: TRecord<'measures'>; onEdit:
     return (
         <ListRow
             title={name}
-            subtitle={facts.filter(Boolean).join(' · ')}
+            subtitle={subtitleParts.filter(Boolean).join(' · ')}
             leading={<IconTile icon={Ruler} />}
             actions={<ActionMenu title={name} actions={actions} />}
             onPress={onEdit}

@@ -23,7 +23,7 @@ import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useClinicianServices } from '@/hooks/useClinicianServices';
 import type { TUnavailableReason } from '@/services/media/mediaUnavailableError';
 
-type TMediaProblem = TUnavailableReason | TMediaFailure | 'no_file';
+type TMediaErrorReason = TUnavailableReason | TMediaFailure | 'no_file';
 
 interface IMediaViewerProps extends IViewerProps {
     Content: ComponentType<IMediaContentProps>;
@@ -36,16 +36,16 @@ interface IOpenAttemptProps extends Pick<IMediaContentProps, 'title' | 'reporter
 }
 
 /** The problems that need no action from the person, or allow none. */
-const WAITING_ICONS: Partial<Record<TMediaProblem, TIcon>> = {
+const WAITING_ICONS: Partial<Record<TMediaErrorReason, TIcon>> = {
     offline: CloudOff,
     not_arrived: Hourglass,
     no_file: FileQuestionMark,
 };
 
-function MediaProblem({ problem, onRetry }: { problem: TMediaProblem; onRetry?: () => void }): ReactNode {
+function MediaErrorState({ reason, onRetry }: { reason: TMediaErrorReason; onRetry?: () => void }): ReactNode {
     const { t } = useTranslation('media');
-    const text = { title: t(`problems.${problem}.title`), message: t(`problems.${problem}.message`) };
-    const icon = WAITING_ICONS[problem];
+    const text = { title: t(`problems.${reason}.title`), message: t(`problems.${reason}.message`) };
+    const icon = WAITING_ICONS[reason];
     return (
         <ScrollView contentContainerClassName="grow">
             {icon ? <EmptyState icon={icon} {...text} /> : <ErrorState onRetry={onRetry} {...text} />}
@@ -75,10 +75,10 @@ function OpenAttempt({ Content, source, title, reporter, onRetry }: IOpenAttempt
     if (failure !== null && parseMediaId(source.mediaUrl) === null) {
         // What another host returned may have been an error page, so a retry must not use the stored copy.
         const downloadAgain = (): void => void media.removeDownload(source.mediaUrl).then(onRetry, onRetry);
-        return <MediaProblem problem="url_refused" onRetry={downloadAgain} />;
+        return <MediaErrorState reason="url_refused" onRetry={downloadAgain} />;
     }
     if (failure !== null) {
-        return <MediaProblem problem={failure} onRetry={failure === 'pdf_password' ? undefined : onRetry} />;
+        return <MediaErrorState reason={failure} onRetry={failure === 'pdf_password' ? undefined : onRetry} />;
     }
     if (state.status === 'open') {
         return <Content uri={state.uri} title={title} reporter={reporter} onFailure={setFailure} />;
@@ -86,7 +86,7 @@ function OpenAttempt({ Content, source, title, reporter, onRetry }: IOpenAttempt
     if (downloadPct !== null) {
         return <DownloadProgress progressPct={downloadPct} />;
     }
-    return state.status === 'opening' ? <LoadingState /> : <MediaProblem problem={state.reason} onRetry={onRetry} />;
+    return state.status === 'opening' ? <LoadingState /> : <MediaErrorState reason={state.reason} onRetry={onRetry} />;
 }
 
 function MediaSession({ Content, resource, ...progressOptions }: IMediaViewerProps): ReactNode {
@@ -94,7 +94,7 @@ function MediaSession({ Content, resource, ...progressOptions }: IMediaViewerPro
     const [attemptCount, setAttemptCount] = useState(0);
     const source = getMediaSource(resource);
     if (source === null) {
-        return <MediaProblem problem="no_file" />;
+        return <MediaErrorState reason="no_file" />;
     }
     return (
         <OpenAttempt

@@ -10,7 +10,7 @@ import { findVideoUrlIssue } from '@/domain/media/mediaUrl';
 interface IVideoUrlFieldProps {
     initialUrl: string | null;
     onChange: (url: string | null) => void;
-    /** The form's error. A problem with the typed text is shown in its place. */
+    /** The form's error. A validation error of the typed text takes precedence. */
     error?: string;
 }
 

@@ -1,4 +1,4 @@
-// The card of one thing to do. The next one is larger and has the screen's only filled button.
+// The card of one task. The next one is larger and has the screen's only filled button.
 
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';

@@ -30,7 +30,7 @@ export function AddPatientScreen(): ReactNode {
     const createPatient = useRecordMutation(buildPatientCreation);
     const [duplicatePrompt, setDuplicatePrompt] = useState<IDuplicatePrompt | null>(null);
 
-    async function askAboutDuplicate(patient: TRecord<'patients'>): Promise<TDuplicateChoice> {
+    async function promptForDuplicateChoice(patient: TRecord<'patients'>): Promise<TDuplicateChoice> {
         const choice = await new Promise<TDuplicateChoice>((onChoose) => setDuplicatePrompt({ patient, onChoose }));
         setDuplicatePrompt(null);
         return choice;
@@ -38,7 +38,7 @@ export function AddPatientScreen(): ReactNode {
 
     async function savePatient(details: TPatientDetails): Promise<boolean> {
         const duplicate = findDuplicatePatient(details, store);
-        const choice = duplicate && (await askAboutDuplicate(duplicate));
+        const choice = duplicate && (await promptForDuplicateChoice(duplicate));
         if (choice === 'keepEditing') {
             return false;
         }

@@ -40,19 +40,19 @@ const KIND_ICONS: Record<THistoryEvent['kind'], TIcon> = {
 };
 
 /** An event that an API client wrote has no `detail`, and shows its `summary`. */
-function useEventText({ detail, summary }: THistoryEvent): { heading: string; facts: string } {
+function useEventText({ detail, summary }: THistoryEvent): { heading: string; detailText: string } {
     const { t } = useTranslation('history');
     const { formatDateTime, formatNumber, formatPercent } = useFormatters();
     if (!detail || !isHistoryAction(detail.action)) {
-        return { heading: summary, facts: '' };
+        return { heading: summary, detailText: '' };
     }
-    const facts = [
+    const detailParts = [
         detail.title,
         detail.scorePct !== undefined && formatPercent(detail.scorePct),
         detail.score !== undefined && t('score', { score: formatNumber(detail.score) }),
         detail.startsAt && t('scheduledFor', { dateTime: formatDateTime(detail.startsAt) }),
     ];
-    return { heading: t(`actions.${detail.action}`), facts: facts.filter(Boolean).join(' · ') };
+    return { heading: t(`actions.${detail.action}`), detailText: detailParts.filter(Boolean).join(' · ') };
 }
 
 interface ITimelineItemProps {
@@ -64,7 +64,7 @@ interface ITimelineItemProps {
 function TimelineItem({ event, isLast, onToggleError }: ITimelineItemProps): ReactNode {
     const { t } = useTranslation('history');
     const { formatDateTime } = useFormatters();
-    const { heading, facts } = useEventText(event);
+    const { heading, detailText } = useEventText(event);
     const { enteredInError } = event;
     const textClassName = enteredInError ? 'text-muted line-through' : undefined;
     const toggleAction = enteredInError
@@ -82,9 +82,9 @@ function TimelineItem({ event, isLast, onToggleError }: ITimelineItemProps): Rea
                 <AppText variant="strong" className={textClassName}>
                     {heading}
                 </AppText>
-                {facts !== '' && (
+                {detailText !== '' && (
                     <AppText variant="small" className={textClassName}>
-                        {facts}
+                        {detailText}
                     </AppText>
                 )}
                 <AppText variant="caption" tone="muted">

@@ -10,13 +10,13 @@ import type { IPatientProps } from '@/components/profile/profile.types';
 import { PatientRecord } from '@/components/profile/PatientRecord';
 import { ProfileMenu } from '@/components/profile/ProfileMenu';
 import { Page } from '@/components/ui/layout/Page';
-import { usePatient, useRememberPatient } from '@/hooks/patients/usePatient';
+import { usePatient, useTrackRecentPatient } from '@/hooks/patients/usePatient';
 import { useIsTierComplete } from '@/hooks/records/useIsTierComplete';
 import { useGoBack } from '@/hooks/ui/useGoBack';
 
 export function ProfilePage({ patient, onDeleted }: IPatientProps & { onDeleted?: () => void }): ReactNode {
     const { t } = useTranslation('shell');
-    useRememberPatient(patient.id);
+    useTrackRecentPatient(patient.id);
     return (
         <Page
             title={t('destinations.profile')}

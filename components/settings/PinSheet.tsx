@@ -1,4 +1,4 @@
-// Sets a new PIN, on the proof of the current one or, when it is forgotten, of an e-mail code.
+// Sets a new PIN, after verifying the current one or, when it is forgotten, an e-mail code.
 
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-// Everything about sync that a clinician may need to see or settle.
+// Everything about sync that a clinician may need to see or resolve.
 
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

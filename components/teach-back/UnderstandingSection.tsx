@@ -21,7 +21,7 @@ import { useRecordQuery } from '@/hooks/records/useRecordQuery';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 
-const TABLES = [...OPEN_POINT_TABLES, ...VISIT_OVERVIEW_TABLES, 'assignments', 'activityResults'] as const;
+const QUERIED_TABLES = [...OPEN_POINT_TABLES, ...VISIT_OVERVIEW_TABLES, 'assignments', 'activityResults'] as const;
 
 interface ITitledListProps<TItem> {
     title: string;
@@ -67,7 +67,7 @@ export function UnderstandingSection({ patientId }: { patientId: string }): Reac
             openPoints: listOpenPoints(patientId, records),
             visits: listPatientVisits(patientId, records),
         }),
-        { tables: TABLES },
+        { tables: QUERIED_TABLES },
     );
     if (disorderScores.length === 0 && visits.length === 0) {
         return null;

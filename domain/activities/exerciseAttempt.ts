@@ -1,4 +1,4 @@
-// One attempt at an exercise. Its ticks are kept between openings, and ticking every step scores 100%.
+// One attempt at an exercise. Its checked steps persist between openings, and checking every step scores 100%.
 
 import { buildTaskCompletion, type IAssignmentTarget } from '@/domain/activities/completion';
 import { buildProgressUpdate } from '@/domain/assignments/progress';
@@ -14,7 +14,7 @@ export interface IExerciseAttempt {
     id: string;
     title: string;
     stepIds: string[];
-    tickedStepIds: string[];
+    checkedStepIds: string[];
 }
 
 interface IExerciseSave extends IAssignmentTarget {
@@ -23,42 +23,42 @@ interface IExerciseSave extends IAssignmentTarget {
 }
 
 export function createExerciseAttempt({ resource, steps }: IResourceContent, id: string): IExerciseAttempt {
-    return { id, title: resource.title, stepIds: steps.map((step) => step.id), tickedStepIds: [] };
+    return { id, title: resource.title, stepIds: steps.map((step) => step.id), checkedStepIds: [] };
 }
 
-export function isExerciseFinished({ stepIds, tickedStepIds }: IExerciseAttempt): boolean {
-    return tickedStepIds.length === stepIds.length;
+export function isExerciseFinished({ stepIds, checkedStepIds }: IExerciseAttempt): boolean {
+    return checkedStepIds.length === stepIds.length;
 }
 
 export function toggleStep(attempt: IExerciseAttempt, stepId: string): IExerciseAttempt {
-    const { tickedStepIds } = attempt;
+    const { checkedStepIds } = attempt;
     return {
         ...attempt,
-        tickedStepIds: tickedStepIds.includes(stepId)
-            ? tickedStepIds.filter((id) => id !== stepId)
-            : [...tickedStepIds, stepId],
+        checkedStepIds: checkedStepIds.includes(stepId)
+            ? checkedStepIds.filter((id) => id !== stepId)
+            : [...checkedStepIds, stepId],
     };
 }
 
-/** Restores the saved ticks of the steps that still exist. */
+/** Restores the checked state of the steps that still exist. */
 export function resumeExerciseAttempt(
     attempt: IExerciseAttempt,
-    { attemptId, tickedStepIds = [] }: TProgressState,
+    { attemptId, checkedStepIds = [] }: TProgressState,
     records: IRecordReader,
 ): IExerciseAttempt {
-    const resumed = { ...attempt, tickedStepIds: attempt.stepIds.filter((id) => tickedStepIds.includes(id)) };
+    const resumed = { ...attempt, checkedStepIds: attempt.stepIds.filter((id) => checkedStepIds.includes(id)) };
     const hasResult = attemptId !== undefined && records.getRecord('activityResults', attemptId) !== undefined;
-    // The last tick submits the exercise, so one step stays open even if all the unticked ones were removed.
+    // Checking the last step submits the exercise, so one stays unchecked even if all unchecked steps were removed.
     if (isExerciseFinished(resumed) && !hasResult) {
-        return { ...resumed, tickedStepIds: resumed.tickedStepIds.slice(0, -1) };
+        return { ...resumed, checkedStepIds: resumed.checkedStepIds.slice(0, -1) };
     }
     return resumed;
 }
 
-/** Saves the ticks, and a result as well when every step is ticked. */
+/** Saves `checkedStepIds`, and a result as well when every step is checked. */
 export function buildExerciseSave(input: IExerciseSave, context: IChangeContext): IChange[] {
     const { assignmentId, visitId, attempt, language } = input;
-    const state = { attemptId: attempt.id, tickedStepIds: attempt.tickedStepIds };
+    const state = { attemptId: attempt.id, checkedStepIds: attempt.checkedStepIds };
     const progressChanges = buildProgressUpdate({ assignmentId, state }, context);
     if (!isExerciseFinished(attempt)) {
         return progressChanges;

@@ -1,4 +1,4 @@
-// Books, moves, settles and removes appointments, each with its history event.
+// Books, reschedules and removes appointments and sets their status, each with its history event.
 
 import { listSeriesStarts, toInstant, toLocalTime, type ISeriesInput } from '@/domain/appointments/schedule';
 import { toCalendarDate } from '@/domain/dates';

@@ -7,15 +7,15 @@ const MAX_SENTENCE_WORD_COUNT = 20;
 
 const MIN_COMPLEX_SYLLABLE_COUNT = 3;
 
-const HEADING_LINE = /^ {0,3}#{1,6} .*$/gm;
-const IMAGE = /!\[[^[\]]*\]\([^()]*\)/g;
-const LINK = /\[([^[\]]*)\]\([^()]*\)/g;
-const LIST_MARKER = /^[ \t]*(?:[-*+]|\d+[.)])[ \t]+/gm;
-const INLINE_MARKUP = /[*_`~>]/g;
+const HEADING_LINE_PATTERN = /^ {0,3}#{1,6} .*$/gm;
+const IMAGE_PATTERN = /!\[[^[\]]*\]\([^()]*\)/g;
+const LINK_PATTERN = /\[([^[\]]*)\]\([^()]*\)/g;
+const LIST_MARKER_PATTERN = /^[ \t]*(?:[-*+]|\d+[.)])[ \t]+/gm;
+const INLINE_MARKUP_PATTERN = /[*_`~>]/g;
 /** A blank line, or the border of a table cell. A single line break may be hard wrapping, so it ends no sentence. */
-const BLOCK_BOUNDARY = /\n\s*\n|\|/;
-const SENTENCE_BOUNDARY = /(?<=[.!?]["'”’)]?)(?<!\b(?:Dr|Mr|Mrs|Ms)\.) (?![a-z])/;
-const WORD = /[\p{L}\p{N}]/u;
+const BLOCK_BOUNDARY_PATTERN = /\n\s*\n|\|/;
+const SENTENCE_BOUNDARY_PATTERN = /(?<=[.!?]["'”’)]?)(?<!\b(?:Dr|Mr|Mrs|Ms)\.) (?![a-z])/;
+const WORD_PATTERN = /[\p{L}\p{N}]/u;
 
 interface ISentence {
     text: string;
@@ -31,14 +31,14 @@ interface IReadingGrade {
 /** Leaves out headings and images. Each list item is at least one sentence. */
 function splitSentences(markdown: string): ISentence[] {
     return markdown
-        .replace(HEADING_LINE, '')
-        .replace(IMAGE, '')
-        .replace(LINK, '$1')
-        .replace(LIST_MARKER, '\n\n')
-        .replace(INLINE_MARKUP, '')
-        .split(BLOCK_BOUNDARY)
-        .flatMap((block) => block.trim().replace(/\s+/g, ' ').split(SENTENCE_BOUNDARY))
-        .map((text) => ({ text, words: text.split(' ').filter((token) => WORD.test(token)) }))
+        .replace(HEADING_LINE_PATTERN, '')
+        .replace(IMAGE_PATTERN, '')
+        .replace(LINK_PATTERN, '$1')
+        .replace(LIST_MARKER_PATTERN, '\n\n')
+        .replace(INLINE_MARKUP_PATTERN, '')
+        .split(BLOCK_BOUNDARY_PATTERN)
+        .flatMap((block) => block.trim().replace(/\s+/g, ' ').split(SENTENCE_BOUNDARY_PATTERN))
+        .map((text) => ({ text, words: text.split(' ').filter((token) => WORD_PATTERN.test(token)) }))
         .filter(({ words }) => words.length > 0);
 }
 

@@ -27,7 +27,7 @@ export interface IHandout {
 function listHandoutResources(patientId: string, records: IRecordReader): IHandoutResource[] {
     const assignedIds = new Set(records.listByRoot('assignments', patientId).map(({ resourceId }) => resourceId));
     const activeDisorderIds = listActiveDisorderIds(patientId, records);
-    const offered = records
+    const availableItems = records
         .listRecords('resources')
         .filter((resource) => assignedIds.has(resource.id) || activeDisorderIds.includes(resource.disorderId))
         .flatMap((resource) => {
@@ -40,8 +40,8 @@ function listHandoutResources(patientId: string, records: IRecordReader): IHando
                 first.format.localeCompare(second.format) ||
                 first.content.resource.title.localeCompare(second.content.resource.title),
         );
-    const isAnyAssigned = offered.some(({ content }) => assignedIds.has(content.resource.id));
-    return offered.map((item) => ({
+    const isAnyAssigned = availableItems.some(({ content }) => assignedIds.has(content.resource.id));
+    return availableItems.map((item) => ({
         ...item,
         isPreselected: !isAnyAssigned || assignedIds.has(item.content.resource.id),
     }));

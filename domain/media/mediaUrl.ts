@@ -3,12 +3,12 @@
 import { MAX_URL_LENGTH } from '@/domain/limits';
 import type { TFields } from '@/domain/tables';
 
-const MEDIA_PATH = /^\/media\/([0-9a-f-]{36})$/i;
+const MEDIA_PATH_PATTERN = /^\/media\/([0-9a-f-]{36})$/i;
 /** Captures the host name and the path. A URL with a user name or password does not match. */
-const HTTPS_URL = /^https:\/\/([^\s/\\?#@:]+)(?::\d+)?(\/[^\s?#]*)?(?:[?#]\S*)?$/i;
-const VIDEO_FILE_PATH = /\.(mp4|m4v|mov|webm)$/i;
-const WEB_PAGE_PATH = /(^|\/|\.html?)$/i;
-const PLAYLIST_PATH = /\.(m3u8|mpd)$/i;
+const HTTPS_URL_PATTERN = /^https:\/\/([^\s/\\?#@:]+)(?::\d+)?(\/[^\s?#]*)?(?:[?#]\S*)?$/i;
+const VIDEO_FILE_PATH_PATTERN = /\.(mp4|m4v|mov|webm)$/i;
+const WEB_PAGE_PATH_PATTERN = /(^|\/|\.html?)$/i;
+const PLAYLIST_PATH_PATTERN = /\.(m3u8|mpd)$/i;
 
 /** Sites whose share links open a page with a player. */
 const VIDEO_PAGE_HOSTS = [
@@ -34,7 +34,7 @@ export function formatMediaUrl(mediaId: string): string {
 
 /** Returns null when `mediaUrl` is not a file on our own server. */
 export function parseMediaId(mediaUrl: string): string | null {
-    return MEDIA_PATH.exec(mediaUrl)?.[1].toLowerCase() ?? null;
+    return MEDIA_PATH_PATTERN.exec(mediaUrl)?.[1].toLowerCase() ?? null;
 }
 
 /** Lists the media URLs in a resource, or in an edit that holds only some of its fields. */
@@ -45,17 +45,17 @@ export function listMediaUrls(fields: Partial<Pick<TFields<'resources'>, 'mediaU
 
 /** Checks a video URL without requesting it. A path with no file extension is accepted, as signed URLs have none. */
 export function findVideoUrlIssue(url: string): TVideoUrlIssue | null {
-    const match = url.length <= MAX_URL_LENGTH ? HTTPS_URL.exec(url.trim()) : null;
+    const match = url.length <= MAX_URL_LENGTH ? HTTPS_URL_PATTERN.exec(url.trim()) : null;
     if (!match) {
         return 'not_https';
     }
     const [, host, path = ''] = match;
-    if (VIDEO_FILE_PATH.test(path)) {
+    if (VIDEO_FILE_PATH_PATTERN.test(path)) {
         return null;
     }
-    if (PLAYLIST_PATH.test(path)) {
+    if (PLAYLIST_PATH_PATTERN.test(path)) {
         return 'playlist';
     }
     const isVideoPageHost = VIDEO_PAGE_HOSTS.some((pageHost) => `.${host.toLowerCase()}`.endsWith(`.${pageHost}`));
-    return isVideoPageHost || WEB_PAGE_PATH.test(path) ? 'web_page' : null;
+    return isVideoPageHost || WEB_PAGE_PATH_PATTERN.test(path) ? 'web_page' : null;
 }

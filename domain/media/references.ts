@@ -30,7 +30,7 @@ export function getMediaSource(
 }
 
 /**
- * Includes what the clinician can restore: the resources of a deleted disorder, and both sides of an unsettled
+ * Includes what the clinician can restore: the resources of a deleted disorder, and both sides of an unresolved
  * conflict. Otherwise a resource that is itself deleted refers to nothing.
  */
 export function selectReferencedMediaUrls(resources: TResourceMedia[], conflicts: TConflictValue[]): Set<string> {

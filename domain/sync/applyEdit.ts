@@ -29,7 +29,7 @@ function isDropped(edit: IEdit, rows: WorkingSet): boolean {
         return edit.ifAbsent === true;
     }
     if (edit.table === 'conflicts') {
-        // An erasure or a restore has removed the conflict that this edit settles.
+        // An erasure or a restore has removed the conflict that this edit resolves.
         return Object.keys(edit.fields).every((field) => field === 'deleted');
     }
     return [edit, ...listReferencedKeys(edit.table, edit.fields)].some(

@@ -17,7 +17,7 @@ export const clinicSettings = defineTable({
 
 /**
  * A value that lost to a concurrent edit. Only the server creates one, with the `rootId` of the record in conflict.
- * A device settles it by setting `deleted`.
+ * A device resolves it by setting `deleted`.
  */
 export const conflicts = defineTable({
     fields: {

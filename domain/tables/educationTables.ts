@@ -34,7 +34,7 @@ const progressStateSchema = z.object({
         .optional(),
     pageNumber: indexField.optional(),
     scrollFraction: z.number().min(0).max(1).optional(),
-    tickedStepIds: z.array(idField).max(MAX_ITEM_COUNT).optional(),
+    checkedStepIds: z.array(idField).max(MAX_ITEM_COUNT).optional(),
     /** The option indexes of an unfinished quiz or questionnaire. Null is a skipped item. */
     answers: z.array(indexField.nullable()).max(MAX_ITEM_COUNT).optional(),
     /** For each answer of a quiz, identifies its question as it stood when answered. */

@@ -101,7 +101,7 @@ export const historyEvents = defineTable({
         at: instantField,
         kind: z.enum(HISTORY_KINDS),
         summary: textField,
-        /** The facts in `summary`, from which the app writes it in the clinician's language. */
+        /** The structured form of `summary`, from which the app writes it in the clinician's language. */
         detail: z
             .object({
                 action: labelField,

@@ -19,7 +19,7 @@ export function listMissedQuestions(resourceId: string, records: IRecordReader):
         return [];
     }
     const { questions } = getResourceContent(resource, records);
-    const tallies = new Map(
+    const countsByQuestionId = new Map(
         questions.map((question) => [question.id, { question, patientIds: new Set<string>(), missedCount: 0 }]),
     );
     const results = records
@@ -30,14 +30,14 @@ export function listMissedQuestions(resourceId: string, records: IRecordReader):
 
     for (const result of results) {
         for (const [index, { id, correctIndex }] of result.questions.entries()) {
-            const tally = tallies.get(id);
-            if (tally && !tally.patientIds.has(result.rootId)) {
-                tally.patientIds.add(result.rootId);
-                tally.missedCount += result.answers[index] === correctIndex ? 0 : 1;
+            const questionCounts = countsByQuestionId.get(id);
+            if (questionCounts && !questionCounts.patientIds.has(result.rootId)) {
+                questionCounts.patientIds.add(result.rootId);
+                questionCounts.missedCount += result.answers[index] === correctIndex ? 0 : 1;
             }
         }
     }
-    return [...tallies.values()]
+    return [...countsByQuestionId.values()]
         .filter(({ missedCount }) => missedCount > 0)
         .map(({ question, patientIds, missedCount }) => ({ question, patientCount: patientIds.size, missedCount }))
         .sort(

@@ -1,12 +1,12 @@
 // A spreadsheet program runs a cell that starts with = + - or @. A leading apostrophe makes it text.
 
 /** Text that already looks escaped gains another apostrophe, so that unescaping is the exact inverse. */
-const NEEDS_ESCAPE = /^'*(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
+const FORMULA_PREFIX_PATTERN = /^'*(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
 
 export function escapeFormula(text: string): string {
-    return NEEDS_ESCAPE.test(text) ? `'${text}` : text;
+    return FORMULA_PREFIX_PATTERN.test(text) ? `'${text}` : text;
 }
 
 export function unescapeFormula(text: string): string {
-    return text.startsWith("'") && NEEDS_ESCAPE.test(text) ? text.slice(1) : text;
+    return text.startsWith("'") && FORMULA_PREFIX_PATTERN.test(text) ? text.slice(1) : text;
 }

@@ -2,7 +2,7 @@
 
 import { MAX_COLUMN_COUNT, MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROW_COUNT } from '@/domain/transfer/limits';
 
-const MESSAGES = {
+const ERROR_MESSAGES = {
     too_large: `The file is larger than ${MAX_IMPORT_MEGABYTES} MB. Split it into smaller files.`,
     too_many_rows: `The file has more than ${MAX_IMPORT_ROW_COUNT.toLocaleString('en-US')} rows. Split it into smaller files.`,
     too_many_columns: `The file has more than ${MAX_COLUMN_COUNT} columns. Delete the unused ones.`,
@@ -16,13 +16,13 @@ const MESSAGES = {
     no_patients: 'The file contains no patients.',
 };
 
-export type TImportFileErrorReason = keyof typeof MESSAGES;
+export type TImportFileErrorReason = keyof typeof ERROR_MESSAGES;
 
 export class ImportFileError extends Error {
     readonly reason: TImportFileErrorReason;
 
     constructor(reason: TImportFileErrorReason) {
-        super(MESSAGES[reason]);
+        super(ERROR_MESSAGES[reason]);
         this.name = 'ImportFileError';
         this.reason = reason;
     }

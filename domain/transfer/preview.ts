@@ -27,7 +27,7 @@ export interface IPatientIndex {
 /** What the clinician did in the preview, by import key. */
 export interface IRowDecisions {
     fixes: ReadonlyMap<string, Partial<TImportedPatient>>;
-    /** A tick applies only while the row has the status under which it was made. */
+    /** A selection applies only while the row has the status under which it was made. */
     selections: ReadonlyMap<string, { status: TRowStatus; isSelected: boolean }>;
 }
 
@@ -45,7 +45,7 @@ export function isSelectable(status: TRowStatus): boolean {
     return status !== 'needsFix' && status !== 'imported';
 }
 
-/** `fix` holds validated values. It settles the issues of its own fields and of the row as a whole. */
+/** `fix` holds validated values. It resolves the issues of its own fields and of the row as a whole. */
 function applyFix(row: IParsedRow, fix: Partial<TImportedPatient> | undefined): IParsedRow {
     if (!fix) {
         return row;

@@ -15,16 +15,16 @@ import {
 import { reportIssue, type TIssueReason } from '@/domain/validation/issues';
 
 /** In Unicode mode this range matches only a surrogate that is not part of a pair. */
-const UNPAIRED_SURROGATE = /[\ud800-\udfff]/u;
-const DIAGNOSIS_CODE = /^([A-Z]\d{2})\.?([A-Z0-9]{0,4})$/;
-const MEDIA_URL = /^(https:\/\/[^\s/]+\S*|\/media\/[0-9a-f-]{36})$/i;
-const SUPPORTED_YEAR = /^(19|20|21)\d\d-/;
+const UNPAIRED_SURROGATE_PATTERN = /[\ud800-\udfff]/u;
+const DIAGNOSIS_CODE_PATTERN = /^([A-Z]\d{2})\.?([A-Z0-9]{0,4})$/;
+const MEDIA_URL_PATTERN = /^(https:\/\/[^\s/]+\S*|\/media\/[0-9a-f-]{36})$/i;
+const SUPPORTED_YEAR_PATTERN = /^(19|20|21)\d\d-/;
 
 type TTranslations<TValue> = Partial<Record<TLanguage, TValue>>;
 
 /** PostgreSQL stores neither a NUL character nor an unpaired surrogate. */
 function isStorableText(text: string): boolean {
-    return !text.includes('\0') && !UNPAIRED_SURROGATE.test(text);
+    return !text.includes('\0') && !UNPAIRED_SURROGATE_PATTERN.test(text);
 }
 
 function countCharacters(text: string): number {
@@ -61,7 +61,7 @@ export function normalizeDiagnosisCode(text: string): string {
     return text
         .trim()
         .toUpperCase()
-        .replace(DIAGNOSIS_CODE, (_code, category: string, detail: string) =>
+        .replace(DIAGNOSIS_CODE_PATTERN, (_code, category: string, detail: string) =>
             detail === '' ? category : `${category}.${detail}`,
         );
 }
@@ -80,19 +80,19 @@ export const languageField = z.enum(LANGUAGES).default(DEFAULT_LANGUAGE);
 
 export const calendarDateField = z.iso
     .date({ abort: true })
-    .refine((date) => SUPPORTED_YEAR.test(date), reportIssue('invalid_date'));
+    .refine((date) => SUPPORTED_YEAR_PATTERN.test(date), reportIssue('invalid_date'));
 
 /** An instant in UTC with milliseconds, so that instants sort and compare as plain strings. */
 export const instantField = z.iso
     .datetime({ offset: true, abort: true })
     .overwrite((instant) => new Date(instant).toISOString())
-    .refine((instant) => SUPPORTED_YEAR.test(instant), reportIssue('invalid_date'));
+    .refine((instant) => SUPPORTED_YEAR_PATTERN.test(instant), reportIssue('invalid_date'));
 
 export const diagnosisCodeField = z
     .string()
     .overwrite(normalizeDiagnosisCode)
-    .refine((code) => DIAGNOSIS_CODE.test(code), reportIssue('invalid_diagnosis_code'));
+    .refine((code) => DIAGNOSIS_CODE_PATTERN.test(code), reportIssue('invalid_diagnosis_code'));
 
 export const mediaUrlField = createTextField(MAX_URL_LENGTH)
     .trim()
-    .refine((url) => MEDIA_URL.test(url), reportIssue('invalid_media_url'));
+    .refine((url) => MEDIA_URL_PATTERN.test(url), reportIssue('invalid_media_url'));

@@ -30,29 +30,29 @@ export async function startAppServer(settings: Record<string, string> = {}) {
     let isRunningWithDefaults = false;
 
     /** A restart uses the same port, so that open pages keep their origin. */
-    async function start(overrides: Record<string, string> = {}) {
+    async function startProcess(overrides: Record<string, string> = {}) {
         serverProcess = spawnServer({ ...environment, ...overrides }, ['dist/server/main.js']);
         environment.PORT = String(await serverProcess.waitForPort());
         isRunningWithDefaults = Object.keys(overrides).length === 0;
     }
 
-    async function stop(signal: NodeJS.Signals = 'SIGTERM') {
+    async function stopProcess(signal: NodeJS.Signals = 'SIGTERM') {
         isRunningWithDefaults = false;
         serverProcess.sendSignal(signal);
         await serverProcess.waitForExitCode();
     }
 
-    /** Undoes a test's `stop` or `start` overrides, and clears the rate limits that all tests would share. */
-    async function reset() {
+    /** Undoes a test's `stopProcess` or `startProcess` overrides, and clears the rate limits that all tests would share. */
+    async function resetServer() {
         if (!isRunningWithDefaults) {
-            await stop('SIGKILL');
-            await start();
+            await stopProcess('SIGKILL');
+            await startProcess();
         }
         await database.query('delete from rate_limits');
     }
 
-    async function close() {
-        await stop('SIGKILL');
+    async function closeServer() {
+        await stopProcess('SIGKILL');
         await Promise.all([smtpServer.close(), database.drop(), rm(mediaDirectory, { recursive: true, force: true })]);
     }
 
@@ -66,13 +66,25 @@ export async function startAppServer(settings: Record<string, string> = {}) {
     }
 
     try {
-        await start();
+        await startProcess();
     } catch (error) {
-        await close();
+        await closeServer();
         throw error;
     }
     const url = `http://127.0.0.1:${environment.PORT}`;
     const getLog = () => serverProcess.getOutput();
     const getPid = () => serverProcess.pid!;
-    return { url, environment, database, mediaDirectory, getLog, getPid, getSignInCode, start, stop, reset, close };
+    return {
+        url,
+        environment,
+        database,
+        mediaDirectory,
+        getLog,
+        getPid,
+        getSignInCode,
+        start: startProcess,
+        stop: stopProcess,
+        reset: resetServer,
+        close: closeServer,
+    };
 }

@@ -3,12 +3,12 @@
 import type { BrowserContext, ConsoleMessage } from '@playwright/test';
 
 /** Chromium logs this for each request made while a test has switched the network off. */
-const OFFLINE_MESSAGE = /net::ERR_INTERNET_DISCONNECTED/;
+const OFFLINE_MESSAGE_PATTERN = /net::ERR_INTERNET_DISCONNECTED/;
 const NETWORK_PROTOCOLS = ['http:', 'https:', 'ws:', 'wss:'];
 
 export class BrowserMonitor {
     private readonly allowedHosts: string[];
-    private readonly allowedMessages = [OFFLINE_MESSAGE];
+    private readonly allowedMessages = [OFFLINE_MESSAGE_PATTERN];
     private readonly messages: string[] = [];
     private readonly requestUrls: URL[] = [];
 

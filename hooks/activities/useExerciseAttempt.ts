@@ -1,4 +1,4 @@
-// Holds the current attempt at an exercise and saves it after each tick. With no target, it saves nothing.
+// Holds the current attempt at an exercise and saves it after each change. With no target, it saves nothing.
 
 import { useState } from 'react';
 
@@ -21,7 +21,7 @@ import { useServices } from '@/hooks/useServices';
 interface IExerciseAttemptState {
     attempt: IExerciseAttempt;
     save: ISaveState;
-    toggleTick: (stepId: string) => void;
+    toggleChecked: (stepId: string) => void;
     restartExercise: () => void;
 }
 
@@ -45,7 +45,7 @@ export function useExerciseAttempt(content: IResourceContent, target: IAssignmen
     return {
         attempt,
         save: toSaveState(mutation),
-        toggleTick: (stepId) => saveAttempt(toggleStep(attempt, stepId)),
+        toggleChecked: (stepId) => saveAttempt(toggleStep(attempt, stepId)),
         restartExercise: () => saveAttempt(createExerciseAttempt(content, createId())),
     };
 }

@@ -47,12 +47,12 @@ export function useFormSubmission<TInput extends FieldValues, TOutput>(
         }
     }
 
-    function submit(): void {
+    function submitForm(): void {
         if (!isSubmitting) {
             setFailureMessage(undefined);
             void form.handleSubmit(saveValues)();
         }
     }
 
-    return { submit, isSubmitting, hasUnsavedChanges: isDirty && !isSubmitting, errorMessage };
+    return { submit: submitForm, isSubmitting, hasUnsavedChanges: isDirty && !isSubmitting, errorMessage };
 }

@@ -22,7 +22,7 @@ export function useRecentPatient(isVisible: boolean): [TRecord<'patients'> | und
     return [usePatient(shownId), setPatientId];
 }
 
-export function useRememberPatient(patientId: string): void {
+export function useTrackRecentPatient(patientId: string): void {
     const setPatientId = useRecentPatientStore((state) => state.setPatientId);
     useEffect(() => setPatientId(patientId), [patientId, setPatientId]);
 }

@@ -12,7 +12,7 @@ export function useStoreSnapshot<TSnapshot>(getSnapshot: (store: IRecordStore) =
     // Undefined outside a screen, as in a portal.
     const navigation = use(NavigationContext);
 
-    const subscribe = useCallback(
+    const subscribeToStore = useCallback(
         (onChange: () => void) => {
             const unsubscribeFromFocus = navigation?.addListener('focus', onChange);
             const unsubscribeFromStore = store.subscribe(() => {
@@ -28,5 +28,5 @@ export function useStoreSnapshot<TSnapshot>(getSnapshot: (store: IRecordStore) =
         [navigation, store],
     );
 
-    return useSyncExternalStore(subscribe, () => getSnapshot(store));
+    return useSyncExternalStore(subscribeToStore, () => getSnapshot(store));
 }

@@ -7,6 +7,6 @@ import type { ISyncStatus } from '@/services/sync/types';
 
 export function useSyncStatus(): ISyncStatus {
     const { syncEngine } = useClinicianServices();
-    const subscribe = useCallback((onChange: () => void) => syncEngine.subscribe(onChange), [syncEngine]);
-    return useSyncExternalStore(subscribe, () => syncEngine.getStatus());
+    const subscribeToStatus = useCallback((onChange: () => void) => syncEngine.subscribe(onChange), [syncEngine]);
+    return useSyncExternalStore(subscribeToStatus, () => syncEngine.getStatus());
 }

@@ -21,15 +21,15 @@ export function useSessionLifecycle(): void {
         if (!isReady || !isOnline) {
             return;
         }
-        function contactServer(): void {
+        function syncAccountAndSessions(): void {
             void account.syncAccount();
-            // An ended session stays listed until it is settled, so the next call retries after a failure.
-            sessionStore.settleEndedSessions().catch(() => undefined);
+            // An ended session stays listed until it is cleaned up, so the next call retries after a failure.
+            sessionStore.cleanUpEndedSessions().catch(() => undefined);
         }
-        contactServer();
+        syncAccountAndSessions();
         return appState.subscribe((isForeground) => {
             if (isForeground) {
-                contactServer();
+                syncAccountAndSessions();
             }
         });
     }, [account, appState, isOnline, isReady, sessionStore]);

@@ -52,7 +52,7 @@ export function useBatchedSave<TItem>(
         gcTime: 0,
     });
 
-    function start(items: TItem[]): void {
+    function startSave(items: TItem[]): void {
         // A double press arrives before `status` has changed.
         if (isRunning.current) {
             return;
@@ -63,9 +63,9 @@ export function useBatchedSave<TItem>(
         mutate(items);
     }
 
-    function stop(): void {
+    function stopSave(): void {
         isStopRequested.current = true;
     }
 
-    return { start, stop, status, ...progress };
+    return { start: startSave, stop: stopSave, status, ...progress };
 }

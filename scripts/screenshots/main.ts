@@ -6,15 +6,15 @@ import { startAppServer } from '@/e2e/support/appServer';
 import { getButton } from '@/e2e/support/patientMode';
 import { getSection } from '@/e2e/support/profile';
 import { submitSignIn } from '@/e2e/support/signIn';
-import { enterTourPatientMode, openScreen, seedRouteTour, waitForScreen } from '@/e2e/support/tour';
+import { enterDemoPatientMode, openScreen, seedRouteCatalog, waitForScreen } from '@/e2e/support/screens';
 import { getChromiumLaunchOptions } from '@/scripts/chromium';
 import { loadEnvFile } from '@/scripts/loadEnvFile';
-import type { ITourScreen, TRouteTour } from '@/test/support/routeTour';
+import type { IRouteEntry, TRouteCatalog } from '@/test/support/routeCatalog';
 import { createTestClinician } from '@/test/support/testClinician';
 
 const OUTPUT_DIRECTORY = 'docs/user/screenshots';
 const PHONE_VIEWPORT = { width: 390, height: 844 };
-const DESK_VIEWPORT = { width: 1280, height: 800 };
+const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 /** Charts and transitions are animated in JavaScript, which Playwright's screenshot does not wait for. */
 const ANIMATION_DELAY_MS = 1000;
 
@@ -26,12 +26,12 @@ async function saveScreenshot(page: Page, name: string): Promise<void> {
     console.log(filePath);
 }
 
-async function captureScreen(page: Page, tourScreen: ITourScreen, name: string): Promise<void> {
-    await openScreen(page, tourScreen);
+async function captureScreen(page: Page, routeEntry: IRouteEntry, name: string): Promise<void> {
+    await openScreen(page, routeEntry);
     await saveScreenshot(page, name);
 }
 
-async function captureClinicianScreens(page: Page, { clinicianScreens }: TRouteTour): Promise<void> {
+async function captureClinicianScreens(page: Page, { clinicianScreens }: TRouteCatalog): Promise<void> {
     await saveScreenshot(page, 'home-desk');
     await page.setViewportSize(PHONE_VIEWPORT);
     await saveScreenshot(page, 'home');
@@ -44,32 +44,32 @@ async function captureClinicianScreens(page: Page, { clinicianScreens }: TRouteT
     await captureScreen(page, clinicianScreens.programme, 'programme');
 }
 
-async function capturePatientModeScreens(page: Page, tour: TRouteTour): Promise<void> {
-    await enterTourPatientMode(page, tour);
+async function capturePatientModeScreens(page: Page, routeCatalog: TRouteCatalog): Promise<void> {
+    await enterDemoPatientMode(page, routeCatalog);
     await saveScreenshot(page, 'patient-mode');
-    await openScreen(page, tour.patientModeScreens.quiz);
+    await openScreen(page, routeCatalog.patientModeScreens.quiz);
     await page.getByRole('radio').last().click();
     await getButton(page, 'Check answer').click();
     await saveScreenshot(page, 'quiz');
 }
 
-async function retakeScreenshots(): Promise<void> {
+async function captureScreenshots(): Promise<void> {
     loadEnvFile();
     const browser = await chromium.launch(getChromiumLaunchOptions());
     const server = await startAppServer();
     try {
         const clinician = await createTestClinician(server);
-        const tour = await seedRouteTour(clinician.http);
-        const page = await browser.newPage({ viewport: DESK_VIEWPORT, locale: 'en-US' });
+        const routeCatalog = await seedRouteCatalog(clinician.http);
+        const page = await browser.newPage({ viewport: DESKTOP_VIEWPORT, locale: 'en-US' });
         await page.goto(server.url);
         await submitSignIn(page, server, clinician.email);
-        await waitForScreen(page, tour.clinicianScreens.home);
-        await captureClinicianScreens(page, tour);
-        await capturePatientModeScreens(page, tour);
+        await waitForScreen(page, routeCatalog.clinicianScreens.home);
+        await captureClinicianScreens(page, routeCatalog);
+        await capturePatientModeScreens(page, routeCatalog);
     } finally {
         await browser.close();
         await server.close();
     }
 }
 
-void retakeScreenshots();
+void captureScreenshots();

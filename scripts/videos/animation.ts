@@ -5,7 +5,7 @@ export type TKeyframe = [position: number, value: number];
 const FADE_LENGTH = 0.08;
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
-export function interpolate(from: number, to: number, fraction: number): number {
+export function interpolateNumber(from: number, to: number, fraction: number): number {
     return from + (to - from) * fraction;
 }
 
@@ -27,7 +27,7 @@ export function sampleKeyframes(position: number, keyframes: TKeyframe[]): numbe
 
     const [start, startValue] = keyframes[nextIndex - 1];
     const [end, endValue] = keyframes[nextIndex];
-    return interpolate(startValue, endValue, getEasedProgress(position, start, end));
+    return interpolateNumber(startValue, endValue, getEasedProgress(position, start, end));
 }
 
 /** Returns the opacity of an element that fades in at caption position `start` and is gone by `end`. */

@@ -7,7 +7,7 @@ import type { IZipWriter } from '@/server/archive/zipWriter';
 import type { IServerContext } from '@/server/context';
 import { media } from '@/server/db/schema/mediaSchema';
 
-const FORMAT = { format: 'kenwell-account-archive', version: 1 };
+const ARCHIVE_FORMAT = { format: 'kenwell-account-archive', version: 1 };
 
 function addJsonEntry(zip: IZipWriter, path: string, value: object): Promise<void> {
     return zip.addEntry(path, [`${JSON.stringify(value, null, 2)}\n`]);
@@ -36,6 +36,6 @@ export async function writeArchive(
         { isolationLevel: 'repeatable read', accessMode: 'read only' },
     );
     const archivedMedia = await addMedia(zip, mediaStore, ownerId, mediaRows);
-    await addJsonEntry(zip, 'manifest.json', { ...FORMAT, exportedAt, rowCounts, media: archivedMedia });
+    await addJsonEntry(zip, 'manifest.json', { ...ARCHIVE_FORMAT, exportedAt, rowCounts, media: archivedMedia });
     await zip.finalize();
 }

@@ -6,7 +6,7 @@ import { createTokenAuthenticator, type ISession } from '@/server/auth/sessions'
 import type { IServerContext } from '@/server/context';
 import { createBatchedRateLimiter } from '@/server/http/rateLimiter';
 
-const BEARER_HEADER = /^Bearer +(\S+)$/i;
+const BEARER_HEADER_PATTERN = /^Bearer +(\S+)$/i;
 
 const sessionsByRequest = new WeakMap<Request, ISession>();
 
@@ -15,7 +15,7 @@ export function createSessionGuard(context: IServerContext): RequestHandler {
     const requestLimiter = createBatchedRateLimiter(context.database.pool, 'requestsPerClinician');
 
     return async (request, _response, next) => {
-        const token = BEARER_HEADER.exec(request.get('Authorization') ?? '')?.[1];
+        const token = BEARER_HEADER_PATTERN.exec(request.get('Authorization') ?? '')?.[1];
         const session = await authenticateToken(token);
         await requestLimiter.consume(session.ownerId);
         sessionsByRequest.set(request, session);

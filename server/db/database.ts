@@ -17,15 +17,19 @@ export type TTransaction = Omit<NodePgDatabase, 'transaction'> & { $client: pg.P
 
 type TTransactionConfig = Pick<PgTransactionConfig, 'isolationLevel' | 'accessMode'>;
 
-type TTransactionWork<TResult> = (transaction: TTransaction) => Promise<TResult>;
+type TTransactionCallback<TResult> = (transaction: TTransaction) => Promise<TResult>;
 
 export interface IDatabase {
     /** For single statements that have no owner. Owned tables appear empty to it. */
     unscoped: Omit<NodePgDatabase, 'transaction'>;
-    /** Runs `work` in a transaction that has no owner. */
-    withTransaction<TResult>(work: TTransactionWork<TResult>): Promise<TResult>;
-    /** Runs `work` in a transaction that can read and write only the rows of `ownerId`. */
-    withOwner<TResult>(ownerId: string, work: TTransactionWork<TResult>, config?: TTransactionConfig): Promise<TResult>;
+    /** Runs `callback` in a transaction that has no owner. */
+    withTransaction<TResult>(callback: TTransactionCallback<TResult>): Promise<TResult>;
+    /** Runs `callback` in a transaction that can read and write only the rows of `ownerId`. */
+    withOwner<TResult>(
+        ownerId: string,
+        callback: TTransactionCallback<TResult>,
+        config?: TTransactionConfig,
+    ): Promise<TResult>;
     /** For libraries that take a pool. */
     pool: pg.Pool;
     /** For libraries that open their own connections. */
@@ -59,12 +63,12 @@ function createPool(connection: pg.ClientConfig, queryRole: string, logger: Logg
 async function runTransaction<TResult>(
     pool: pg.Pool,
     beginSql: string,
-    work: TTransactionWork<TResult>,
+    callback: TTransactionCallback<TResult>,
 ): Promise<TResult> {
     const client = await pool.connect();
     try {
         await client.query(beginSql);
-        const result = await work(drizzle({ client }));
+        const result = await callback(drizzle({ client }));
         await client.query('commit');
         return result;
     } catch (error) {
@@ -91,9 +95,9 @@ export async function openDatabase(databaseUrl: string, logger: Logger): Promise
 
     return {
         unscoped: drizzle({ client: pool }),
-        withTransaction: (work) => runTransaction(pool, 'begin', work),
-        withOwner: (ownerId, work, config) =>
-            runTransaction(pool, buildOwnerBeginSql(ownerId, queryRole, config), work),
+        withTransaction: (callback) => runTransaction(pool, 'begin', callback),
+        withOwner: (ownerId, callback, config) =>
+            runTransaction(pool, buildOwnerBeginSql(ownerId, queryRole, config), callback),
         pool,
         connection,
         close: () => pool.end(),

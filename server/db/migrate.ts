@@ -9,10 +9,10 @@ import { forceRowSecurity, prepareQueryRole } from '@/server/db/rowSecurity';
 /** Relative to the working directory, which npm sets to the project's root. */
 export const MIGRATIONS_DIRECTORY = 'server/db/migrations';
 
-/** Runs `work` while no other instance changes the schema. Closing the connection releases the lock. */
+/** Runs `callback` while no other instance changes the schema. Closing the connection releases the lock. */
 export async function withMigrationLock<TResult>(
     connection: pg.ClientConfig,
-    work: (client: pg.Client) => Promise<TResult>,
+    callback: (client: pg.Client) => Promise<TResult>,
 ): Promise<TResult> {
     const client = new pg.Client(connection);
     // A lost connection also rejects the pending query, which reports it.
@@ -22,7 +22,7 @@ export async function withMigrationLock<TResult>(
     });
     try {
         await client.query(`select pg_advisory_lock(hashtext('kenwell.migrations'))`);
-        return await work(client);
+        return await callback(client);
     } finally {
         await client.end();
     }

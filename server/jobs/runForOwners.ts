@@ -2,15 +2,15 @@
 
 import type { IServerContext } from '@/server/context';
 
-/** Runs `work` for each of `owners`. A failure is logged and left to the job's next run, and stops no other owner. */
+/** Runs `callback` for each of `owners`. A failure is logged and left to the job's next run, and stops no other owner. */
 export async function runForOwners(
     { logger }: IServerContext,
     owners: { id: string }[],
-    work: (ownerId: string) => Promise<void>,
+    callback: (ownerId: string) => Promise<void>,
 ): Promise<void> {
     for (const { id } of owners) {
         try {
-            await work(id);
+            await callback(id);
         } catch (error) {
             logger.error({ err: error, clinicianId: id }, 'job failed for one account');
         }

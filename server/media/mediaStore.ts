@@ -51,16 +51,16 @@ export function createMediaStore(mediaDirectory: string): IMediaStore {
         getFilePath,
         async writeTemporaryFile(content) {
             const temporaryPath = path.join(incomingDirectory, randomUUID());
-            const remove = (): Promise<void> => rm(temporaryPath, { force: true });
+            const removePath = (): Promise<void> => rm(temporaryPath, { force: true });
             try {
                 await mkdir(incomingDirectory, DIRECTORY_OPTIONS);
                 await writeFile(temporaryPath, content, { mode: 0o600, flush: true });
             } catch (error) {
-                await remove();
+                await removePath();
                 throw error;
             }
             return {
-                remove,
+                remove: removePath,
                 async moveTo(ownerId, mediaId) {
                     await mkdir(getOwnerDirectory(ownerId), DIRECTORY_OPTIONS);
                     await rename(temporaryPath, getFilePath(ownerId, mediaId));

@@ -59,7 +59,7 @@ export async function startSocketServer(
         allowRequest: (request, callback) => callback(null, !isForwardedWithoutTls(request)),
     });
 
-    async function admitSocket(socket: TSocket, next: (error?: ExtendedError) => void): Promise<void> {
+    async function authenticateSocket(socket: TSocket, next: (error?: ExtendedError) => void): Promise<void> {
         try {
             const session = await authenticateToken(socket.handshake.auth.token);
             await socket.join([getOwnerRoom(session.ownerId), getSessionRoom(session.id)]);
@@ -83,7 +83,7 @@ export async function startSocketServer(
         io.adapter(adapter);
     });
 
-    io.use((socket, next) => void admitSocket(socket, next));
+    io.use((socket, next) => void authenticateSocket(socket, next));
     io.on('connection', (socket) => {
         // A sign-out during the handshake found no socket to disconnect.
         authenticateToken(socket.handshake.auth.token).catch(() => forceReconnect(socket));

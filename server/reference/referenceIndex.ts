@@ -17,7 +17,7 @@ const MIN_PREFIX_LENGTH = 4;
 const KEYWORD_BOOST = 3;
 /** A name rarely gives severity or side, so the code for the unspecified form is the likeliest. */
 const UNSPECIFIED_BOOST = 1.5;
-const UNSPECIFIED_TITLE = /\b(unspecified|uncomplicated|without complications)$/;
+const UNSPECIFIED_TITLE_PATTERN = /\b(unspecified|uncomplicated|without complications)$/;
 
 /** Words that occur in the names of unrelated conditions. */
 const STOP_WORDS = new Set(
@@ -60,7 +60,8 @@ export function loadReferenceIndex(): IReferenceIndex {
         const results = searchIndex.search(name, {
             boost: { keywords: KEYWORD_BOOST },
             prefix: (term) => term.length >= MIN_PREFIX_LENGTH,
-            boostDocument: (code: string) => (UNSPECIFIED_TITLE.test(getInfo(code).title) ? UNSPECIFIED_BOOST : 1),
+            boostDocument: (code: string) =>
+                UNSPECIFIED_TITLE_PATTERN.test(getInfo(code).title) ? UNSPECIFIED_BOOST : 1,
         });
         return results
             .slice(0, MAX_SUGGESTION_COUNT)

@@ -12,9 +12,9 @@ interface IValueScale {
 }
 
 function getTickStep(range: number): number {
-    const roughStep = range / MAX_INTERVAL_COUNT;
-    const magnitude = 10 ** Math.floor(Math.log10(roughStep));
-    return magnitude * (STEP_MULTIPLIERS.find((multiplier) => multiplier * magnitude >= roughStep) ?? 1);
+    const unroundedStep = range / MAX_INTERVAL_COUNT;
+    const magnitude = 10 ** Math.floor(Math.log10(unroundedStep));
+    return magnitude * (STEP_MULTIPLIERS.find((multiplier) => multiplier * magnitude >= unroundedStep) ?? 1);
 }
 
 /** Returns a scale with round ticks that holds every one of `values`. `min` and `max` fix its ends where given. */

@@ -6,7 +6,7 @@ export const DATE_SEPARATOR = '/';
 
 const ISO_ORDER: TDatePart[] = ['year', 'month', 'day'];
 const PART_LENGTHS: Record<TDatePart, number> = { day: 2, month: 2, year: 4 };
-const THREE_NUMBERS = /^(\d+)[\s./-]+(\d+)[\s./-]+(\d+)$/;
+const THREE_NUMBERS_PATTERN = /^(\d+)[\s./-]+(\d+)[\s./-]+(\d+)$/;
 
 export function getDatePartOrder(locale: string): TDatePart[] {
     const sampleParts: Record<TDatePart, string> = { year: '2033', month: '11', day: '22' };
@@ -29,7 +29,7 @@ export function insertDateSeparators(text: string, order: TDatePart[]): string {
  * A leading year is read as year, month, day in every locale. The caller checks that the date exists.
  */
 export function parseTypedDate(text: string, order: TDatePart[]): string | null {
-    const numbers = THREE_NUMBERS.exec(text.trim())?.slice(1);
+    const numbers = THREE_NUMBERS_PATTERN.exec(text.trim())?.slice(1);
     if (!numbers) {
         return null;
     }

@@ -1,7 +1,7 @@
 // Reads a typed number. A phone's decimal keypad offers a point or a comma by region, so both are accepted.
 
-const DECIMAL_NUMBER = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
-const GROUPED_THOUSAND = /^-?[1-9]\d{0,2}([.,])\d{3}$/;
+const DECIMAL_NUMBER_PATTERN = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
+const GROUPED_THOUSAND_PATTERN = /^-?[1-9]\d{0,2}([.,])\d{3}$/;
 
 /**
  * Returns null for blank `text`, and NaN for text that is no number.
@@ -12,7 +12,9 @@ export function parseTypedNumber(text: string, decimalSeparator: string): number
     if (trimmedText === '') {
         return null;
     }
-    const groupSeparator = GROUPED_THOUSAND.exec(trimmedText)?.[1];
+    const groupSeparator = GROUPED_THOUSAND_PATTERN.exec(trimmedText)?.[1];
     const isAmbiguous = groupSeparator !== undefined && groupSeparator !== decimalSeparator;
-    return DECIMAL_NUMBER.test(trimmedText) && !isAmbiguous ? Number(trimmedText.replace(',', '.')) : Number.NaN;
+    return DECIMAL_NUMBER_PATTERN.test(trimmedText) && !isAmbiguous
+        ? Number(trimmedText.replace(',', '.'))
+        : Number.NaN;
 }

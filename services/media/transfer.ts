@@ -21,14 +21,14 @@ export function startTransfer<TResult>(
     let stallTimer: ReturnType<typeof setTimeout> | undefined;
     let lastProgressPct: number | null = null;
 
-    function abort(reason: Error = new ApiError('cancelled')): void {
+    function abortTransfer(reason: Error = new ApiError('cancelled')): void {
         abortReason ??= reason;
         controller.abort();
     }
 
     function restartStallTimer(): void {
         clearTimeout(stallTimer);
-        stallTimer = setTimeout(() => abort(new ApiError('timeout')), STALL_TIMEOUT_MS);
+        stallTimer = setTimeout(() => abortTransfer(new ApiError('timeout')), STALL_TIMEOUT_MS);
     }
 
     let isSettled = false;
@@ -58,5 +58,5 @@ export function startTransfer<TResult>(
         }
     }
 
-    return { result: runToEnd(), abort };
+    return { result: runToEnd(), abort: abortTransfer };
 }

@@ -47,13 +47,13 @@ function renderAppointment(
 
 function renderStepTable(stepTexts: string[], { t }: IHandoutContext): SafeHtml {
     const dayHeaders = DAY_NUMBERS.map((number) => html`<th class="day">${t('handout.day', { number })}</th>`);
-    const tickBoxes = DAY_NUMBERS.map(() => html`<td class="day"><div class="tick-box"></div></td>`);
+    const checkboxes = DAY_NUMBERS.map(() => html`<td class="day"><div class="checkbox"></div></td>`);
     const rows = stepTexts.map(
         (text, index) =>
             html`<tr>
                 <td class="number">${index + 1}</td>
                 <td>${text}</td>
-                ${tickBoxes}
+                ${checkboxes}
             </tr>`,
     );
     return html`<p>${t('handout.exerciseHint')}</p>

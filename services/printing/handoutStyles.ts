@@ -25,6 +25,6 @@ html { font-size: ${FONT_SIZE_POINTS[textSize]}pt; }
 .exercise th { color: ${muted}; font-size: 9pt; font-weight: 400; white-space: nowrap; }
 .exercise .number { width: 1.6rem; color: ${accent}; font-weight: 700; vertical-align: top; white-space: nowrap; }
 .exercise .day { width: 34pt; min-width: 34pt; padding-right: 0; text-align: center; }
-.tick-box { width: 17pt; height: 17pt; margin: auto; border: 1.2pt solid ${muted}; border-radius: 3pt; }
+.checkbox { width: 17pt; height: 17pt; margin: auto; border: 1.2pt solid ${muted}; border-radius: 3pt; }
 `;
 }

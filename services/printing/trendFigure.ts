@@ -10,7 +10,7 @@ const PADDING = 5;
 const AXIS_WIDTH = 26;
 
 /** Maps `value` within `values` onto `from`..`to`. Values that are all equal map to the middle. */
-function interpolate(value: number, values: number[], from: number, to: number): number {
+function scaleToRange(value: number, values: number[], from: number, to: number): number {
     const min = Math.min(...values);
     const span = Math.max(...values) - min;
     return from + (to - from) * (span === 0 ? 0.5 : (value - min) / span);
@@ -21,9 +21,9 @@ export function renderTrendFigure({ scale, scores }: ITrend, formatNumber: (valu
     const target = scale.measure?.target ?? null;
     const times = scores.map(({ date }) => Date.parse(date));
     const values = [...scores.map(({ score }) => score), ...(scale.range ? [scale.range.min, scale.range.max] : [])];
-    const toY = (value: number): number => interpolate(value, values, HEIGHT - PADDING, PADDING);
+    const toY = (value: number): number => scaleToRange(value, values, HEIGHT - PADDING, PADDING);
     const points = scores.map(({ score }, index) => ({
-        x: interpolate(times[index], times, AXIS_WIDTH + PADDING, WIDTH - PADDING),
+        x: scaleToRange(times[index], times, AXIS_WIDTH + PADDING, WIDTH - PADDING),
         y: toY(score),
     }));
     const bandStarts = scale.instrument?.bands.map(({ minScore }) => minScore) ?? [];

@@ -7,7 +7,7 @@ import type { ICipher, IKeyValueStorage } from '@/services/platform/types';
 const MAX_PART_LENGTH = 250_000;
 /** Separates a value's key from the name of a part, and starts the text that lists a value's part keys. */
 const PART_MARKER = '#';
-const ENDS_WITH_HIGH_SURROGATE = /[\ud800-\udbff]$/;
+const TRAILING_HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
 
 export class StorageError extends Error {
     override readonly name = 'StorageError';
@@ -22,7 +22,7 @@ function splitText(text: string): string[] {
     const parts: string[] = [];
     for (let start = 0; start < text.length; start += parts[parts.length - 1].length) {
         const part = text.slice(start, start + MAX_PART_LENGTH);
-        parts.push(ENDS_WITH_HIGH_SURROGATE.test(part.slice(-1)) ? part.slice(0, -1) : part);
+        parts.push(TRAILING_HIGH_SURROGATE_PATTERN.test(part.slice(-1)) ? part.slice(0, -1) : part);
     }
     return parts;
 }

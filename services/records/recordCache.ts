@@ -95,7 +95,7 @@ export class RecordCache {
         }
     }
 
-    /** Stores every shard that has changed. After a failure, the next call tries them again. */
+    /** Stores every shard that has changed. After a failure, the next call retries them. */
     async flush(): Promise<void> {
         const entries = [...this.dirtyKeys].map((key): [string, TUntypedRecord[]] => [key, this.listShardRecords(key)]);
         await this.values.removeMany(entries.filter(([, records]) => records.length === 0).map(([key]) => key));

@@ -5,13 +5,17 @@ import type { EditQueue } from '@/services/records/editQueue';
 import type { RecordIndex } from '@/services/records/recordIndex';
 import type { IQueuedEdit, ISyncState } from '@/services/records/types';
 
-const SYNCED: ISyncState = { state: 'synced', lastError: null };
-const PENDING: ISyncState = { state: 'pending', lastError: null };
+const SYNCED_STATE: ISyncState = { state: 'synced', lastError: null };
+const PENDING_STATE: ISyncState = { state: 'pending', lastError: null };
 
 function getWorstState(edits: IQueuedEdit[], attachmentStates: ISyncState[]): ISyncState {
-    const editStates = edits.map(({ error }): ISyncState => (error ? { state: 'error', lastError: error } : PENDING));
+    const editStates = edits.map(({ error }): ISyncState =>
+        error ? { state: 'error', lastError: error } : PENDING_STATE,
+    );
     const states = [...editStates, ...attachmentStates];
-    return states.find(({ state }) => state === 'error') ?? states.find(({ state }) => state === 'pending') ?? SYNCED;
+    return (
+        states.find(({ state }) => state === 'error') ?? states.find(({ state }) => state === 'pending') ?? SYNCED_STATE
+    );
 }
 
 export class SyncStates {
@@ -39,7 +43,7 @@ export class SyncStates {
         this.attachmentStates = new Map(states);
         const changedResources = [...new Set([...previousStates.keys(), ...states.keys()])]
             .filter((id) => {
-                const [previous, current] = [previousStates.get(id) ?? SYNCED, states.get(id) ?? SYNCED];
+                const [previous, current] = [previousStates.get(id) ?? SYNCED_STATE, states.get(id) ?? SYNCED_STATE];
                 return previous.state !== current.state || previous.lastError?.code !== current.lastError?.code;
             })
             .flatMap((id) => this.index.getRecord('resources', id) ?? []);

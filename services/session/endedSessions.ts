@@ -27,16 +27,16 @@ const MAX_ENDED_SESSION_COUNT = 12;
 export function createEndedSessionList(secureStorage: ISecureStorage): IEndedSessionList {
     const storedList = createSecureValue<IEndedSession[]>(secureStorage, 'endedSessions');
 
-    async function list(): Promise<IEndedSession[]> {
+    async function listSessions(): Promise<IEndedSession[]> {
         return (await storedList.read()) ?? [];
     }
 
     async function listOthers(token: string): Promise<IEndedSession[]> {
-        return (await list()).filter((endedSession) => endedSession.token !== token);
+        return (await listSessions()).filter((endedSession) => endedSession.token !== token);
     }
 
     return {
-        list,
+        list: listSessions,
         async add(endedSession) {
             const others = await listOthers(endedSession.token);
             await storedList.write([...others, endedSession].slice(-MAX_ENDED_SESSION_COUNT));

@@ -17,7 +17,7 @@ import { buildCreateEdit, createContractClient } from '@/test/support/syncServer
 import { waitUntil } from '@/test/support/waitUntil';
 
 /** These hold edit ids and stamps, and nothing that a clinician entered. */
-const SYNC_BOOKKEEPING_TABLES = ['applied_edits', 'stamp_ranges'];
+const SYNC_METADATA_TABLES = ['applied_edits', 'stamp_ranges'];
 
 let server: TTestServer;
 before(async () => (server = await startTestServer()));
@@ -82,7 +82,7 @@ test("holds the rows of every owned table in PostgreSQL's catalogue", async () =
     const ownedTables = await listOwnedTables(server.testDatabase);
     assert.deepEqual(
         ownedTables.filter((table) => rowsByTable[table]?.[0]?.id !== recordId),
-        SYNC_BOOKKEEPING_TABLES,
+        SYNC_METADATA_TABLES,
     );
 });
 

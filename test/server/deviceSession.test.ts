@@ -39,7 +39,7 @@ async function removeAccount() {
     await removeDueAccounts(server.context);
 }
 
-async function reconnect() {
+async function reconnectDevice() {
     device.isOffline = false;
     await device.sync();
 }
@@ -48,9 +48,9 @@ function waitForSignIn(expectedReason) {
     return waitUntil(() => device.state.status === 'ready' && device.state.lastEndReason === expectedReason);
 }
 
-async function endSessionWithBare401() {
+async function endSessionAsUnauthorized() {
     device.hasUnknownToken = true;
-    await reconnect();
+    await reconnectDevice();
     await waitForSignIn('unauthorized');
     device.hasUnknownToken = false;
 }
@@ -85,41 +85,41 @@ test('a restart with no network keeps the session, the records and the PIN', asy
 
 describe('a 401', () => {
     test('with the code unauthorized erases nothing', async () => {
-        await endSessionWithBare401();
+        await endSessionAsUnauthorized();
 
         assert.match(await device.readStoredText(), /"Synced"/);
         assert.match(await device.readStoredText(), /"Queued"/);
     });
 
     test('with the code unauthorized erases nothing later either, if the server accepts the token again', async () => {
-        await endSessionWithBare401();
-        await device.services.sessionStore.settleEndedSessions();
-        await device.services.sessionStore.settleEndedSessions();
+        await endSessionAsUnauthorized();
+        await device.services.sessionStore.cleanUpEndedSessions();
+        await device.services.sessionStore.cleanUpEndedSessions();
 
         assert.match(await device.readStoredText(), /"Synced"/);
     });
 
     test('with the code unauthorized leaves a copy that a sign-out from elsewhere removes', async () => {
-        await endSessionWithBare401();
-        await device.services.sessionStore.settleEndedSessions();
+        await endSessionAsUnauthorized();
+        await device.services.sessionStore.cleanUpEndedSessions();
         await revokeEverySession();
-        await device.services.sessionStore.settleEndedSessions();
+        await device.services.sessionStore.cleanUpEndedSessions();
 
         assert.doesNotMatch(await device.readStoredText(), /"Synced"/);
     });
 
     test('with the code unauthorized leaves a token that the next sign-in revokes', async () => {
         const { token } = device.state.session;
-        await endSessionWithBare401();
+        await endSessionAsUnauthorized();
         await device.signIn(email);
-        await device.services.sessionStore.settleEndedSessions();
+        await device.services.sessionStore.cleanUpEndedSessions();
 
         assert.equal((await server.request('GET', '/account', { token })).status, 401);
     });
 
     test('with the code session_revoked removes the copy and keeps the queue', async () => {
         await revokeEverySession();
-        await reconnect();
+        await reconnectDevice();
         await waitForSignIn('session_revoked');
 
         assert.doesNotMatch(await device.readStoredText(), /"Synced"/);
@@ -128,7 +128,7 @@ describe('a 401', () => {
 
     test('with the code account_removed erases the queue and the key too', async () => {
         await removeAccount();
-        await reconnect();
+        await reconnectDevice();
         await waitForSignIn('account_removed');
 
         assert.deepEqual([device.storage.values.size, device.ciphersByKeyId.size], [0, 0]);
@@ -137,7 +137,7 @@ describe('a 401', () => {
     test('in Patient mode lets the patient finish, also across a restart', async () => {
         await enterPatientMode();
         await revokeEverySession();
-        await reconnect();
+        await reconnectDevice();
         await device.restart();
         await device.addPatient('Saved later');
         assert.deepEqual(device.listLastNames(), ['Queued', 'Saved later', 'Synced']);
@@ -156,7 +156,7 @@ describe('signing out', () => {
         await device.services.sessionStore.endSession('signed_out');
         assert.doesNotMatch(await device.readStoredText(), /"Synced"|"Cached"/);
 
-        await reconnect();
+        await reconnectDevice();
         await device.signIn(email);
 
         assert.deepEqual(await listServerLastNames(), ['Queued', 'Synced']);
@@ -164,9 +164,9 @@ describe('signing out', () => {
 
     test('with an empty queue leaves no data, key or token', async () => {
         const { token } = device.state.session;
-        await reconnect();
+        await reconnectDevice();
         await device.services.sessionStore.endSession('signed_out');
-        await device.services.sessionStore.settleEndedSessions();
+        await device.services.sessionStore.cleanUpEndedSessions();
 
         assert.deepEqual([device.storage.values.size, device.ciphersByKeyId.size], [0, 0]);
         assert.equal([...device.secureStorage.values.values()].join().includes(token), false);
@@ -175,9 +175,9 @@ describe('signing out', () => {
     test('while offline revokes the token once the connection returns', async () => {
         const { token } = device.state.session;
         await device.services.sessionStore.endSession('signed_out');
-        await device.services.sessionStore.settleEndedSessions();
-        await reconnect();
-        await device.services.sessionStore.settleEndedSessions();
+        await device.services.sessionStore.cleanUpEndedSessions();
+        await reconnectDevice();
+        await device.services.sessionStore.cleanUpEndedSessions();
 
         assert.equal((await server.request('GET', '/account', { token })).status, 401);
     });
@@ -186,7 +186,7 @@ describe('signing out', () => {
         const nextEmail = `${randomUUID()}@clinic.example`;
         await createContractClient(await server.signIn(nextEmail)).createRecord('patients', { lastName: 'Own' });
         await device.services.sessionStore.endSession('signed_out');
-        await reconnect();
+        await reconnectDevice();
         await device.signIn(nextEmail);
 
         assert.deepEqual(device.listLastNames(), ['Own']);
@@ -196,10 +196,10 @@ describe('signing out', () => {
 
     test('keeps the queue only until the account is removed', async () => {
         await device.services.sessionStore.endSession('signed_out');
-        await reconnect();
-        await device.services.sessionStore.settleEndedSessions();
+        await reconnectDevice();
+        await device.services.sessionStore.cleanUpEndedSessions();
         await removeAccount();
-        await device.services.sessionStore.settleEndedSessions();
+        await device.services.sessionStore.cleanUpEndedSessions();
 
         assert.deepEqual([device.storage.values.size, device.ciphersByKeyId.size], [0, 0]);
     });
@@ -229,7 +229,7 @@ describe('the name and PIN', () => {
     test('reach another device once the connection returns', async () => {
         const otherDevice = await openDevice();
         await device.services.account.updateAccount({ displayName: 'Dr. Costa', pin: NEW_PIN });
-        await reconnect();
+        await reconnectDevice();
         await device.services.account.syncAccount();
         await waitUntil(() => otherDevice.state.session.clinician.displayName === 'Dr. Costa');
 
@@ -238,7 +238,7 @@ describe('the name and PIN', () => {
 
     test('sync at the next sign-in when a 401 ends the session first', async () => {
         await device.services.account.updateAccount({ displayName: 'Dr. Costa', pin: NEW_PIN });
-        await endSessionWithBare401();
+        await endSessionAsUnauthorized();
         await device.restart();
         await device.signIn(email);
         await device.services.account.syncAccount();
@@ -250,7 +250,7 @@ describe('the name and PIN', () => {
 
     test('of an ended session give way, field by field, to a change made on another device', async () => {
         await device.services.account.updateAccount({ displayName: 'Dr. Costa', pin: '9999' });
-        await endSessionWithBare401();
+        await endSessionAsUnauthorized();
         const otherDevice = await openDevice();
         await otherDevice.services.account.updateAccount({ pin: NEW_PIN });
         await otherDevice.services.account.syncAccount();
@@ -263,7 +263,7 @@ describe('the name and PIN', () => {
 
     test('of an ended session do not reach the next clinician', async () => {
         await device.services.account.updateAccount({ displayName: 'Dr. Costa' });
-        await endSessionWithBare401();
+        await endSessionAsUnauthorized();
 
         await device.signIn(`${randomUUID()}@clinic.example`);
 
@@ -271,14 +271,14 @@ describe('the name and PIN', () => {
     });
 
     test('of an ended session leave the device when the account is removed', async () => {
-        await reconnect();
+        await reconnectDevice();
         device.isOffline = true;
         await device.services.account.updateAccount({ displayName: 'Dr. Costa' });
         await device.services.sessionStore.endSession('signed_out');
-        await reconnect();
-        await device.services.sessionStore.settleEndedSessions();
+        await reconnectDevice();
+        await device.services.sessionStore.cleanUpEndedSessions();
         await removeAccount();
-        await device.services.sessionStore.settleEndedSessions();
+        await device.services.sessionStore.cleanUpEndedSessions();
 
         assert.doesNotMatch([...device.secureStorage.values.values()].join(), /Dr\. Costa/);
     });

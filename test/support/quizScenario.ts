@@ -21,12 +21,12 @@ import { MemoryRecords } from '@/test/support/memoryRecords';
 import type { TTestFields } from '@/test/support/recordBuilders';
 
 /** The option indexes of every question in the scenario. */
-export const CORRECT = 0;
-export const WRONG = 1;
+export const CORRECT_INDEX = 0;
+export const WRONG_INDEX = 1;
 
-export const ALL_CORRECT = [CORRECT, CORRECT, CORRECT, CORRECT];
-export const LAST_WRONG = [CORRECT, CORRECT, CORRECT, WRONG];
-export const ALL_WRONG = [WRONG, WRONG, WRONG, WRONG];
+export const ALL_CORRECT = [CORRECT_INDEX, CORRECT_INDEX, CORRECT_INDEX, CORRECT_INDEX];
+export const LAST_WRONG = [CORRECT_INDEX, CORRECT_INDEX, CORRECT_INDEX, WRONG_INDEX];
+export const ALL_WRONG = [WRONG_INDEX, WRONG_INDEX, WRONG_INDEX, WRONG_INDEX];
 
 export class QuizScenario {
     readonly records = new MemoryRecords();

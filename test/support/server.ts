@@ -20,9 +20,9 @@ import { createTestDatabase, type ITestDatabase } from '@/test/support/serverDat
 const MEDIA_QUOTA_BYTES = 1024 ** 3;
 
 interface ITestServerOptions {
-    /** An existing database, such as another instance's. `close` does not drop it. */
+    /** An existing database, such as another instance's. `closeServer` does not drop it. */
     testDatabase?: ITestDatabase;
-    /** An existing directory, such as another instance's. `close` does not remove it. */
+    /** An existing directory, such as another instance's. `closeServer` does not remove it. */
     mediaDirectory?: string;
     dependencies?: Partial<IServerDependencies>;
     config?: Partial<IHttpConfig>;
@@ -80,7 +80,7 @@ export async function startTestServer(options: ITestServerOptions = {}) {
         };
     }
 
-    async function close() {
+    async function closeServer() {
         await server.close();
         await database.close();
         if (options.testDatabase === undefined) {
@@ -102,6 +102,6 @@ export async function startTestServer(options: ITestServerOptions = {}) {
         request: (method: string, requestPath: string, requestOptions?: IRequestOptions) =>
             sendRequest(url, method, requestPath, requestOptions),
         signIn,
-        close,
+        close: closeServer,
     };
 }

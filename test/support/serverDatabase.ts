@@ -25,11 +25,11 @@ function getDatabaseUrl(databaseName: string) {
     return url.href;
 }
 
-async function withClient<TResult>(databaseName: string, work: (client: pg.Client) => Promise<TResult>) {
+async function withClient<TResult>(databaseName: string, callback: (client: pg.Client) => Promise<TResult>) {
     const client = new pg.Client(buildConnectionConfig(getDatabaseUrl(databaseName)));
     await client.connect();
     try {
-        return await work(client);
+        return await callback(client);
     } finally {
         await client.end();
     }

@@ -48,7 +48,7 @@ export function spawnServer(
     const child = spawn(process.execPath, nodeArguments, {
         env: { ...process.env, LOG_LEVEL: 'debug', ...environment },
     });
-    const closing = once(child, 'close');
+    const closePromise = once(child, 'close');
     let output = '';
     child.stdout.on('data', (chunk) => (output += chunk));
     child.stderr.on('data', (chunk) => (output += chunk));
@@ -66,7 +66,7 @@ export function spawnServer(
     }
 
     async function waitForExitCode(): Promise<number | null> {
-        const [exitCode] = await closing;
+        const [exitCode] = await closePromise;
         return exitCode;
     }
 

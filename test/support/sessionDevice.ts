@@ -88,7 +88,7 @@ export class SessionDevice {
     }
 
     private createPlatform() {
-        const subscribe = () => () => {};
+        const addListener = () => () => {};
         return {
             apiBaseUrl: this.server.url,
             deviceName: 'Test device',
@@ -102,8 +102,8 @@ export class SessionDevice {
                 removeKey: async (keyId) => void this.ciphersByKeyId.delete(keyId),
             },
             clock: { getNow: () => new Date(), getMonotonicMs: () => performance.now() },
-            network: { isOnline: () => true, subscribe },
-            appState: { subscribe },
+            network: { isOnline: () => true, subscribe: addListener },
+            appState: { subscribe: addListener },
             instanceLock: { tryAcquire: async () => true, takeOver: async () => {} },
             createId: randomUUID,
         };

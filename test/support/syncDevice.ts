@@ -30,8 +30,8 @@ interface IDeviceOptions {
 
 type TSyncRequest = Partial<IPushRequest & IPullQuery>;
 
-/** Sits between the engine and the server. It may change, delay or fail a request, or its response. */
-type TInterceptor = (request: TSyncRequest, send: (request?: object) => Promise<any>) => Promise<any>;
+/** Wraps each request from the engine to the server. It may change, delay or fail a request, or its response. */
+type TInterceptor = (request: TSyncRequest, sendRequest: (request?: object) => Promise<any>) => Promise<any>;
 
 export class SyncDevice {
     readonly storage = new FaultyStorage();
@@ -65,16 +65,16 @@ export class SyncDevice {
             throw error;
         });
         const api = createSyncApi(this.http);
-        const intercept = (call) => (request, signal) => {
+        const interceptCall = (call) => (request, signal) => {
             this.requests.push(request);
-            const send = (sentRequest = request) => call(sentRequest, signal);
-            return this.interceptor ? this.interceptor(request, send) : send();
+            const sendRequest = (sentRequest = request) => call(sentRequest, signal);
+            return this.interceptor ? this.interceptor(request, sendRequest) : sendRequest();
         };
 
         this.store = await openLocalStore({ ownerId, storage, cipher, clock, createId });
         this.engine = createSyncEngine({
             store: this.store,
-            api: { pullPage: intercept(api.pullPage), pushEdits: intercept(api.pushEdits) },
+            api: { pullPage: interceptCall(api.pullPage), pushEdits: interceptCall(api.pushEdits) },
             changeFeed: changeFeed ?? { subscribe: () => () => {} },
             network: { isOnline: () => true, subscribe: (listener) => this.networkListeners.subscribe(listener) },
             clock,

@@ -26,7 +26,7 @@ import { isScrolledToEnd } from '@/domain/media/documentEnd';
 import type { IProgressReporter } from '@/services/media/progressReporter';
 
 const ZOOM_STEP = 1.3;
-const UNMEASURED: IPaneMetrics = { offset: 0, viewportWidth: 0, viewportHeight: 0, contentHeight: 0 };
+const INITIAL_PANE_METRICS: IPaneMetrics = { offset: 0, viewportWidth: 0, viewportHeight: 0, contentHeight: 0 };
 
 interface IPdfColumnProps {
     pdf: IPdfDocument;
@@ -39,13 +39,13 @@ export function PdfColumn({ pdf, title, reporter, onError }: IPdfColumnProps): R
     const { t } = useTranslation('media');
     const paneRef = useRef<HTMLDivElement>(null);
     const previousPageWidthRef = useRef(0);
-    const [metrics, setMetrics] = useState(UNMEASURED);
+    const [metrics, setMetrics] = useState(INITIAL_PANE_METRICS);
     const [chosenZoom, setChosenZoom] = useState<number | null>(null);
     const [highestRenderedPage, setHighestRenderedPage] = useState(0);
 
     const { offset, viewportHeight } = metrics;
     const viewport = { width: metrics.viewportWidth, height: viewportHeight };
-    const zoom = chosenZoom ?? (metrics === UNMEASURED ? MIN_ZOOM : getInitialZoom(pdf, viewport));
+    const zoom = chosenZoom ?? (metrics === INITIAL_PANE_METRICS ? MIN_ZOOM : getInitialZoom(pdf, viewport));
     const layout = layOutPages(pdf, viewport, zoom);
     const pageCount = layout.pages.length;
     const isEndInView = isScrolledToEnd({ ...metrics, contentHeight: layout.contentEnd });

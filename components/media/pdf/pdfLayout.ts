@@ -5,7 +5,7 @@ export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 4;
 
 /** At this width the body text of an A4 or Letter page is about 16 pixels high. */
-const COMFORTABLE_PAGE_WIDTH = 880;
+const MAX_UNZOOMED_PAGE_WIDTH = 880;
 const MAX_INITIAL_ZOOM = 1.6;
 
 /** The part of a page that is not blank margin, in fractions of the page's width and height. */
@@ -45,7 +45,7 @@ interface IPdfLayout {
 }
 
 function getUnzoomedPageWidth(viewport: IViewportSize): number {
-    return Math.min(Math.max(viewport.width - 2 * PAGE_GAP, 0), COMFORTABLE_PAGE_WIDTH);
+    return Math.min(Math.max(viewport.width - 2 * PAGE_GAP, 0), MAX_UNZOOMED_PAGE_WIDTH);
 }
 
 export function layOutPages(geometry: IPdfGeometry, viewport: IViewportSize, zoom: number): IPdfLayout {
@@ -80,7 +80,7 @@ export function getInitialZoom({ heightRatios, contentBounds }: IPdfGeometry, vi
     const zoomToFitHeight = (viewport.height - 2 * PAGE_GAP) / contentHeight;
     return Math.min(
         MAX_INITIAL_ZOOM,
-        COMFORTABLE_PAGE_WIDTH / pageWidth,
+        MAX_UNZOOMED_PAGE_WIDTH / pageWidth,
         (viewport.width - 2 * PAGE_GAP) / contentWidth,
         heightRatios.length === 1 && zoomToFitHeight >= MIN_ZOOM ? zoomToFitHeight : Infinity,
     );

@@ -1,4 +1,4 @@
-// Asks how to read a column that could mean two things. No answer is chosen in advance.
+// Asks how to read an ambiguous column. No answer is preselected.
 
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

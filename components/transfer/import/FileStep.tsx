@@ -13,7 +13,7 @@ import { Page } from '@/components/ui/layout/Page';
 import { MAX_IMPORT_MEGABYTES, MAX_IMPORT_ROW_COUNT } from '@/domain/transfer/limits';
 import type { TImportFileState } from '@/hooks/transfer/useImportFile';
 
-const LIMITS = { maxMegabytes: MAX_IMPORT_MEGABYTES, maxRowCount: MAX_IMPORT_ROW_COUNT };
+const IMPORT_LIMITS = { maxMegabytes: MAX_IMPORT_MEGABYTES, maxRowCount: MAX_IMPORT_ROW_COUNT };
 
 export function FileStep({ state, onPickFile }: { state: TImportFileState; onPickFile: () => void }): ReactNode {
     const { t } = useTranslation('transfer');
@@ -21,7 +21,11 @@ export function FileStep({ state, onPickFile }: { state: TImportFileState; onPic
     return (
         <Page title={t('import.title')} backHref="/transfer">
             {state.status === 'refused' && (
-                <Notice tone="danger" title={t('file.refused')} message={t(`refusals.${state.reason}`, LIMITS)} />
+                <Notice
+                    tone="danger"
+                    title={t('file.refused')}
+                    message={t(`refusals.${state.reason}`, IMPORT_LIMITS)}
+                />
             )}
             <EmptyState
                 icon={FileSpreadsheet}
@@ -35,7 +39,7 @@ export function FileStep({ state, onPickFile }: { state: TImportFileState; onPic
                 }}
             />
             <Card>
-                <LabeledValue label={t('file.formatsLabel')} value={t('file.formats', LIMITS)} />
+                <LabeledValue label={t('file.formatsLabel')} value={t('file.formats', IMPORT_LIMITS)} />
                 <LabeledValue label={t('file.requiredLabel')} value={t('file.required')} />
                 <LabeledValue label={t('file.optionalLabel')} value={t('file.optional')} />
             </Card>

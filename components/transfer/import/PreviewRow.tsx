@@ -1,4 +1,4 @@
-// One row of the file: the patient as read, the row's status, and the controls to tick or fix it.
+// One row of the file: the patient as read, the row's status, and the controls to select or fix it.
 
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Pencil from 'lucide-react-native/icons/pencil';

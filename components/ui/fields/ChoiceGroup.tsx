@@ -38,7 +38,7 @@ export function RadioList<TValue extends TOptionValue>({
     );
 }
 
-const CONTROLS = { list: RadioList, chips: FilterChips, segmented: SegmentedControl };
+const CONTROLS_BY_VARIANT = { list: RadioList, chips: FilterChips, segmented: SegmentedControl };
 
 export function ChoiceGroup<TValue extends TOptionValue>({
     variant = 'list',
@@ -47,7 +47,7 @@ export function ChoiceGroup<TValue extends TOptionValue>({
     onChange,
     ...fieldProps
 }: IChoiceGroupProps<TValue>): ReactNode {
-    const Control = CONTROLS[variant];
+    const Control = CONTROLS_BY_VARIANT[variant];
     return (
         <FieldFrame {...fieldProps}>
             <Control label={fieldProps.label} options={options} value={value} onChange={onChange} />

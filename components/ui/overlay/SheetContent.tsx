@@ -27,7 +27,7 @@ function ScrollingBody({ isPadded, children }: { isPadded: boolean; children: Re
     const contentRef = useRef<View>(null);
 
     // The keyboard shortens the body, which can leave the focused field outside it.
-    function revealFocusedField(): void {
+    function scrollToFocusedField(): void {
         if (Keyboard.isVisible() && contentRef.current) {
             TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) => {
                 scrollRef.current?.scrollTo({ y: Math.max(0, top - FOCUSED_FIELD_OFFSET) });
@@ -40,7 +40,7 @@ function ScrollingBody({ isPadded, children }: { isPadded: boolean; children: Re
             ref={scrollRef}
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            onLayout={revealFocusedField}
+            onLayout={scrollToFocusedField}
             {...FOCUSABLE_SCROLL_PROPS}
         >
             <View ref={contentRef} collapsable={false} className={isPadded ? 'gap-4 px-4 pt-2 pb-4' : 'pb-3'}>

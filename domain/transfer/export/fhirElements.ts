@@ -5,7 +5,7 @@ import type { Annotation, CodeableConcept } from '@medplum/fhirtypes';
 export const LOINC_SYSTEM = 'http://loinc.org';
 
 /** A FHIR string may not contain control characters other than tab, line feed and carriage return. */
-const CONTROL_CHARACTERS = /[^\t\n\r\u0020-\uffff]/g;
+const CONTROL_CHARACTERS_PATTERN = /[^\t\n\r\u0020-\uffff]/g;
 
 export function toFullUrl(id: string): string {
     return `urn:uuid:${id}`;
@@ -16,7 +16,7 @@ export function toReference(id: string): { reference: string } {
 }
 
 export function toText(text: string | null | undefined): string | undefined {
-    return text?.replace(CONTROL_CHARACTERS, ' ').trim() || undefined;
+    return text?.replace(CONTROL_CHARACTERS_PATTERN, ' ').trim() || undefined;
 }
 
 export function toList<TItem>(items: TItem[]): TItem[] | undefined {

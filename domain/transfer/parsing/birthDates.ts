@@ -1,4 +1,4 @@
-// Reads birth dates in their usual spellings. A date that could mean two things is reported, never guessed.
+// Reads birth dates in their common formats. An ambiguous date is reported, never guessed.
 
 import { convertSerialToDate, isYearNumber } from '@/domain/transfer/parsing/excelDates';
 import type { TDateOrder } from '@/domain/transfer/types';
@@ -21,13 +21,13 @@ const MONTHS_BY_NAME = new Map(
     MONTH_NAMES.flatMap((names, index) => names.split(' ').map((name) => [name, String(index + 1)] as const)),
 );
 /** Ordinal suffixes, prepositions and weekdays. */
-const FILLER_WORDS = new Set(
+const STOP_WORDS = new Set(
     `st nd rd th o ro of the de del monday tuesday wednesday thursday friday saturday sunday mon tue wed thu fri sat sun
     lunes martes miércoles miercoles jueves viernes sábado sabado domingo 年 月 日 년 월 일`.split(/\s+/),
 );
-const TIME_OF_DAY = /[t\s]\d{1,2}:\d{2}.*$/;
-const TOKEN = /\d+|[^\d\s,./\\'’‐‑–—−\u200e\u200f-]+/g;
-const EXCEL_SERIAL = /^[1-9]\d{4}(?:[.,]\d+)?$/;
+const TIME_OF_DAY_PATTERN = /[t\s]\d{1,2}:\d{2}.*$/;
+const TOKEN_PATTERN = /\d+|[^\d\s,./\\'’‐‑–—−\u200e\u200f-]+/g;
+const EXCEL_SERIAL_PATTERN = /^[1-9]\d{4}(?:[.,]\d+)?$/;
 const MAX_DATE_TEXT_LENGTH = 80;
 const DATE_ORDERS: TDateOrder[] = ['dayFirst', 'monthFirst', 'yearFirst'];
 
@@ -54,9 +54,13 @@ interface IDateOrderEvidence {
     isAmbiguous: boolean;
 }
 
-function tokenize(text: string): string[] {
-    const dateText = text.slice(0, MAX_DATE_TEXT_LENGTH).normalize('NFKC').toLowerCase().replace(TIME_OF_DAY, '');
-    return (dateText.match(TOKEN) ?? []).filter((token) => !FILLER_WORDS.has(token));
+function tokenizeDate(text: string): string[] {
+    const dateText = text
+        .slice(0, MAX_DATE_TEXT_LENGTH)
+        .normalize('NFKC')
+        .toLowerCase()
+        .replace(TIME_OF_DAY_PATTERN, '');
+    return (dateText.match(TOKEN_PATTERN) ?? []).filter((token) => !STOP_WORDS.has(token));
 }
 
 function isRealDate({ year, month, day }: IDateReading): boolean {
@@ -88,7 +92,7 @@ function listThreePartReadings([first, second, third]: string[]): IDateReading[]
 
 /** Lists every real date that `text` can stand for. */
 function listReadings(text: string): IDateReading[] {
-    const tokens = tokenize(EXCEL_SERIAL.test(text) ? convertSerialToDate(parseInt(text, 10)) : text);
+    const tokens = tokenizeDate(EXCEL_SERIAL_PATTERN.test(text) ? convertSerialToDate(parseInt(text, 10)) : text);
     if (tokens.length === 1 && /^\d{8}$/.test(tokens[0])) {
         const [digits] = tokens;
         const splits = [
@@ -112,13 +116,13 @@ function isAmbiguous(readings: IDateReading[]): boolean {
 
 /** True for a year alone, or a month and a year. */
 function isIncompleteDate(text: string): boolean {
-    const tokens = tokenize(text);
+    const tokens = tokenizeDate(text);
     return tokens.length < 3 && tokens.some((token) => isYearNumber(Number(token)) || MONTHS_BY_NAME.has(token));
 }
 
 /** True for a whole date, a month and year, or a year, without any other word. */
 export function isDateText(text: string): boolean {
-    const hasOnlyDateTokens = tokenize(text).every((token) => /^\d+$/.test(token) || MONTHS_BY_NAME.has(token));
+    const hasOnlyDateTokens = tokenizeDate(text).every((token) => /^\d+$/.test(token) || MONTHS_BY_NAME.has(token));
     // Databases write "no date" as 0000-00-00.
     return hasOnlyDateTokens && /[1-9]\d|\d[1-9]/.test(text);
 }

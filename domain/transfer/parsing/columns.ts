@@ -6,9 +6,9 @@ import type { IImportTable, TColumnMapping, TImportField } from '@/domain/transf
 
 const MAX_HEADER_LENGTH = 200;
 /** A remark in brackets, or a date pattern such as "dd/mm/yyyy". */
-const FORMAT_HINT = /\([^()]*\)|\[[^[\]]*\]|\b[dmya]{1,4}[/.-][dm]{1,3}[/.-][dmya]{1,4}\b/gi;
-const SUBJECT = /^\W*(?:patient|client|pt\b)(?:['’]s)?|(?:del?[ _])?(?:paciente|cliente)\W*$/gi;
-const ORDINAL_SUFFIX = /\d\W*$/;
+const FORMAT_HINT_PATTERN = /\([^()]*\)|\[[^[\]]*\]|\b[dmya]{1,4}[/.-][dm]{1,3}[/.-][dmya]{1,4}\b/gi;
+const PATIENT_QUALIFIER_PATTERN = /^\W*(?:patient|client|pt\b)(?:['’]s)?|(?:del?[ _])?(?:paciente|cliente)\W*$/gi;
+const ORDINAL_SUFFIX_PATTERN = /\d\W*$/;
 
 /** Several columns can feed these fields. For any other, the first matching column is used. */
 const REPEATABLE_MEANINGS: THeaderMeaning[] = [
@@ -23,9 +23,9 @@ const REPEATABLE_MEANINGS: THeaderMeaning[] = [
 
 /** Returns `header` and ever shorter forms of it: "Patient phone 2 (home)" ends as "phone". */
 function listHeaderForms(header: string): string[] {
-    const withoutHint = header.slice(0, MAX_HEADER_LENGTH).replace(FORMAT_HINT, '');
-    const withoutSubject = withoutHint.replace(SUBJECT, '');
-    return [...new Set([header, withoutHint, withoutSubject, withoutSubject.replace(ORDINAL_SUFFIX, '')])];
+    const withoutHint = header.slice(0, MAX_HEADER_LENGTH).replace(FORMAT_HINT_PATTERN, '');
+    const withoutSubject = withoutHint.replace(PATIENT_QUALIFIER_PATTERN, '');
+    return [...new Set([header, withoutHint, withoutSubject, withoutSubject.replace(ORDINAL_SUFFIX_PATTERN, '')])];
 }
 
 function getHeaderMeaning(header: string): THeaderMeaning | undefined {
@@ -60,7 +60,7 @@ function listColumnCells(table: IImportTable, columnIndex: number): string[] {
 }
 
 /** Keeps one full name column, and none beside both name columns. A "Patient" column may hold numbers, not names. */
-function removeSurplusFullNames(mapping: TColumnMapping, table: IImportTable): TColumnMapping {
+function removeRedundantFullNames(mapping: TColumnMapping, table: IImportTable): TColumnMapping {
     const hasBothNames = mapping.includes('firstName') && mapping.includes('lastName');
     const indexWithNames = mapping.findIndex(
         (field, index) =>
@@ -92,7 +92,7 @@ export function matchColumns(table: IImportTable): TColumnMapping {
                 return meaning;
         }
     });
-    return removeSurplusFullNames(mapping, table);
+    return removeRedundantFullNames(mapping, table);
 }
 
 /** Returns the required fields that no column feeds. */

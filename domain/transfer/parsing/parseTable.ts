@@ -13,19 +13,19 @@ import type {
     TImportField,
 } from '@/domain/transfer/types';
 
-const SURNAME_FIRST_HEADER = /^apellido|last.{0,10}first/i;
+const SURNAME_FIRST_HEADER_PATTERN = /^apellido|last.{0,10}first/i;
 
 interface IParseOptions {
     mapping: TColumnMapping;
     today: string;
-    /** The clinician's answers. Each applies only where its column does not settle the question. */
+    /** The clinician's answers. Each applies only where its column is ambiguous. */
     answers?: Partial<IColumnConventions>;
     signal?: AbortSignal;
 }
 
 export interface IParsedTable {
     rows: IParsedRow[];
-    /** A date that reads two ways, where the column does not settle the order. */
+    /** An ambiguous date, where the column does not determine the order. */
     ambiguousDateText: string | null;
     isLetterMAmbiguous: boolean;
 }
@@ -50,7 +50,7 @@ export async function parseTable(
         dateOrder: dateOrder ?? answers?.dateOrder ?? null,
         sexOfLetterM: sexOfLetterM ?? answers?.sexOfLetterM ?? null,
         surnameCount: isSpanishHeader(getHeader('fullName')) ? 2 : 1,
-        isSurnameFirst: SURNAME_FIRST_HEADER.test(getHeader('fullName')),
+        isSurnameFirst: SURNAME_FIRST_HEADER_PATTERN.test(getHeader('fullName')),
         headers: table.headers,
     };
     return {

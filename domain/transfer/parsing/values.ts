@@ -67,7 +67,7 @@ export function parseSex(
     return lookUpSex(text) ?? (isAbsentValue(text) ? 'unstated' : undefined);
 }
 
-/** "M" is male beside "F", and "mujer" beside "H" or "V". Returns null where the column cannot settle it. */
+/** "M" is male beside "F", and "mujer" beside "H" or "V". Returns null where the column is ambiguous. */
 export function detectSexOfLetterM(cells: string[], hasSpanishHeader: boolean): IColumnConventions['sexOfLetterM'] {
     const keys = new Set([...new Set(cells)].map(toTermKey));
     if (!keys.has('m')) {

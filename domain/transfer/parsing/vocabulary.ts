@@ -2,12 +2,12 @@
 
 import { normalizeSearchText } from '@/domain/search';
 
-const PUNCTUATION = /[\s._:*#?¿"&+|\\[\]º°\u200b]/g;
+const PUNCTUATION_PATTERN = /[\s._:*#?¿"&+|\\[\]º°\u200b]/g;
 /** No known spelling is longer, so longer text is not normalized. */
 export const MAX_TERM_LENGTH = 80;
 
 export function toTermKey(text: string): string {
-    return normalizeSearchText(text.trim().slice(0, MAX_TERM_LENGTH)).replace(PUNCTUATION, '');
+    return normalizeSearchText(text.trim().slice(0, MAX_TERM_LENGTH)).replace(PUNCTUATION_PATTERN, '');
 }
 
 /** Each value of `spellings` is a comma-separated list. */

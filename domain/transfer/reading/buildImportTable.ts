@@ -56,12 +56,12 @@ export async function buildImportTable({ sheetName, rows }: IRawTable): Promise<
         const content = listFilledCells(row).join('\t');
         const occurrenceIndex = occurrenceCounts.get(content) ?? 0;
         occurrenceCounts.set(content, occurrenceIndex + 1);
-        const hasSurplusCells = headerCells !== null && getFilledWidth(row) > headerCells.length;
+        const hasExtraCells = headerCells !== null && getFilledWidth(row) > headerCells.length;
         return {
             ...row,
             // Fixed-width exports pad cells with NUL, which is invisible and cannot be stored.
             cells: row.cells.map((cell) => cell.replaceAll('\0', '')),
-            isMalformed: row.isMalformed || hasSurplusCells,
+            isMalformed: row.isMalformed || hasExtraCells,
             importKey: deriveId('importKey', content, occurrenceIndex),
         };
     });

@@ -25,7 +25,7 @@ function getQuotedCellPattern(delimiter: string): string {
 
 /**
  * Splits `text` at the line ends outside quoted cells, and returns at most `maxCount` non-empty records. Papa Parse
- * accepts one kind of line end per file, and lets one unclosed quote swallow all the rows after it.
+ * accepts one kind of line end per file, and lets one unclosed quote consume all the rows after it.
  */
 function splitRecords(text: string, delimiter: string, maxCount: number): IRecordText[] {
     const quotedCellOrRecordEnd = new RegExp(`${getQuotedCellPattern(delimiter)}|\\r{0,2}\\n|\\r|$`, 'g');

@@ -17,8 +17,8 @@ import { createYielder } from '@/domain/transfer/timeSlicing';
 import type { IRawRow, IRawTable } from '@/domain/transfer/types';
 
 const BATCH_ROW_COUNT = 200;
-const SHARED_STRINGS_PATH = /^xl\/sharedStrings\d*\.xml$/i;
-const WORKSHEET_PATH = /^xl\/(?:worksheets\/|sheet)/;
+const SHARED_STRINGS_PATH_PATTERN = /^xl\/sharedStrings\d*\.xml$/i;
+const WORKSHEET_PATH_PATTERN = /^xl\/(?:worksheets\/|sheet)/;
 const EMPTY_WORKSHEET_XML = '<worksheet><sheetData></sheetData></worksheet>';
 
 interface IWorkbookTemplate {
@@ -31,10 +31,10 @@ interface IWorkbookTemplate {
 
 function createTemplate(xmlByPath: Map<string, string>): IWorkbookTemplate {
     const sharedStringsPath =
-        [...xmlByPath.keys()].find((path) => SHARED_STRINGS_PATH.test(path)) ?? 'xl/sharedStrings.xml';
+        [...xmlByPath.keys()].find((path) => SHARED_STRINGS_PATH_PATTERN.test(path)) ?? 'xl/sharedStrings.xml';
     const parts = [...xmlByPath]
         .filter(([path]) => path !== sharedStringsPath)
-        .map(([path, xml]) => [path, strToU8(WORKSHEET_PATH.test(path) ? EMPTY_WORKSHEET_XML : xml)] as const);
+        .map(([path, xml]) => [path, strToU8(WORKSHEET_PATH_PATTERN.test(path) ? EMPTY_WORKSHEET_XML : xml)] as const);
     return {
         parts: Object.fromEntries(parts),
         sharedStringsPath,
@@ -57,7 +57,7 @@ function buildBatchWorkbook(template: IWorkbookTemplate, worksheetPath: string, 
 function listBatches(xmlByPath: Map<string, string>): { worksheetPath: string; rows: IRowXml[] }[] {
     const batches = [];
     let remainingRowCount = MAX_RAW_ROW_COUNT;
-    for (const [worksheetPath, xml] of [...xmlByPath].filter(([path]) => WORKSHEET_PATH.test(path))) {
+    for (const [worksheetPath, xml] of [...xmlByPath].filter(([path]) => WORKSHEET_PATH_PATTERN.test(path))) {
         const rows = listFilledRows(xml, remainingRowCount + 1);
         remainingRowCount -= rows.length;
         if (remainingRowCount < 0) {

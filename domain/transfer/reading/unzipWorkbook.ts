@@ -6,7 +6,7 @@ import { ImportFileError } from '@/domain/transfer/importFileError';
 import { MAX_WORKBOOK_XML_BYTES } from '@/domain/transfer/limits';
 import { createYielder } from '@/domain/transfer/timeSlicing';
 
-const WORKBOOK_PART_PATH = /^xl\/(?:_rels\/workbook\.xml\.rels|(?:worksheets\/)?(?!calcChain)[^/]+\.xml)$/;
+const WORKBOOK_PART_PATH_PATTERN = /^xl\/(?:_rels\/workbook\.xml\.rels|(?:worksheets\/)?(?!calcChain)[^/]+\.xml)$/;
 /** Deflate expands its input at most 1,032 times, so one step yields at most about 4 MB. */
 const INPUT_STEP_BYTES = 4_096;
 
@@ -15,7 +15,7 @@ function sumDeclaredBytes(bytes: Uint8Array): number {
     let declaredBytes = 0;
     unzipSync(bytes, {
         filter: ({ name, originalSize }) => {
-            declaredBytes += WORKBOOK_PART_PATH.test(name) ? originalSize : 0;
+            declaredBytes += WORKBOOK_PART_PATH_PATTERN.test(name) ? originalSize : 0;
             return false;
         },
     });
@@ -32,7 +32,7 @@ export async function unzipWorkbook(bytes: Uint8Array): Promise<Map<string, stri
     const textChunksByPath = new Map<string, string[]>();
     let inflatedBytes = 0;
     const unzip = new Unzip((entry) => {
-        if (!WORKBOOK_PART_PATH.test(entry.name)) {
+        if (!WORKBOOK_PART_PATH_PATTERN.test(entry.name)) {
             return;
         }
         const decoder = new TextDecoder('utf-8', { fatal: true });

@@ -2,13 +2,13 @@
 
 import { ImportFileError } from '@/domain/transfer/importFileError';
 
-const NAMESPACE_PREFIX = /<(\/?)\w+:/g;
-const CELL_VALUE_TAG = /<(?:v|is)[\s>]/;
-const ROW_NUMBER = /^<row\b[^<>]*\sr=["'](\d+)/;
-const ROW_START_TAG = /^<row\b[^<>]*>/;
-const EMPTY_CELL = /<c\b[^<>]*(?:\/>|><\/c>)/g;
-const CELL_REFERENCE = /(<c\b[^<>]*\sr=["'])([A-Z]+)\d+/g;
-const SHARED_STRING_INDEX = /(<c\b[^<>]*\st=["']s["'][^<>]*>\s*(?:<f\b[^<>]*>[^<]*(?:<\/f>)?\s*)?<v>)(\d+)/g;
+const NAMESPACE_PREFIX_PATTERN = /<(\/?)\w+:/g;
+const CELL_VALUE_TAG_PATTERN = /<(?:v|is)[\s>]/;
+const ROW_NUMBER_PATTERN = /^<row\b[^<>]*\sr=["'](\d+)/;
+const ROW_START_TAG_PATTERN = /^<row\b[^<>]*>/;
+const EMPTY_CELL_PATTERN = /<c\b[^<>]*(?:\/>|><\/c>)/g;
+const CELL_REFERENCE_PATTERN = /(<c\b[^<>]*\sr=["'])([A-Z]+)\d+/g;
+const SHARED_STRING_INDEX_PATTERN = /(<c\b[^<>]*\st=["']s["'][^<>]*>\s*(?:<f\b[^<>]*>[^<]*(?:<\/f>)?\s*)?<v>)(\d+)/g;
 
 export interface IRowXml {
     rowNumber: number;
@@ -20,9 +20,9 @@ export function* iterateElements(xml: string, tagName: string): Generator<string
     let startIndex = 0;
     for (const tag of xml.matchAll(new RegExp(`</?(?:\\w+:)?${tagName}(?:[\\s/][^<>]*)?>`, 'g'))) {
         if (tag[0].endsWith('/>')) {
-            yield tag[0].replace(/\/>$/, '>').replace(NAMESPACE_PREFIX, '<$1');
+            yield tag[0].replace(/\/>$/, '>').replace(NAMESPACE_PREFIX_PATTERN, '<$1');
         } else if (tag[0].startsWith('</')) {
-            yield xml.slice(startIndex, tag.index).replace(NAMESPACE_PREFIX, '<$1');
+            yield xml.slice(startIndex, tag.index).replace(NAMESPACE_PREFIX_PATTERN, '<$1');
         }
         startIndex = tag.index;
     }
@@ -33,9 +33,9 @@ export function listFilledRows(worksheetXml: string, maxCount: number): IRowXml[
     const rows: IRowXml[] = [];
     let rowNumber = 0;
     for (const rowXml of iterateElements(worksheetXml, 'row')) {
-        rowNumber = Number(ROW_NUMBER.exec(rowXml)?.[1] ?? rowNumber + 1);
-        if (CELL_VALUE_TAG.test(rowXml)) {
-            rows.push({ rowNumber, cellsXml: rowXml.replace(ROW_START_TAG, '') });
+        rowNumber = Number(ROW_NUMBER_PATTERN.exec(rowXml)?.[1] ?? rowNumber + 1);
+        if (CELL_VALUE_TAG_PATTERN.test(rowXml)) {
+            rows.push({ rowNumber, cellsXml: rowXml.replace(ROW_START_TAG_PATTERN, '') });
         }
         if (rows.length === maxCount) {
             break;
@@ -52,14 +52,14 @@ export function buildBatchXml(
     const usedStrings: string[] = [];
     const rowsXml = rows.map(({ cellsXml }, rowIndex) => {
         const renumberedXml = cellsXml
-            .replace(EMPTY_CELL, '')
-            .replace(CELL_REFERENCE, (_match, prefix: string, columnName: string) => {
+            .replace(EMPTY_CELL_PATTERN, '')
+            .replace(CELL_REFERENCE_PATTERN, (_match, prefix: string, columnName: string) => {
                 if (columnName.length > 2) {
                     throw new ImportFileError('too_many_columns');
                 }
                 return `${prefix}${columnName}${rowIndex + 1}`;
             })
-            .replace(SHARED_STRING_INDEX, (_match, prefix: string, stringIndex: string) => {
+            .replace(SHARED_STRING_INDEX_PATTERN, (_match, prefix: string, stringIndex: string) => {
                 if (Number(stringIndex) >= sharedStrings.length) {
                     throw new ImportFileError('invalid_workbook');
                 }

@@ -1,5 +1,5 @@
 // An airway in cross-section and from the side. Swelling and muscle constriction narrow it; each inhaler undoes one.
-import { getFadeOpacity, getParticleOffset, getProgress, interpolate, sampleKeyframes } from '../animation';
+import { getFadeOpacity, getParticleOffset, getProgress, interpolateNumber, sampleKeyframes } from '../animation';
 import type { IFrameContext } from '../scene';
 import { COLORS, drawCircle, drawElement, drawGroup, drawShape, drawStroke, drawText } from '../svg';
 
@@ -42,9 +42,9 @@ interface IAirway {
 
 /** `swelling` and `constriction` range from 0 (healthy) to 1. Each radius is that layer's outer edge. */
 function getAirway(swelling: number, constriction: number): IAirway {
-    const muscleRadius = interpolate(138, 116, constriction);
-    const liningRadius = muscleRadius - interpolate(16, 30, constriction);
-    const mucusRadius = liningRadius - interpolate(18, 46, swelling);
+    const muscleRadius = interpolateNumber(138, 116, constriction);
+    const liningRadius = muscleRadius - interpolateNumber(16, 30, constriction);
+    const mucusRadius = liningRadius - interpolateNumber(18, 46, swelling);
     return { swelling, muscleRadius, liningRadius, mucusRadius, lumenRadius: mucusRadius - 13 * swelling };
 }
 
@@ -101,8 +101,8 @@ function drawSideView(airway: IAirway, timeSec: number): string[] {
     const spread = airway.lumenRadius * TUBE.scale - 9;
     const particles = Array.from({ length: MAX_PARTICLE_COUNT }, (_, index) => {
         const offset = getParticleOffset(index);
-        const x = interpolate(-10, 730, (offset.x + timeSec * 0.16) % 1);
-        const y = TUBE.y + interpolate(-spread, spread, offset.y);
+        const x = interpolateNumber(-10, 730, (offset.x + timeSec * 0.16) % 1);
+        const y = TUBE.y + interpolateNumber(-spread, spread, offset.y);
         return drawCircle(x, y, 6 * getProgress(visibleCount, index, index + 1), COLORS.teal);
     });
     return [
@@ -118,10 +118,10 @@ function drawSideView(airway: IAirway, timeSec: number): string[] {
 function drawLungs(): string[] {
     const lung = 'M14 -36 C30 -66 70 -10 70 44 C70 66 40 54 24 46 C10 38 12 0 14 -36Z';
     const bronchi = 'M0 -68 V-22 L34 4 L52 8 M34 4 L38 32 M24 -4 L34 -20';
-    const half = [drawShape(lung, COLORS.paleCoral), drawStroke(bronchi, COLORS.coral, 6)];
+    const lungShapes = [drawShape(lung, COLORS.paleCoral), drawStroke(bronchi, COLORS.coral, 6)];
     return [
-        ...half,
-        drawGroup({ transform: 'scale(-1 1)' }, half),
+        ...lungShapes,
+        drawGroup({ transform: 'scale(-1 1)' }, lungShapes),
         drawCircle(37, 20, 14, 'none', { stroke: COLORS.ink, 'stroke-width': 3 }),
         drawStroke('M46 8 L116 -46 M48 30 L116 62', COLORS.grey, 2, { 'stroke-dasharray': '2 7' }),
     ];
@@ -130,9 +130,14 @@ function drawLungs(): string[] {
 function drawPlume(originX: number, originY: number, color: string, timeSec: number): string[] {
     return Array.from({ length: 14 }, (_, index) => {
         const offset = getParticleOffset(index);
-        const travel = (offset.x + timeSec * 0.5) % 1;
-        const y = originY + travel * interpolate(-44, 24, offset.y);
-        return drawCircle(interpolate(originX, 116, travel), y, 4.5 * Math.sin(Math.PI * travel), color);
+        const pathFraction = (offset.x + timeSec * 0.5) % 1;
+        const y = originY + pathFraction * interpolateNumber(-44, 24, offset.y);
+        return drawCircle(
+            interpolateNumber(originX, 116, pathFraction),
+            y,
+            4.5 * Math.sin(Math.PI * pathFraction),
+            color,
+        );
     });
 }
 

@@ -4,7 +4,7 @@ import {
     getFadeOpacity,
     getParticleOffset,
     getProgress,
-    interpolate,
+    interpolateNumber,
     sampleKeyframes,
     type TKeyframe,
 } from '../animation';
@@ -107,8 +107,8 @@ function drawLegend(labels: TLabels): string[] {
 function drawVessel(bloodSugar: number, timeSec: number): string[] {
     const particles = Array.from({ length: MAX_GLUCOSE_COUNT }, (_, index) => {
         const offset = getParticleOffset(index);
-        const x = interpolate(-24, 744, (offset.x + timeSec / 16) % 1);
-        const y = interpolate(VESSEL.top + 18, VESSEL.bottom - 18, offset.y);
+        const x = interpolateNumber(-24, 744, (offset.x + timeSec / 16) % 1);
+        const y = interpolateNumber(VESSEL.top + 18, VESSEL.bottom - 18, offset.y);
         return drawGlucose(x, y, getProgress(bloodSugar * MAX_GLUCOSE_COUNT, index, index + 1));
     });
     return [
@@ -124,9 +124,9 @@ function drawGate({ captionPosition, timeSec }: IFrameContext): string {
     const particleCount = 4;
     const visibleCount = particleCount * sampleKeyframes(captionPosition, UPTAKE_KEYFRAMES);
     const particles = Array.from({ length: particleCount }, (_, index) => {
-        const travel = (index / particleCount + timeSec * 0.4) % 1;
-        const scale = Math.min(1, 3 * Math.sin(Math.PI * travel)) * getProgress(visibleCount, index, index + 0.7);
-        return drawGlucose(0, interpolate(-66, 70, travel), scale);
+        const pathFraction = (index / particleCount + timeSec * 0.4) % 1;
+        const scale = Math.min(1, 3 * Math.sin(Math.PI * pathFraction)) * getProgress(visibleCount, index, index + 0.7);
+        return drawGlucose(0, interpolateNumber(-66, 70, pathFraction), scale);
     });
     return drawGroup({ transform: `translate(${CELL.gateOffsetX} 0)` }, [
         drawElement('rect', { x: -28, y: -3, width: 56, height: 6, fill: COLORS.background }),
@@ -164,24 +164,24 @@ function drawCell(centerX: number, context: IFrameContext): string {
 /** Moves one insulin key from the pancreas along the vessel to a receptor, where it shakes during resistance. */
 function drawInsulinDelivery(centerX: number, cellIndex: number, { captionPosition, timeSec }: IFrameContext): string {
     const releasePosition = 1.3 - 0.12 * cellIndex;
-    const travel = getProgress(captionPosition, releasePosition, 1.8);
+    const pathFraction = getProgress(captionPosition, releasePosition, 1.8);
     const vesselY = (VESSEL.top + VESSEL.bottom) / 2;
-    const x = interpolate(PANCREAS.x, centerX + CELL.receptorOffsetX, getEasedProgress(travel, 0.1, 0.85));
-    const y = sampleKeyframes(travel, [
+    const x = interpolateNumber(PANCREAS.x, centerX + CELL.receptorOffsetX, getEasedProgress(pathFraction, 0.1, 0.85));
+    const y = sampleKeyframes(pathFraction, [
         [0, PANCREAS.y],
         [0.3, vesselY],
         [0.65, vesselY],
         [1, CELL.top - 2],
     ]);
     const shakeDeg = 14 * Math.sin(timeSec * 7) * getFadeOpacity(captionPosition, 3.1, 4.15);
-    return drawInsulin(x, y, shakeDeg, getEasedProgress(travel, 0, 0.15));
+    return drawInsulin(x, y, shakeDeg, getEasedProgress(pathFraction, 0, 0.15));
 }
 
 function drawGauge(bloodSugar: number, labels: TLabels): string[] {
     const isHigh = bloodSugar > GAUGE.highThreshold;
     const color = isHigh ? COLORS.coral : COLORS.teal;
-    const thresholdX = interpolate(GAUGE.left, GAUGE.right, GAUGE.highThreshold);
-    const markerX = interpolate(GAUGE.left, GAUGE.right, bloodSugar);
+    const thresholdX = interpolateNumber(GAUGE.left, GAUGE.right, GAUGE.highThreshold);
+    const markerX = interpolateNumber(GAUGE.left, GAUGE.right, bloodSugar);
     return [
         drawText(labels.gauge, GAUGE.left, GAUGE.y - 28, { 'text-anchor': 'start' }),
         drawText(labels.inRange, (GAUGE.left + thresholdX) / 2, GAUGE.y + 44, { fill: COLORS.grey }),

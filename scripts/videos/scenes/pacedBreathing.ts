@@ -1,5 +1,5 @@
 // Three breaths to follow in real time: a figure in profile, a counting circle and the curve of one breath.
-import { getEasedProgress, getParticleOffset, getProgress, interpolate, sampleKeyframes } from '../animation';
+import { getEasedProgress, getParticleOffset, getProgress, interpolateNumber, sampleKeyframes } from '../animation';
 import type { IFrameContext } from '../scene';
 import { COLORS, drawCircle, drawGroup, drawShape, drawStroke, drawText } from '../svg';
 
@@ -48,31 +48,34 @@ function drawAirflow({ phase, cycleTimeSec }: IBreathState): string[] {
     const strength = Math.min(1, 3 * Math.sin(Math.PI * getProgress(cycleTimeSec, startSec, endSec)));
     return Array.from({ length: 14 }, (_, index) => {
         const offset = getParticleOffset(index);
-        const travel = (offset.x + 2 * getEasedProgress(cycleTimeSec, startSec, endSec)) % 1;
-        const distance = isInhaling ? 1 - travel : travel;
-        const y = origin.y + distance * interpolate(-4, 50, offset.y);
+        const pathFraction = (offset.x + 2 * getEasedProgress(cycleTimeSec, startSec, endSec)) % 1;
+        const distance = isInhaling ? 1 - pathFraction : pathFraction;
+        const y = origin.y + distance * interpolateNumber(-4, 50, offset.y);
         return drawCircle(origin.x + distance * 84, y, 4.5 * strength * Math.sin(Math.PI * distance), COLORS.teal);
     });
 }
 
 function drawFigure(breath: IBreathState): string {
     const volume = getLungVolume(breath.cycleTimeSec);
-    const chestX = interpolate(240, 252, volume);
-    const bellyX = interpolate(238, 292, volume);
+    const chestX = interpolateNumber(240, 252, volume);
+    const bellyX = interpolateNumber(238, 292, volume);
     const lungX = chestX - 20;
-    const lungBaseY = interpolate(292, 318, volume);
-    const domeY = interpolate(244, 310, volume);
+    const lungBaseY = interpolateNumber(292, 318, volume);
+    const domeY = interpolateNumber(244, 310, volume);
 
     const back = 'M92 440 C104 380 110 340 98 290 C86 240 92 195 136 166 C146 156 146 140 140 128';
     const head = 'C110 106 112 38 170 30 C212 25 230 52 228 76 L241 99 Q243 105 230 108 L230 116 L222 121 L228 125';
     const neck = 'C228 148 212 147 196 144 C191 160 196 170 206 182';
-    const front = `C230 210 ${chestX - 2 - 8 * volume} 250 ${chestX} 286 C${chestX + 10 * volume} 322 ${bellyX + 10} 370 ${chestX - 8} 440Z`;
+    const frontPath = `C230 210 ${chestX - 2 - 8 * volume} 250 ${chestX} 286 C${chestX + 10 * volume} 322 ${bellyX + 10} 370 ${chestX - 8} 440Z`;
     const lung = `M166 192 C128 194 114 246 120 ${lungBaseY} Q170 ${domeY} ${lungX} ${lungBaseY} C${lungX} 246 204 194 166 192Z`;
     const arrowhead = breath.phase === 'inhale' ? 'm-12 -12 l12 12 l-12 12' : 'm-32 -12 l-12 12 l12 12';
     const airway = 'M222 102 C186 92 168 112 168 150 V222 M168 222 L148 248 M168 222 L190 248';
 
     return drawGroup({ transform: 'translate(-52 -6) scale(1.26)' }, [
-        drawShape(`${back} ${head} ${neck} ${front}`, COLORS.paleAmber, { stroke: COLORS.amber, 'stroke-width': 3 }),
+        drawShape(`${back} ${head} ${neck} ${frontPath}`, COLORS.paleAmber, {
+            stroke: COLORS.amber,
+            'stroke-width': 3,
+        }),
         drawShape(
             'M138 128 C104 106 106 32 170 25 C206 21 226 40 229 60 C196 52 170 62 160 88 Q156 116 138 128Z',
             COLORS.ink,
@@ -88,7 +91,7 @@ function drawFigure(breath: IBreathState): string {
 }
 
 function drawPacer({ phase, cycleTimeSec }: IBreathState, labels: TLabels): string[] {
-    const radius = interpolate(PACER.minRadius, PACER.maxRadius, getLungVolume(cycleTimeSec));
+    const radius = interpolateNumber(PACER.minRadius, PACER.maxRadius, getLungVolume(cycleTimeSec));
     const circles = [
         drawCircle(PACER.x, PACER.y, PACER.maxRadius + 6, COLORS.paleTeal),
         drawCircle(PACER.x, PACER.y, radius, COLORS.teal),
@@ -107,8 +110,8 @@ function drawPacer({ phase, cycleTimeSec }: IBreathState, labels: TLabels): stri
 
 function getCurvePoint(cycleTimeSec: number): [x: number, y: number] {
     return [
-        interpolate(CURVE.left, CURVE.right, cycleTimeSec / CYCLE_SEC),
-        interpolate(CURVE.bottom, CURVE.top, getLungVolume(cycleTimeSec)),
+        interpolateNumber(CURVE.left, CURVE.right, cycleTimeSec / CYCLE_SEC),
+        interpolateNumber(CURVE.bottom, CURVE.top, getLungVolume(cycleTimeSec)),
     ];
 }
 

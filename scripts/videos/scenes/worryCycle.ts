@@ -3,7 +3,7 @@ import {
     getEasedProgress,
     getFadeOpacity,
     getProgress,
-    interpolate,
+    interpolateNumber,
     sampleKeyframes,
     type TKeyframe,
 } from '../animation';
@@ -108,7 +108,7 @@ function drawWorryScribble(size: number, timeSec: number): string {
         const y = 42 * Math.sin(11 * angle) + 26 * Math.sin(3 * angle + timeSec * 0.4) + 8 * Math.cos(7 * angle);
         return [LOOP.x + size * x, LOOP.y + size * y];
     });
-    return drawStroke(`M${points.join(' L')}Z`, COLORS.ink, interpolate(1.2, 3.5, size));
+    return drawStroke(`M${points.join(' L')}Z`, COLORS.ink, interpolateNumber(1.2, 3.5, size));
 }
 
 function getStepLeft(stepIndex: number): number {
@@ -138,8 +138,10 @@ function drawMarker(captionPosition: number, lapCount: number): string {
     for (const [index, [start, end]] of STEP_INTERVALS.entries()) {
         const progress = getEasedProgress(captionPosition, start, end);
         const arcHeight = index === 0 ? 80 : 44;
-        x = interpolate(x, getStepLeft(index + 0.5), progress);
-        y = interpolate(y, getStepTop(index) - MARKER_RADIUS, progress) - arcHeight * Math.sin(Math.PI * progress);
+        x = interpolateNumber(x, getStepLeft(index + 0.5), progress);
+        y =
+            interpolateNumber(y, getStepTop(index) - MARKER_RADIUS, progress) -
+            arcHeight * Math.sin(Math.PI * progress);
     }
     return drawCircle(x, y, MARKER_RADIUS, COLORS.amber, { stroke: COLORS.background, 'stroke-width': 4 });
 }
@@ -169,12 +171,12 @@ function getChartProgress(captionPosition: number, lapCount: number): number {
 
 function getChartPoint(fraction: number): TPoint {
     const anxiety = sampleKeyframes(fraction, ANXIETY_KEYFRAMES);
-    return [interpolate(CHART.left, CHART.right, fraction), interpolate(CHART.bottom, CHART.top, anxiety)];
+    return [interpolateNumber(CHART.left, CHART.right, fraction), interpolateNumber(CHART.bottom, CHART.top, anxiety)];
 }
 
 function drawChartSeries(start: number, end: number, color: string, fill: string): string[] {
     if (end <= start) return [];
-    const points = Array.from({ length: 161 }, (_, index) => getChartPoint(interpolate(start, end, index / 160)));
+    const points = Array.from({ length: 161 }, (_, index) => getChartPoint(interpolateNumber(start, end, index / 160)));
     const curve = `M${points.join(' L')}`;
     const [startX] = points[0];
     return [drawShape(`${curve} V${CHART.bottom} H${startX}Z`, fill), drawStroke(curve, color, 5)];
@@ -197,11 +199,11 @@ export function drawWorryCycle({ language, timeSec, captionPosition }: IFrameCon
     const labels = LABELS[language];
     const lapCount = sampleKeyframes(captionPosition, LAP_KEYFRAMES);
     // The loop starts centred and moves left to make room for the stairs.
-    const offsetX = interpolate(360 - LOOP.x, 0, getEasedProgress(captionPosition, 3, 3.25));
+    const offsetX = interpolateNumber(360 - LOOP.x, 0, getEasedProgress(captionPosition, 3, 3.25));
     return [
         drawStairs(captionPosition, labels),
         drawGroup({ transform: `translate(${offsetX} 0)` }, [
-            drawLoop(labels, interpolate(1, 0.65, getEasedProgress(captionPosition, 3.6, 4))),
+            drawLoop(labels, interpolateNumber(1, 0.65, getEasedProgress(captionPosition, 3.6, 4))),
             drawWorryScribble(sampleKeyframes(captionPosition, WORRY_SIZE_KEYFRAMES), timeSec),
             drawMarker(captionPosition, lapCount),
         ]),

@@ -49,7 +49,7 @@ let runningServices: IServices | undefined;
 
 afterEach(() => act(async () => runningServices?.sessionStore.stop()));
 
-/** `uploadAdapter` takes the place of the in-memory API for `POST /media`. */
+/** `uploadAdapter` replaces the in-memory API for `POST /media`. */
 export async function launchMediaPhone(uploadAdapter?: AxiosAdapter) {
     jest.useFakeTimers();
     const api = new MemoryApi();

@@ -1,4 +1,4 @@
-// Renders the real routes, providers and services on a mocked device, with the in-memory API handed in.
+// Renders the real routes, providers and services on a mocked device, with the in-memory API injected.
 
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';

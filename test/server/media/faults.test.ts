@@ -102,8 +102,8 @@ describe('media faults', () => {
             yield (await content.next()).value;
             throw Object.assign(new Error('ENOSPC: no space left on device, write'), { code: 'ENOSPC' });
         }
-        const failingWrite = (content) => writeTemporaryFile(failAfterFirstChunk(content));
-        test.mock.method(mediaStore, 'writeTemporaryFile', failingWrite, { times: 1 });
+        const writePartialFile = (content) => writeTemporaryFile(failAfterFirstChunk(content));
+        test.mock.method(mediaStore, 'writeTemporaryFile', writePartialFile, { times: 1 });
 
         const id = randomUUID();
         const { status, body } = await uploadPdf(id);

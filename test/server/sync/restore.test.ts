@@ -1,4 +1,4 @@
-// Dump, keep working, restore: the devices put back what the server lost. Uses the real pg_dump and psql.
+// After a restore, the devices replay the edits that the dump lacks. Uses the real pg_dump and psql.
 
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';

@@ -1,4 +1,4 @@
-// Ticking, resuming and finishing an exercise.
+// Checking the steps of an exercise, resuming it and finishing it.
 
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
@@ -44,17 +44,17 @@ function listScores() {
     return listResults(scenario.assignment.id, scenario.records).map((result) => result.scorePct);
 }
 
-test('ticks are kept between openings', () => {
+test('checked steps persist between openings', () => {
     toggleSteps([stepIds[1]]);
-    assert.deepEqual(openExercise().tickedStepIds, [stepIds[1]]);
+    assert.deepEqual(openExercise().checkedStepIds, [stepIds[1]]);
 });
 
-test('a step that was ticked and then unticked does not count', () => {
+test('a step that was checked and then unchecked does not count', () => {
     toggleSteps([stepIds[0], stepIds[0], stepIds[1]]);
     assert.deepEqual(listScores(), []);
 });
 
-test('ticking every step completes the assignment with 100%', () => {
+test('checking every step completes the assignment with 100%', () => {
     toggleSteps(stepIds);
     assert.deepEqual(listScores(), [100]);
     assert.equal(scenario.records.getRecord('assignments', scenario.assignment.id).status, 'completed');
@@ -65,7 +65,7 @@ test('a finished exercise reopens as finished', () => {
     assert.equal(isExerciseFinished(openExercise()), true);
 });
 
-test('an exercise can be finished after its only unticked step was removed', () => {
+test('an exercise can be finished after its only unchecked step was removed', () => {
     toggleSteps([stepIds[0]]);
     scenario.updateRecord('exerciseSteps', stepIds[1], { deleted: true });
     toggleSteps([stepIds[0]]);

@@ -5,7 +5,14 @@ import { beforeEach, test } from 'node:test';
 
 import { findBestResult, listResults } from '@/domain/activities/results';
 import { getBadge } from '@/domain/activities/scoring';
-import { ALL_CORRECT, ALL_WRONG, CORRECT, LAST_WRONG, QuizScenario, WRONG } from '@/test/support/quizScenario';
+import {
+    ALL_CORRECT,
+    ALL_WRONG,
+    CORRECT_INDEX,
+    LAST_WRONG,
+    QuizScenario,
+    WRONG_INDEX,
+} from '@/test/support/quizScenario';
 
 let scenario: QuizScenario;
 
@@ -43,7 +50,7 @@ test('a failed quiz completes its assignment', () => {
 });
 
 test('an unfinished attempt writes no result', () => {
-    scenario.saveAnswers([CORRECT, CORRECT, CORRECT]);
+    scenario.saveAnswers([CORRECT_INDEX, CORRECT_INDEX, CORRECT_INDEX]);
     assert.deepEqual(listResults(scenario.assignment.id, scenario.records), []);
 });
 
@@ -98,29 +105,29 @@ test('an assignment withdrawn during an attempt is restored by its completion', 
 });
 
 test('an unfinished attempt resumes with its answers', () => {
-    scenario.saveAnswers([CORRECT, WRONG]);
-    assert.deepEqual(scenario.openQuiz().answers, [CORRECT, WRONG]);
+    scenario.saveAnswers([CORRECT_INDEX, WRONG_INDEX]);
+    assert.deepEqual(scenario.openQuiz().answers, [CORRECT_INDEX, WRONG_INDEX]);
 });
 
 test('a finished quiz reopens with no answers', () => {
-    scenario.saveAnswers([CORRECT, WRONG]);
+    scenario.saveAnswers([CORRECT_INDEX, WRONG_INDEX]);
     scenario.saveAnswers(ALL_CORRECT);
     assert.deepEqual(scenario.openQuiz().answers, []);
 });
 
 test('a resumed attempt asks again only the answered question that was edited', () => {
-    scenario.saveAnswers([CORRECT, CORRECT, WRONG]);
+    scenario.saveAnswers([CORRECT_INDEX, CORRECT_INDEX, WRONG_INDEX]);
     scenario.updateRecord('questions', scenario.questions[0].id, { options: ['Second', 'First'], correctIndex: 1 });
     const { questions, answers } = scenario.openQuiz();
     assert.deepEqual(
         questions.map((question) => question.prompt),
         ['Question 2', 'Question 3', 'Question 1', 'Question 4'],
     );
-    assert.deepEqual(answers, [CORRECT, WRONG]);
+    assert.deepEqual(answers, [CORRECT_INDEX, WRONG_INDEX]);
 });
 
 test('a resumed attempt can be submitted after its only unanswered question was removed', () => {
-    scenario.saveAnswers([CORRECT, CORRECT, WRONG]);
+    scenario.saveAnswers([CORRECT_INDEX, CORRECT_INDEX, WRONG_INDEX]);
     scenario.updateRecord('questions', scenario.questions[3].id, { deleted: true });
     const { questions, answers } = scenario.openQuiz();
     assert.deepEqual([questions.length, answers.length], [3, 2]);

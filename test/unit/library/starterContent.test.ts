@@ -18,7 +18,7 @@ const EXPECTED_HEADINGS = {
     en: ['What it is', 'What you may notice', 'What helps', 'What to do today', 'When to get help at once'],
     es: ['Qué es', 'Qué puede notar', 'Qué ayuda', 'Qué hacer hoy', 'Cuándo buscar ayuda de inmediato'],
 };
-const DOSE = /\d\s?(mg|mcg|ml|units|unidades)\b(?!\/dL)/i;
+const DOSE_PATTERN = /\d\s?(mg|mcg|ml|units|unidades)\b(?!\/dL)/i;
 const MAX_VIDEO_BYTES = 1_000_000;
 
 /** Ways to answer without reading. Each maps the options' lengths to the index that it picks. */
@@ -39,9 +39,13 @@ function getMean(values: number[]) {
     return values.reduce((total, value) => total + value, 0) / values.length;
 }
 
-function getGuessingAccuracy(questions: TQuestion[], language: TLanguage, guess: (lengths: number[]) => number) {
+function getGuessingAccuracy(
+    questions: TQuestion[],
+    language: TLanguage,
+    guessOptionIndex: (lengths: number[]) => number,
+) {
     const isGuessed = (question: TQuestion) =>
-        guess(question[language].options.map(({ length }) => length)) === question.correctIndex;
+        guessOptionIndex(question[language].options.map(({ length }) => length)) === question.correctIndex;
     return questions.filter(isGuessed).length / questions.length;
 }
 
@@ -79,14 +83,17 @@ describe('the starter library', () => {
             }
         });
 
-        for (const [strategy, guess] of Object.entries(GUESSING_STRATEGIES)) {
+        for (const [strategy, guessOptionIndex] of Object.entries(GUESSING_STRATEGIES)) {
             it(`scores within 10 points of chance for always picking the ${strategy} ${language} option`, () => {
                 const questions = topics.flatMap(({ quiz }) => quiz.questions);
-                const chance = getMean(questions.map((question) => 1 / question[language].options.length));
+                const chanceAccuracy = getMean(questions.map((question) => 1 / question[language].options.length));
 
-                const accuracy = getGuessingAccuracy(questions, language, guess);
+                const accuracy = getGuessingAccuracy(questions, language, guessOptionIndex);
 
-                assert.ok(accuracy <= chance + 0.1, `Accuracy is ${accuracy}, and chance is ${chance}.`);
+                assert.ok(
+                    accuracy <= chanceAccuracy + 0.1,
+                    `Accuracy is ${accuracy}, and chance is ${chanceAccuracy}.`,
+                );
             });
         }
     }
@@ -126,7 +133,7 @@ for (const topic of topics) {
         });
 
         it('states no dose', () => {
-            assert.doesNotMatch(JSON.stringify(topic), DOSE);
+            assert.doesNotMatch(JSON.stringify(topic), DOSE_PATTERN);
         });
 
         it('has a programme of exactly its own resources', () => {
@@ -153,8 +160,8 @@ for (const topic of topics) {
             });
 
             it(`scores at most half in ${language} for any guess by position or length`, () => {
-                for (const [strategy, guess] of Object.entries(GUESSING_STRATEGIES)) {
-                    assert.ok(getGuessingAccuracy(questions, language, guess) <= 0.5, strategy);
+                for (const [strategy, guessOptionIndex] of Object.entries(GUESSING_STRATEGIES)) {
+                    assert.ok(getGuessingAccuracy(questions, language, guessOptionIndex) <= 0.5, strategy);
                 }
             });
 

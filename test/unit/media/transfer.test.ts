@@ -3,7 +3,7 @@ import { describe, it } from 'node:test';
 
 import { startTransfer } from '@/services/media/transfer';
 
-function startEndlessTransfer(test) {
+function startPendingTransfer(test) {
     test.mock.timers.enable({ apis: ['setTimeout'] });
     const percentages = [];
     let options;
@@ -19,13 +19,13 @@ function startEndlessTransfer(test) {
 
 describe('startTransfer', () => {
     it('times out after 60 s without progress', async (test) => {
-        const { transfer } = startEndlessTransfer(test);
+        const { transfer } = startPendingTransfer(test);
         test.mock.timers.tick(60_000);
         await assert.rejects(transfer.result, { kind: 'timeout' });
     });
 
     it('does not time out while it progresses', (test) => {
-        const { options } = startEndlessTransfer(test);
+        const { options } = startPendingTransfer(test);
         test.mock.timers.tick(59_000);
         options.onProgress(1, null);
         test.mock.timers.tick(59_000);
@@ -33,13 +33,13 @@ describe('startTransfer', () => {
     });
 
     it('rejects as cancelled when aborted', async (test) => {
-        const { transfer } = startEndlessTransfer(test);
+        const { transfer } = startPendingTransfer(test);
         transfer.abort();
         await assert.rejects(transfer.result, { kind: 'cancelled' });
     });
 
     it('reports each percentage once', (test) => {
-        const { options, percentages } = startEndlessTransfer(test);
+        const { options, percentages } = startPendingTransfer(test);
         [100, 101, 1000].forEach((loadedBytes) => options.onProgress(loadedBytes, 1000));
         assert.deepEqual(percentages, [10, 100]);
     });

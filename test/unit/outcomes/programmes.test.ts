@@ -14,13 +14,13 @@ import { buildUpdate } from '@/domain/records';
 import { MemoryRecords } from '@/test/support/memoryRecords';
 
 const START_DATE = '2026-03-02';
-const WEEKLY = { resourceId: 'questionnaire', dueAfterDays: 0, repeatEveryDays: 7, occurrenceCount: 6 };
+const WEEKLY_ITEM = { resourceId: 'questionnaire', dueAfterDays: 0, repeatEveryDays: 7, occurrenceCount: 6 };
 
 function createProgramme() {
     const records = new MemoryRecords();
     const [questionnaire, article] = [records.addRecord('resources'), records.addRecord('resources')];
     const items = [
-        { ...WEEKLY, resourceId: questionnaire.id },
+        { ...WEEKLY_ITEM, resourceId: questionnaire.id },
         { resourceId: article.id, dueAfterDays: 3 },
     ];
     const programmeId = records.addRecord('programmes', { items }).id;
@@ -30,19 +30,21 @@ function createProgramme() {
 
 describe('expandSchedule', () => {
     it('spaces due dates by the interval', () => {
-        const dueDates = expandSchedule([{ ...WEEKLY, occurrenceCount: 3 }], START_DATE).map(({ dueDate }) => dueDate);
+        const dueDates = expandSchedule([{ ...WEEKLY_ITEM, occurrenceCount: 3 }], START_DATE).map(
+            ({ dueDate }) => dueDate,
+        );
         assert.deepEqual(dueDates, ['2026-03-02', '2026-03-09', '2026-03-16']);
     });
 
     for (const repeatEveryDays of [1, 2, 7]) {
         it(`offers one of six occurrences on the first day, at an interval of ${repeatEveryDays}`, () => {
-            const schedule = expandSchedule([{ ...WEEKLY, repeatEveryDays }], START_DATE);
+            const schedule = expandSchedule([{ ...WEEKLY_ITEM, repeatEveryDays }], START_DATE);
             assert.equal(schedule.filter((entry) => isAssignmentAvailable(entry, START_DATE)).length, 1);
         });
     }
 
     it('lists a resource once for each date', () =>
-        assert.equal(expandSchedule([WEEKLY, WEEKLY], START_DATE).length, 6));
+        assert.equal(expandSchedule([WEEKLY_ITEM, WEEKLY_ITEM], START_DATE).length, 6));
 });
 
 describe('buildEnrollments', () => {

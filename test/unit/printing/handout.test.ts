@@ -85,9 +85,9 @@ test('the next appointment is the earliest scheduled one in the future', () => {
     assert.equal(getHandout().nextAppointment, expected);
 });
 
-test('an exercise prints a week of tick boxes for each step', async () => {
+test('an exercise prints a week of checkboxes for each step', async () => {
     assignExercise(['Breathe in', 'Breathe out']);
-    assert.equal((await renderPage()).match(/class="tick-box"/g).length, 14);
+    assert.equal((await renderPage()).match(/class="checkbox"/g).length, 14);
 });
 
 test("an article prints in the patient's language", async () => {

@@ -6,7 +6,14 @@ import { beforeEach, test } from 'node:test';
 import { DAY_MS } from '@/domain/durations';
 import { buildPointOutcome } from '@/domain/teachBack/pointChanges';
 import { listOpenPoints, needsTeachingAgain } from '@/domain/teachBack/points';
-import { ALL_CORRECT, ALL_WRONG, CORRECT, LAST_WRONG, QuizScenario, WRONG } from '@/test/support/quizScenario';
+import {
+    ALL_CORRECT,
+    ALL_WRONG,
+    CORRECT_INDEX,
+    LAST_WRONG,
+    QuizScenario,
+    WRONG_INDEX,
+} from '@/test/support/quizScenario';
 
 const YEAR_MS = 365 * DAY_MS;
 
@@ -86,7 +93,7 @@ test('a review writes only teach-back points', () => {
     scenario.saveAnswers(LAST_WRONG);
     scenario.startNextVisit();
     assert.deepEqual(
-        scenario.saveReviewAnswers([CORRECT]).map((change) => change.table),
+        scenario.saveReviewAnswers([CORRECT_INDEX]).map((change) => change.table),
         ['teachBackPoints'],
     );
 });
@@ -94,7 +101,7 @@ test('a review writes only teach-back points', () => {
 test('a correct review answer closes the point', () => {
     scenario.saveAnswers(LAST_WRONG);
     scenario.startNextVisit();
-    scenario.saveReviewAnswers([CORRECT]);
+    scenario.saveReviewAnswers([CORRECT_INDEX]);
     assert.equal(hasOpenPoint(), false);
 });
 
@@ -102,14 +109,14 @@ test('a correct review answer closes a point made by a device whose clock was a 
     scenario.saveAnswers(LAST_WRONG);
     scenario.advanceClock(-YEAR_MS);
     scenario.startNextVisit();
-    scenario.saveReviewAnswers([CORRECT]);
+    scenario.saveReviewAnswers([CORRECT_INDEX]);
     assert.equal(hasOpenPoint(), false);
 });
 
 test('a question missed in a review is asked again only at the following visit', () => {
     scenario.saveAnswers(LAST_WRONG);
     scenario.startNextVisit();
-    scenario.saveReviewAnswers([WRONG]);
+    scenario.saveReviewAnswers([WRONG_INDEX]);
     assert.deepEqual(listReviewPrompts(), []);
     scenario.startNextVisit();
     assert.deepEqual(listReviewPrompts(), ['Question 4']);
@@ -124,10 +131,10 @@ test('a correct quiz answer at a later visit closes the point', () => {
 
 test('a visit reviews five questions and leaves the rest for the next', () => {
     [5, 6].forEach((number) => scenario.addQuestion(number));
-    scenario.saveAnswers(Array(6).fill(WRONG));
+    scenario.saveAnswers(Array(6).fill(WRONG_INDEX));
     scenario.startNextVisit();
     assert.equal(listReviewPrompts().length, 5);
-    scenario.saveReviewAnswers(Array(5).fill(CORRECT));
+    scenario.saveReviewAnswers(Array(5).fill(CORRECT_INDEX));
     assert.deepEqual(listReviewPrompts(), []);
     scenario.startNextVisit();
     assert.deepEqual(listReviewPrompts(), ['Question 6']);

@@ -5,7 +5,14 @@ import { beforeEach, test } from 'node:test';
 
 import { listMissedQuestions } from '@/domain/teachBack/missedQuestions';
 import { listDisorderScores } from '@/domain/teachBack/understanding';
-import { ALL_CORRECT, ALL_WRONG, CORRECT, LAST_WRONG, QuizScenario, WRONG } from '@/test/support/quizScenario';
+import {
+    ALL_CORRECT,
+    ALL_WRONG,
+    CORRECT_INDEX,
+    LAST_WRONG,
+    QuizScenario,
+    WRONG_INDEX,
+} from '@/test/support/quizScenario';
 
 let scenario: QuizScenario;
 
@@ -53,7 +60,7 @@ test('a result entered in error is not the first score', () => {
 });
 
 test('questions are ordered by how many patients missed them', () => {
-    scenario.saveAnswers([WRONG, CORRECT, CORRECT, WRONG]);
+    scenario.saveAnswers([WRONG_INDEX, CORRECT_INDEX, CORRECT_INDEX, WRONG_INDEX]);
     scenario.switchToNewPatient();
     scenario.saveAnswers(LAST_WRONG);
     assert.deepEqual(listMissedCounts(), ['Question 4: 2 of 2', 'Question 1: 1 of 2']);

@@ -12,7 +12,7 @@ import { getVisitSummary, listUnreviewedVisits } from '@/domain/teachBack/visitS
 import { I18N_BY_LANGUAGE } from '@/locales/i18n';
 import { createFormatters } from '@/services/formatting/formatters';
 import { formatEducationNote, NOTE_NAMESPACES } from '@/services/teachBack/educationNote';
-import { ALL_CORRECT, CORRECT, LAST_WRONG, QuizScenario } from '@/test/support/quizScenario';
+import { ALL_CORRECT, CORRECT_INDEX, LAST_WRONG, QuizScenario } from '@/test/support/quizScenario';
 
 let scenario: QuizScenario;
 
@@ -90,7 +90,7 @@ test('the summary says when a missed question was correct on a retry', () => {
 test('the summary lists a review answer', () => {
     scenario.saveAnswers(LAST_WRONG);
     scenario.startNextVisit();
-    scenario.saveReviewAnswers([CORRECT]);
+    scenario.saveReviewAnswers([CORRECT_INDEX]);
     assert.deepEqual(listAnswerStatuses(), ['correct_in_review']);
 });
 

@@ -52,14 +52,14 @@ test('a row that was fixed and imported is recognized in the unchanged file', as
     assert.equal(status, 'imported');
 });
 
-test('a ticked deceased row is selected', async () => {
+test('a checked deceased row is selected', async () => {
     const [row] = await previewRows(['Ana Ruiz,1950-01-01,yes'], {
         selection: { status: 'deceased', isSelected: true },
     });
     assert.equal(row.isSelected, true);
 });
 
-test('a tick does not carry over to another status', async () => {
+test('a selection does not carry over to another status', async () => {
     const [row] = await previewRows(['Mei Lin,1979,'], { selection: { status: 'ready', isSelected: true } });
     assert.equal(row.isSelected, false);
 });

@@ -49,7 +49,7 @@ function describeValue({ change, group, value }: ISavedValue) {
 }
 
 /** True when the value's own device saved the field again, or when another one saw the value and replaced it. */
-function isKnowinglyOverwritten({ change, group, value }: ISavedValue, snapshot: TSnapshot, history: SaveHistory) {
+function isCausallyOverwritten({ change, group, value }: ISavedValue, snapshot: TSnapshot, history: SaveHistory) {
     const laterValues = listValuesOfField(history, change.key, group[0]).filter(
         (other) => other.change.timeMs > change.timeMs,
     );
@@ -75,12 +75,12 @@ function assertNoValueLost(snapshot: TSnapshot, history: SaveHistory) {
         const isConflict = listTable(snapshot, 'conflicts').some(
             ({ recordId, fields }) => recordId === change.id && hasValue(fields),
         );
-        const isBookkeeping = getTable(change.table).conflictFreeFields.includes(group[0]);
+        const isConflictFree = getTable(change.table).conflictFreeFields.includes(group[0]);
         assert.ok(
             hasValue(snapshot[change.key]) ||
-                isKnowinglyOverwritten(saved, snapshot, history) ||
+                isCausallyOverwritten(saved, snapshot, history) ||
                 isConflict ||
-                isBookkeeping,
+                isConflictFree,
             `${describeValue(saved)} was lost.`,
         );
     }
@@ -127,11 +127,11 @@ function assertNoCompletionUndone(snapshot: TSnapshot, history: SaveHistory) {
             isInEffect(change, snapshot, history)
         ) {
             const { status, deleted } = snapshot[change.key];
-            const isKnowinglyDeleted = history.changes.some(
+            const isCausallyDeleted = history.changes.some(
                 ({ key, fields, original }) => key === change.key && fields.deleted && original?.status === 'completed',
             );
             assert.ok(
-                status === 'completed' && (!deleted || isKnowinglyDeleted),
+                status === 'completed' && (!deleted || isCausallyDeleted),
                 `The completion of ${change.key} was undone.`,
             );
         }
@@ -172,7 +172,7 @@ function assertAssignedDisordersExist(snapshot: TSnapshot) {
     }
 }
 
-export async function assertDeviceAgrees(device: SyncDevice, snapshot: TSnapshot) {
+export async function assertDeviceConverged(device: SyncDevice, snapshot: TSnapshot) {
     assert.deepEqual(device.store.outbox.listEdits(), []);
     assert.deepEqual(device.getSnapshot(), snapshot);
     await device.restart();

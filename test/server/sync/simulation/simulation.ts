@@ -8,7 +8,7 @@ import { buildUpdate, type IChange } from '@/domain/records';
 import { ApiError } from '@/services/api/apiError';
 import { StorageError } from '@/services/records/encryptedValues';
 import { backUpAccount } from '@/test/server/sync/simulation/accountBackup';
-import { assertDeviceAgrees, assertInvariants } from '@/test/server/sync/simulation/invariants';
+import { assertDeviceConverged, assertInvariants } from '@/test/server/sync/simulation/invariants';
 import { SaveHistory } from '@/test/server/sync/simulation/saveHistory';
 import { SteppedSync } from '@/test/server/sync/simulation/steppedSync';
 import * as useCases from '@/test/server/sync/simulation/useCases';
@@ -274,7 +274,7 @@ export class Simulation {
     private async assertOutcome() {
         const snapshot = await createContractClient(this.session).pullSnapshot();
         for (const device of this.devices) {
-            await assertDeviceAgrees(device, snapshot);
+            await assertDeviceConverged(device, snapshot);
         }
         assertInvariants(snapshot, this.history);
     }

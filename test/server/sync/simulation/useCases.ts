@@ -23,7 +23,7 @@ interface IUseCaseContext extends IChangeContext {
 type TFieldsFactory = (text: string, serial: number) => object;
 
 /** The edits that a person can make to each table. */
-const EDITS: Record<Exclude<TTableName, 'conflicts' | 'patientErasures'>, TFieldsFactory[]> = {
+const EDITS_BY_TABLE: Record<Exclude<TTableName, 'conflicts' | 'patientErasures'>, TFieldsFactory[]> = {
     clinicSettings: [(text) => ({ crisisContact: text })],
     disorders: [(text) => ({ causes: text }), (text) => ({ name: text, symptomTags: [text] })],
     resources: [(text) => ({ title: text }), (text) => ({ mediaFileName: text })],
@@ -71,7 +71,7 @@ export function pickRecord<TName extends TTableName>(
 
 export function buildEditedFields(table: TTableName, { variant, serial }: IUseCaseContext) {
     const text = variant % 11 === 10 ? `${REFUSED_TEXT} ${serial}` : `Value ${serial}`;
-    return pickItem<TFieldsFactory>(EDITS[table], variant)(text, serial);
+    return pickItem<TFieldsFactory>(EDITS_BY_TABLE[table], variant)(text, serial);
 }
 
 function updateRecord(table: TTableName, context: IUseCaseContext, fields = buildEditedFields(table, context)) {
@@ -120,7 +120,7 @@ function useAssignment(context: IUseCaseContext) {
     return pickItem(alternatives, context.variant);
 }
 
-function useDisorder(context: IUseCaseContext) {
+function buildDisorderChanges(context: IUseCaseContext) {
     const [patient, resource] = [pickRecord('patients', context), pickRecord('resources', context)];
     if (!patient || !resource) {
         return [];
@@ -153,7 +153,7 @@ function enterBirthDate(context: IUseCaseContext) {
         : updateRecord('patients', context, fields);
 }
 
-function settleConflict(context: IUseCaseContext) {
+function resolveConflict(context: IUseCaseContext) {
     const conflict = pickRecord('conflicts', context);
     const table = conflict?.table as TTableName;
     const record = conflict && context.records.getRecord(table, conflict.recordId);
@@ -182,9 +182,9 @@ export const USE_CASES: Record<string, { weight: number; buildChanges(context: I
     createPlan: { weight: 1, buildChanges: (context) => createRecord('treatmentPlans', context) },
     editQuiz: { weight: 4, buildChanges: editQuiz },
     useAssignment: { weight: 4, buildChanges: useAssignment },
-    useDisorder: { weight: 4, buildChanges: useDisorder },
+    useDisorder: { weight: 4, buildChanges: buildDisorderChanges },
     enterBirthDate: { weight: 4, buildChanges: enterBirthDate },
-    settleConflict: { weight: 2, buildChanges: settleConflict },
+    settleConflict: { weight: 2, buildChanges: resolveConflict },
     erasePatient: { weight: 1, buildChanges: erasePatient },
 };
 

@@ -14,7 +14,7 @@ jest.mock('expo-screen-capture', () => ({
     preventScreenCaptureAsync: jest.fn(),
 }));
 
-const TEXT = '{"lastName":"D\'Arcy-Núñez 司马"}';
+const SAMPLE_TEXT = '{"lastName":"D\'Arcy-Núñez 司马"}';
 
 function waitForEventLoop() {
     return new Promise((resolve) => setTimeout(resolve, 0));
@@ -46,11 +46,11 @@ describe('cipherKeyStore', () => {
 
     beforeEach(async () => {
         const cipher = await cipherKeyStore.openCipher('first');
-        ciphertext = await cipher.encrypt(TEXT);
+        ciphertext = await cipher.encrypt(SAMPLE_TEXT);
     });
 
     test('decrypts with the stored key to the same text, with no trailing bytes', async () => {
-        expect(await decryptAs('first')).toBe(TEXT);
+        expect(await decryptAs('first')).toBe(SAMPLE_TEXT);
     });
 
     test("cannot decrypt with another clinician's key", async () => {

@@ -1,11 +1,11 @@
 // Every route of the app, with a URL in the demo clinic. The accessibility test, the phone's route test and the
-// screenshots all follow it, and a unit test compares it with the files in app/.
+// screenshots all use it, and a unit test compares it with the files in app/.
 
 import { getDemoPatient } from '@/dev/demo/demoClinic';
 import type { ClinicSeed } from '@/dev/seed/clinicSeed';
 import { getResourceFormat } from '@/domain/resources/format';
 
-export interface ITourScreen {
+export interface IRouteEntry {
     /** The path of the route's file, without its groups, such as `/patients/[patientId]`. */
     route: string;
     url: string;
@@ -13,10 +13,10 @@ export interface ITourScreen {
     heading: string;
 }
 
-export type TRouteTour = ReturnType<typeof buildRouteTour>;
+export type TRouteCatalog = ReturnType<typeof buildRouteCatalog>;
 
 /** `parameter` replaces the dynamic segment of `route`. */
-function describeScreen(route: string, heading: string, parameter = ''): ITourScreen {
+function describeScreen(route: string, heading: string, parameter = ''): IRouteEntry {
     return { route, heading, url: route.replace(/\[\w+\]/, parameter) };
 }
 
@@ -90,7 +90,7 @@ function buildPatientModeScreens(demo: ClinicSeed, patientId: string) {
     };
 }
 
-export function buildRouteTour(demo: ClinicSeed) {
+export function buildRouteCatalog(demo: ClinicSeed) {
     const patient = getDemoPatient(demo, 'Rowan');
     return {
         publicScreens: {

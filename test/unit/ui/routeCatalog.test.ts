@@ -1,4 +1,4 @@
-// A new route must join the tour, so that the accessibility test and the phone's route test cover it.
+// A new route must be in the catalog, so that the accessibility test and the phone's route test cover it.
 
 import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
@@ -6,7 +6,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 
 import { buildDemoClinic } from '@/dev/demo/demoClinic';
-import { buildRouteTour } from '@/test/support/routeTour';
+import { buildRouteCatalog } from '@/test/support/routeCatalog';
 
 function listAppRoutes() {
     return readdirSync('app', { recursive: true, encoding: 'utf8' })
@@ -16,10 +16,10 @@ function listAppRoutes() {
         .map((segments) => `/${segments.join('/')}`);
 }
 
-test('the tour has a screen for each route file in app/', () => {
-    const { publicScreens, clinicianScreens, patientModeScreens } = buildRouteTour(buildDemoClinic(new Date()));
+test('the catalog has a screen for each route file in app/', () => {
+    const { publicScreens, clinicianScreens, patientModeScreens } = buildRouteCatalog(buildDemoClinic(new Date()));
 
-    const tourScreens = [publicScreens, clinicianScreens, patientModeScreens].flatMap(Object.values);
+    const routeEntries = [publicScreens, clinicianScreens, patientModeScreens].flatMap(Object.values);
 
-    assert.deepEqual(new Set(tourScreens.map(({ route }) => route)), new Set(listAppRoutes()));
+    assert.deepEqual(new Set(routeEntries.map(({ route }) => route)), new Set(listAppRoutes()));
 });
