@@ -10,7 +10,7 @@ import { buildConnectionConfig } from '@/server/db/connectionConfig';
 
 const LOGIN_ADVICE = 'Set DATABASE_URL in .env to a login that can create databases (see .env.example).';
 
-function getDatabaseUrl(postgresUrl: string, databaseName: string): string {
+export function getDatabaseUrl(postgresUrl: string, databaseName: string): string {
     const url = new URL(postgresUrl);
     url.pathname = `/${databaseName}`;
     return url.href;

@@ -2,8 +2,9 @@
 
 import { addQuizAttempt, addTreatmentPlan } from '@/dev/seed/careRecords';
 import { expect, test } from '@/e2e/support/fixtures';
+import { getButton } from '@/e2e/support/locators';
 import { goOffline } from '@/e2e/support/network';
-import { getButton, seedAssignedQuiz } from '@/e2e/support/patientMode';
+import { seedAssignedQuiz } from '@/e2e/support/patientMode';
 import { capturePrintedHtml } from '@/e2e/support/print';
 
 test('an attempt marked as entered in error stays visible and leaves the scores', async ({ page, clinician }) => {

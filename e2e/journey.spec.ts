@@ -6,14 +6,13 @@ import type { Locator, Page } from '@playwright/test';
 
 import { localizeRecord } from '@/domain/resources/content';
 import { expect, test } from '@/e2e/support/fixtures';
+import { getButton, getVisibleText } from '@/e2e/support/locators';
 import { goOffline, goOnline } from '@/e2e/support/network';
 import {
     answerQuestions,
     checkAnswer,
     exitPatientMode,
     expectHomeCounts,
-    getButton,
-    getVisibleText,
     startPatientMode,
 } from '@/e2e/support/patientMode';
 import { expectHome, signInToHome, submitSignIn } from '@/e2e/support/signIn';

@@ -3,7 +3,8 @@
 import type { Locator } from '@playwright/test';
 
 import { expect, test } from '@/e2e/support/fixtures';
-import { expectHomeCounts, getButton } from '@/e2e/support/patientMode';
+import { getButton } from '@/e2e/support/locators';
+import { expectHomeCounts } from '@/e2e/support/patientMode';
 
 const MAX_TAB_COUNT = 60;
 

@@ -4,12 +4,9 @@ import type { Locator, Page } from '@playwright/test';
 
 import { addQuizAttempt } from '@/dev/seed/careRecords';
 import { expect, test } from '@/e2e/support/fixtures';
+import { getButton } from '@/e2e/support/locators';
 import { buildVideoFields } from '@/e2e/support/media';
 import { goOffline } from '@/e2e/support/network';
-
-function getButton(scope: Page | Locator, name: string | RegExp) {
-    return scope.getByRole('button', { name, exact: true });
-}
 
 function getTextbox(scope: Page | Locator, name: string) {
     return scope.getByRole('textbox', { name, exact: true });

@@ -3,6 +3,7 @@
 import { BYTES_PER_MEGABYTE } from '@/domain/limits';
 import { formatMediaUrl } from '@/domain/media/mediaUrl';
 import { expect, test } from '@/e2e/support/fixtures';
+import { getButton, getVisibleText } from '@/e2e/support/locators';
 import {
     buildPdfFields,
     buildVideoFields,
@@ -12,13 +13,7 @@ import {
     uploadFile,
 } from '@/e2e/support/media';
 import { goOffline, goOnline } from '@/e2e/support/network';
-import {
-    exitPatientMode,
-    expectHomeCounts,
-    getButton,
-    getVisibleText,
-    startPatientMode,
-} from '@/e2e/support/patientMode';
+import { exitPatientMode, expectHomeCounts, startPatientMode } from '@/e2e/support/patientMode';
 import { createTestPdf, JAPANESE_FONT, padFile, readTestVideo } from '@/test/support/mediaFiles';
 
 const LONG_ARTICLE = {

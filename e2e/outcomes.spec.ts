@@ -2,8 +2,9 @@ import { addAppointment, addAssessment, addQuizAttempt, addTreatmentPlan } from 
 import { DAY_MS } from '@/domain/durations';
 import { CLINIC_SETTINGS_ID } from '@/domain/tables/accountTables';
 import { expect, test } from '@/e2e/support/fixtures';
+import { getButton, getVisibleText } from '@/e2e/support/locators';
 import { goOffline, goOnline } from '@/e2e/support/network';
-import { exitPatientMode, getButton, getVisibleText, startPatientMode } from '@/e2e/support/patientMode';
+import { exitPatientMode, startPatientMode } from '@/e2e/support/patientMode';
 import { capturePrintedHtml } from '@/e2e/support/print';
 import { chooseMenuAction, getPatientRow, getSection, openProfile, saveSheet } from '@/e2e/support/profile';
 

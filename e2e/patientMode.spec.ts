@@ -4,14 +4,13 @@ import { addQuizAttempt } from '@/dev/seed/careRecords';
 import { buildWithdrawals } from '@/domain/assignments/assign';
 import { buildUpdate } from '@/domain/records';
 import { expect, test } from '@/e2e/support/fixtures';
+import { getButton, getVisibleText } from '@/e2e/support/locators';
 import { goOffline, goOnline } from '@/e2e/support/network';
 import {
     answerQuestions,
     checkAnswer,
     exitPatientMode,
     expectHomeCounts,
-    getButton,
-    getVisibleText,
     seedAssignedQuiz,
     startPatientMode,
     THREE_OF_FOUR_CORRECT,

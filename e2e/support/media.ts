@@ -3,7 +3,7 @@
 import type { Page } from '@playwright/test';
 
 import type { ClinicSeed } from '@/dev/seed/clinicSeed';
-import { getButton } from '@/e2e/support/patientMode';
+import { getButton } from '@/e2e/support/locators';
 import { createUploadForm } from '@/test/support/mediaFiles';
 import type { TTestClinician } from '@/test/support/testClinician';
 

@@ -3,6 +3,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import type { ClinicSeed } from '@/dev/seed/clinicSeed';
+import { getButton } from '@/e2e/support/locators';
 import { expectHome } from '@/e2e/support/signIn';
 
 export const THREE_OF_FOUR_CORRECT = ['Right answer', 'Right answer', 'Right answer', 'Wrong answer'];
@@ -13,15 +14,6 @@ export function seedAssignedQuiz(seed: ClinicSeed) {
     const disorder = seed.addDisorder();
     const quiz = seed.addQuiz(disorder);
     return { patient, disorder, quiz, assignment: seed.assignResource(patient, quiz) };
-}
-
-export function getButton(page: Page, name: string | RegExp) {
-    return page.getByRole('button', { name, exact: true });
-}
-
-/** Screens below the current one stay in the page, hidden, so text is matched among visible elements. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-    return page.getByText(text, { exact: true }).filter({ visible: true });
 }
 
 /** Starts on Home. */

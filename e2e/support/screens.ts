@@ -6,7 +6,7 @@ import type { AxiosInstance } from 'axios';
 import { buildDemoClinic } from '@/dev/demo/demoClinic';
 import { uploadDemoMedia } from '@/dev/demo/demoMedia';
 import { pushSeed } from '@/dev/seed/pushSeed';
-import { getButton } from '@/e2e/support/patientMode';
+import { getButton } from '@/e2e/support/locators';
 import { buildRouteCatalog, type IRouteEntry, type TRouteCatalog } from '@/test/support/routeCatalog';
 
 /** Adds the demo clinic to the account of `http`. */

@@ -3,7 +3,7 @@
 import { chromium, type Page } from '@playwright/test';
 
 import { startAppServer } from '@/e2e/support/appServer';
-import { getButton } from '@/e2e/support/patientMode';
+import { getButton } from '@/e2e/support/locators';
 import { getSection } from '@/e2e/support/profile';
 import { submitSignIn } from '@/e2e/support/signIn';
 import { enterDemoPatientMode, openScreen, seedRouteCatalog, waitForScreen } from '@/e2e/support/screens';

@@ -5,6 +5,7 @@ import { randomBytes } from 'node:crypto';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import pg from 'pg';
 
+import { getDatabaseUrl } from '@/dev/devDatabase';
 import { buildConnectionConfig } from '@/server/db/connectionConfig';
 import { migrateDatabase, MIGRATIONS_DIRECTORY } from '@/server/db/migrate';
 import { hashText } from '@/server/hash';
@@ -19,14 +20,8 @@ export interface ITestDatabase {
     drop(): Promise<void>;
 }
 
-function getDatabaseUrl(databaseName: string) {
-    const url = new URL(ADMIN_DATABASE_URL);
-    url.pathname = `/${databaseName}`;
-    return url.href;
-}
-
 async function withClient<TResult>(databaseName: string, callback: (client: pg.Client) => Promise<TResult>) {
-    const client = new pg.Client(buildConnectionConfig(getDatabaseUrl(databaseName)));
+    const client = new pg.Client(buildConnectionConfig(getDatabaseUrl(ADMIN_DATABASE_URL, databaseName)));
     await client.connect();
     try {
         return await callback(client);
@@ -55,7 +50,7 @@ export async function createEmptyDatabase(clauses = ''): Promise<ITestDatabase> 
     await runAdminQuery(`create database ${name} ${clauses}`);
     return {
         name,
-        url: getDatabaseUrl(name),
+        url: getDatabaseUrl(ADMIN_DATABASE_URL, name),
         query: (text, values) => runQuery(name, text, values),
         drop: async () => void (await runAdminQuery(`drop database if exists ${name} with (force)`)),
     };
