@@ -163,3 +163,19 @@ test('the progress report of a very full record fits one page, and keeps markup 
     const pdf = await reportPage.pdf({ format: 'Letter', path: test.info().outputPath('report.pdf') });
     expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
 });
+
+test('"More below" scrolls to the options that large text pushed out of view', async ({ page, clinician }) => {
+    await clinician.seedRecords((seed) => {
+        const questionnaire = seed.addRecord('resources', { ...PHQ9_RESOURCE, disorderId: seed.addDisorder().id });
+        seed.assignResource(seed.addPatient({ textSize: 'largest' }), questionnaire);
+    });
+    await page.setViewportSize({ width: 360, height: 740 });
+    await clinician.signIn(page);
+    await startPatientMode(page);
+
+    await getButton(page, 'Start: Mood check').click();
+    await getButton(page, 'More below').click();
+
+    await expect(page.getByRole('radio', { name: 'Nearly every day' })).toBeInViewport();
+    await expect(getButton(page, 'More below')).toBeHidden();
+});
