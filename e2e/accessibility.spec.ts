@@ -4,9 +4,12 @@ import { randomUUID } from 'node:crypto';
 
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import axe from 'axe-core';
 
+import { openApiSession } from '@/dev/seed/apiSession';
 import { expect, test } from '@/e2e/support/fixtures';
-import { submitSignIn } from '@/e2e/support/signIn';
+import { getButton } from '@/e2e/support/locators';
+import { expectHome, submitSignIn } from '@/e2e/support/signIn';
 import {
     closeSheet,
     enterDemoPatientMode,
@@ -17,6 +20,9 @@ import {
 } from '@/e2e/support/screens';
 import type { IRouteEntry } from '@/test/support/routeCatalog';
 
+const PIN = '2468';
+/** The test loads axe once. `AxeBuilder` would otherwise evaluate its whole source before each analysis. */
+const PRELOADED_AXE_SOURCE = 'void 0';
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** Each theme runs in a different layout, which covers both layouts in two passes. */
@@ -45,7 +51,7 @@ const SHEET_BUTTONS_BY_SCREEN: Record<string, (string | RegExp)[]> = {
 
 async function expectNoViolations(page: Page, screenName: string) {
     // Legacy mode runs the same rules without opening a second page for each analysis.
-    const { violations } = await new AxeBuilder({ page })
+    const { violations } = await new AxeBuilder({ page, axeSource: PRELOADED_AXE_SOURCE })
         .options({ resultTypes: ['violations'] })
         .withTags(WCAG_TAGS)
         .setLegacyMode()
@@ -72,19 +78,25 @@ for (const displayOptions of DISPLAY_OPTIONS) {
     test.describe(`${displayOptions.colorScheme} theme`, () => {
         test.use(displayOptions);
 
-        test('no screen violates WCAG 2.2 AA', async ({ page, server, clinician, openDevice }) => {
+        test('no screen violates WCAG 2.2 AA', async ({ page, server }) => {
             test.slow();
-            const routeCatalog = await seedRouteCatalog(clinician.http);
+            const email = `${randomUUID()}@clinic.example`;
+            const { http } = await openApiSession(server, email);
+            const routeCatalog = await seedRouteCatalog(http);
+            await page.addInitScript(axe.source);
 
-            const newAccountPage = await openDevice();
-            await newAccountPage.goto(routeCatalog.publicScreens.signIn.url);
-            await waitForScreen(newAccountPage, routeCatalog.publicScreens.signIn);
-            await expectNoViolations(newAccountPage, 'signIn');
-            await submitSignIn(newAccountPage, server, `${randomUUID()}@clinic.example`);
-            await waitForScreen(newAccountPage, routeCatalog.publicScreens.welcome);
-            await expectNoViolations(newAccountPage, 'welcome');
+            await page.goto(routeCatalog.publicScreens.signIn.url);
+            await waitForScreen(page, routeCatalog.publicScreens.signIn);
+            await expectNoViolations(page, 'signIn');
+            await submitSignIn(page, server, email);
+            await waitForScreen(page, routeCatalog.publicScreens.welcome);
+            await expectNoViolations(page, 'welcome');
+            await page.getByRole('textbox', { name: 'Display name' }).fill('Dr. Ada Reyes');
+            await getButton(page, 'Continue').click();
+            await page.getByRole('textbox', { name: 'Choose a 4-digit PIN' }).fill(PIN);
+            await page.getByRole('textbox', { name: 'Repeat the PIN' }).fill(PIN);
+            await expectHome(page);
 
-            await clinician.signIn(page);
             await checkScreens(page, routeCatalog.clinicianScreens);
             await enterDemoPatientMode(page, routeCatalog);
             await checkScreens(page, routeCatalog.patientModeScreens);
