@@ -47,11 +47,11 @@ test('a spreadsheet is mapped, fixed and imported, and adds no one the second ti
     await page.getByRole('radio', { name: 'Phone' }).click();
     await clickButton(page, 'Continue');
     await expect(page.getByRole('radio')).toHaveText([
-        'All 4',
-        'Ready 1',
-        'Needs a fix 1',
-        'Likely duplicate 1',
-        'Deceased 1',
+        'All (4)',
+        'Ready (1)',
+        'Needs a fix (1)',
+        'Likely duplicate (1)',
+        'Deceased (1)',
     ]);
 
     await clickButton(page, 'Fix row 4');
@@ -76,7 +76,7 @@ test('a spreadsheet is mapped, fixed and imported, and adds no one the second ti
     await chooseFile(page, 'caseload.csv', CASELOAD_CSV);
     await page.getByRole('radio', { name: 'Day first' }).click();
     await clickButton(page, 'Continue');
-    await expect(page.getByRole('radio', { name: 'Already imported 2' })).toBeVisible();
+    await expect(page.getByRole('radio', { name: 'Already imported (2)' })).toBeVisible();
     await expect(page.getByRole('button', { name: 'Confirm' })).toBeDisabled();
 });
 

@@ -65,7 +65,7 @@ export function QuizResult({ attempt, bestScorePct = 0, isCalmMode }: IQuizResul
                     <AppText variant="display" className="text-5xl leading-tight">
                         {formatPercent(scorePct)}
                     </AppText>
-                    <View className="max-w-full">
+                    <View className="max-w-full items-center">
                         <AppText variant="heading" tone={isPassed ? 'success' : 'warning'}>
                             {passLabel}
                         </AppText>
@@ -74,7 +74,7 @@ export function QuizResult({ attempt, bestScorePct = 0, isCalmMode }: IQuizResul
                         </AppText>
                     </View>
                 </View>
-                <View className="flex-row flex-wrap gap-3 border-t border-separator pt-4">
+                <View className="flex-row flex-wrap gap-x-6 gap-y-3 border-t border-separator pt-4">
                     <Statistic
                         label={t('result.correctCount')}
                         value={t('result.fraction', { value: correctCount, total: questions.length })}

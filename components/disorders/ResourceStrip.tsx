@@ -52,7 +52,7 @@ function DisorderScopeButton({ disorder, onSelectDisorder }: IDisorderScopeProps
             <Pressable
                 role="button"
                 onPress={() => setIsOpen(true)}
-                className="min-h-11 max-w-full flex-row items-center gap-1.5 self-start rounded-lg active:opacity-70"
+                className="min-h-11 max-w-full flex-row items-center gap-1.5 self-start rounded-lg py-2 active:opacity-70"
             >
                 <AppText variant="small" tone="muted" className="shrink">
                     {t('strip.scope')}{' '}

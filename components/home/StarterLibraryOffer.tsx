@@ -1,7 +1,7 @@
 // Points a clinician whose library is empty to the ready-made topics.
 
 import { useRouter } from 'expo-router';
-import BookOpen from 'lucide-react-native/icons/book-open';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -26,7 +26,7 @@ export function StarterLibraryOffer(): ReactNode {
                 <ListRow
                     title={t('disorders:browseStarter')}
                     subtitle={t('starter.message')}
-                    leading={<IconTile icon={BookOpen} />}
+                    leading={<IconTile icon={LibraryBig} />}
                     onPress={() => router.push('/library')}
                 />
             </ListCard>

@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyNote } from '@/components/feedback/EmptyNote';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 
@@ -13,6 +14,8 @@ interface IEditableSectionProps<TValue> {
     record: TValue;
     /** `original` is `record` as it was when Edit was pressed, so a value that syncs meanwhile is not overwritten. */
     renderSheet: (props: { original: TValue; onClose: () => void }) => ReactNode;
+    /** Replaces the card while there are no `children`. */
+    emptyMessage?: string;
     children: ReactNode;
 }
 
@@ -21,6 +24,7 @@ export function EditableSection<TValue>({
     editLabel,
     record,
     renderSheet,
+    emptyMessage,
     children,
 }: IEditableSectionProps<TValue>): ReactNode {
     const { t } = useTranslation();
@@ -35,7 +39,7 @@ export function EditableSection<TValue>({
                 onPress: () => setEditing({ original: record }),
             }}
         >
-            <Card>{children}</Card>
+            {!children && emptyMessage ? <EmptyNote message={emptyMessage} /> : <Card>{children}</Card>}
             {editing && renderSheet({ original: editing.original, onClose: () => setEditing(null) })}
         </Section>
     );

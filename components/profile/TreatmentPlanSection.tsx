@@ -8,7 +8,6 @@ import { z } from 'zod';
 import { EditableSection } from '@/components/profile/EditableSection';
 import type { IPatientIdProps } from '@/components/profile/profile.types';
 import { SyncStateIcon } from '@/components/sync/SyncStateIcon';
-import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { FormDateField, FormTextField } from '@/components/ui/form/FormFields';
 import { FormSheet } from '@/components/ui/form/FormSheet';
@@ -84,15 +83,10 @@ export function TreatmentPlanSection({ patientId }: IPatientIdProps): ReactNode 
             title={t('plan.title')}
             editLabel={t('plan.edit')}
             record={plan}
+            emptyMessage={t('plan.empty')}
             renderSheet={(props) => <PlanSheet patientId={patientId} {...props} />}
         >
-            {plan ? (
-                <PlanValues plan={plan} />
-            ) : (
-                <AppText variant="small" tone="muted">
-                    {t('plan.empty')}
-                </AppText>
-            )}
+            {plan && <PlanValues plan={plan} />}
         </EditableSection>
     );
 }

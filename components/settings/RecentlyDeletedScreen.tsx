@@ -38,7 +38,12 @@ export function RecentlyDeletedScreen(): ReactNode {
     const subtitle = items.length > 0 ? t('deleted.itemCount', { count: items.length }) : undefined;
 
     return (
-        <Page title={t('deleted.title')} subtitle={subtitle} backHref="/settings" layout="fill">
+        <Page
+            title={t('deleted.title')}
+            subtitle={subtitle}
+            backHref="/settings"
+            layout={items.length > 0 ? 'fill' : 'scroll'}
+        >
             <DeletedRecordList items={items} />
         </Page>
     );

@@ -12,7 +12,7 @@ export function SplitLayout({ list, detail }: { list: ReactNode; detail: ReactNo
     const isSplit = useIsWideLayout() && Boolean(detail);
     return (
         <View className="flex-1 flex-row bg-background">
-            <View className={isSplit ? 'w-2/5 max-w-md border-r border-border' : 'flex-1'}>{list}</View>
+            <View className={isSplit ? 'w-2/5 max-w-md min-w-76 border-r border-border' : 'flex-1'}>{list}</View>
             {isSplit && (
                 <DetailPaneContext value>
                     <View className="flex-1">{detail}</View>
