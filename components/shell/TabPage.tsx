@@ -12,6 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Page, type IPageProps } from '@/components/ui/layout/Page';
 import { useClinician } from '@/hooks/session/useClinician';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
+import { getInitials } from '@/services/formatting/initials';
 
 function SettingsAvatar(): ReactNode {
     const { t } = useTranslation('shell');
@@ -20,7 +21,7 @@ function SettingsAvatar(): ReactNode {
     return (
         <Pressable
             role="button"
-            aria-label={t('openSettings')}
+            aria-label={t('openSettings', { initials: getInitials(displayName) })}
             onPress={() => router.navigate('/settings')}
             className="min-h-11 min-w-11 items-center justify-center rounded-xl hover:opacity-90 active:opacity-70"
         >

@@ -22,7 +22,7 @@ async function setAppState(status) {
 }
 
 function querySettingsButton() {
-    return screen.queryByRole('button', { name: 'Open settings' });
+    return screen.queryByRole('button', { name: /^Open settings/ });
 }
 
 beforeEach(() => AppState.addEventListener.mockClear());
@@ -35,7 +35,7 @@ test('Patient mode holds when a link restarts the app, and the PIN leads to Home
     expect(screen).toHavePathname('/patient-mode');
 
     await enterPin(clinician.pin);
-    await screen.findByRole('button', { name: 'Open settings' });
+    await screen.findByRole('button', { name: /^Open settings/ });
     expect(screen).toHavePathname('/');
 });
 
@@ -82,7 +82,7 @@ test('the app is covered in the background, and locked on returning after 15 min
     expect(querySettingsButton()).toBeNull();
 
     await enterPin(clinician.pin);
-    expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^Open settings/ })).toBeOnTheScreen();
 });
 
 test('a slow sign-in shows a spinner for 15 s, then an error and Retry', async () => {

@@ -104,6 +104,6 @@ export async function launchSignedInApp() {
     const clinician = await phone.createClinician();
     await phone.launchApp();
     await phone.submitSignIn(clinician.email);
-    await screen.findByRole('button', { name: 'Open settings' });
+    await screen.findByRole('button', { name: /^Open settings/ });
     return { phone, clinician };
 }
