@@ -1,5 +1,6 @@
 // Scores a quiz: points, streaks, the percentage, the pass and the badge.
 
+import { sumNumbers } from '@/domain/numbers';
 import type { TQuestionSnapshot } from '@/domain/tables/libraryTables';
 
 export const DEFAULT_PASS_MARK_PCT = 70;
@@ -39,7 +40,7 @@ export function scoreAnswers(
             streak = 0;
         }
     }
-    const possiblePoints = questions.reduce((total, question) => total + question.points, 0);
+    const possiblePoints = sumNumbers(questions.map((question) => question.points));
     const scorePct = Math.round((100 * points) / possiblePoints);
     return { points, possiblePoints, scorePct, correctCount, streak, bestStreak };
 }

@@ -1,6 +1,7 @@
 // Scores a questionnaire, and interprets a score and a change between two scores.
 
 import type { IInstrument, IScoreBand } from '@/domain/instruments/instruments';
+import { sumNumbers } from '@/domain/numbers';
 
 /** The chosen option's index for each item so far. Null is a skipped item. */
 export type TItemAnswers = (number | null)[];
@@ -21,8 +22,7 @@ export function scoreAnswers(instrument: IInstrument, answers: TItemAnswers): nu
     if (instrument.itemCount - itemScores.length > instrument.maxSkippedItemCount) {
         return null;
     }
-    const sum = itemScores.reduce((total, score) => total + score, 0);
-    return Math.round((sum * instrument.itemCount) / itemScores.length);
+    return Math.round((sumNumbers(itemScores) * instrument.itemCount) / itemScores.length);
 }
 
 export function getScoreBand({ bands }: IInstrument, score: number): IScoreBand {

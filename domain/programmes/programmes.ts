@@ -4,6 +4,7 @@ import isEqual from 'fast-deep-equal';
 
 import { addDays } from '@/domain/dates';
 import { MAX_ITEM_COUNT } from '@/domain/limits';
+import { sumNumbers } from '@/domain/numbers';
 import { buildCreate, buildUpdate, type IChange, type IChangeContext, type IRecordReader } from '@/domain/records';
 import { findLiveResource } from '@/domain/resources/liveResource';
 import { compareNames } from '@/domain/sorting';
@@ -40,7 +41,7 @@ export function listProgrammes(records: IRecordReader): TProgramme[] {
 }
 
 export function countScheduledAssignments(items: TProgrammeItem[]): number {
-    return items.reduce((total, item) => total + countOccurrences(item), 0);
+    return sumNumbers(items.map(countOccurrences));
 }
 
 export function getLastDueDay(items: TProgrammeItem[]): number {

@@ -1,6 +1,7 @@
 // A patient's first and best quiz score for each disorder.
 
 import { compareByFinishTime, isValidResult } from '@/domain/activities/results';
+import { getMean } from '@/domain/numbers';
 import type { IRecordReader } from '@/domain/records';
 import { getResourceFormat } from '@/domain/resources/format';
 import type { TRecord } from '@/domain/tables';
@@ -18,7 +19,7 @@ interface IQuizScores {
 }
 
 function getRoundedMean(values: number[]): number {
-    return Math.round(values.reduce((total, value) => total + value, 0) / values.length);
+    return Math.round(getMean(values));
 }
 
 function listQuizScores(patientId: string, records: IRecordReader): IQuizScores[] {

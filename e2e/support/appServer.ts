@@ -42,7 +42,7 @@ export async function startAppServer(settings: Record<string, string> = {}) {
         await serverProcess.waitForExitCode();
     }
 
-    /** Undoes a test's `stopProcess` or `startProcess` overrides, and clears the rate limits that all tests would share. */
+    /** Undoes a test's `stop` or `start` overrides, and clears the rate limits that all tests would share. */
     async function resetServer() {
         if (!isRunningWithDefaults) {
             await stopProcess('SIGKILL');

@@ -4,6 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import { listAssignedMedia } from '@/domain/media/references';
+import { sumNumbers } from '@/domain/numbers';
 import { useMediaSnapshot } from '@/hooks/media/useMediaSnapshot';
 import { useRecordQuery } from '@/hooks/records/useRecordQuery';
 import { useClinicianServices } from '@/hooks/useClinicianServices';
@@ -36,9 +37,9 @@ export function useOfflineMedia(patientId: string): IOfflineMedia {
     const sources = assignedSources.filter(({ mediaUrl }) => media.canStore(mediaUrl));
     const storedCount = useMediaSnapshot(() => sources.filter(({ mediaUrl }) => media.isStored(mediaUrl)).length);
     const summedPct = useMediaSnapshot(() =>
-        sources
-            .map(({ mediaUrl }) => (media.isStored(mediaUrl) ? 100 : (media.getDownloadPct(mediaUrl) ?? 0)))
-            .reduce((total, progressPct) => total + progressPct, 0),
+        sumNumbers(
+            sources.map(({ mediaUrl }) => (media.isStored(mediaUrl) ? 100 : (media.getDownloadPct(mediaUrl) ?? 0))),
+        ),
     );
 
     /** A file that fails does not stop the others. */

@@ -1,5 +1,7 @@
 // Interpolation helpers. Every frame is a pure function of time, so a render is repeatable.
 
+import { clampNumber } from '@/domain/numbers';
+
 export type TKeyframe = [position: number, value: number];
 
 const FADE_LENGTH = 0.08;
@@ -11,7 +13,7 @@ export function interpolateNumber(from: number, to: number, fraction: number): n
 
 /** Returns the fraction of the interval from `start` to `end` that `position` has covered, clamped to 0..1. */
 export function getProgress(position: number, start: number, end: number): number {
-    return Math.min(1, Math.max(0, (position - start) / (end - start)));
+    return clampNumber((position - start) / (end - start), 0, 1);
 }
 
 /** Returns `getProgress` with sine easing at both ends. */

@@ -5,6 +5,7 @@ import { Router } from 'express';
 
 import type { IMediaListResponse, IMediaUploadResponse } from '@/domain/api/media';
 import { formatMediaUrl } from '@/domain/media/mediaUrl';
+import { sumNumbers } from '@/domain/numbers';
 import { idField } from '@/domain/validation/fields';
 import { getSession } from '@/server/auth/sessionGuard';
 import type { IServerContext } from '@/server/context';
@@ -35,7 +36,7 @@ export function createMediaRouter(context: IServerContext): Router {
         const rows = await listAvailableMedia(getSession(request).ownerId);
         response.json({
             ids: rows.map(({ id }) => id),
-            usedBytes: rows.reduce((total, { sizeBytes }) => total + sizeBytes, 0),
+            usedBytes: sumNumbers(rows.map(({ sizeBytes }) => sizeBytes)),
             quotaBytes: context.mediaQuotaBytes,
         } satisfies IMediaListResponse);
     });

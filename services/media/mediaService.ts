@@ -2,6 +2,7 @@
 
 import { formatMediaUrl, listMediaUrls, parseMediaId } from '@/domain/media/mediaUrl';
 import { type IMediaSource, listReferencedMediaUrls } from '@/domain/media/references';
+import { sumNumbers } from '@/domain/numbers';
 import { createMediaCache } from '@/services/media/mediaCache';
 import { getUnavailableReason, MediaUnavailableError } from '@/services/media/mediaUnavailableError';
 import type { IMediaFileStore, IMediaService, IStoredFile, IUpload } from '@/services/media/types';
@@ -26,7 +27,7 @@ function getUploadSyncState(uploads: IUpload[]): ISyncState {
 }
 
 function sumFileSizes(storedFiles: IStoredFile[]): number {
-    return storedFiles.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+    return sumNumbers(storedFiles.map(({ sizeBytes }) => sizeBytes));
 }
 
 export function createMediaService({ context, records, files }: IMediaServiceOptions): IMediaService {

@@ -1,5 +1,6 @@
 // The entry point of the reader: from a file's bytes to its tables. The content decides the format, not the file name.
 
+import { sumNumbers } from '@/domain/numbers';
 import { ImportFileError } from '@/domain/transfer/importFileError';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '@/domain/transfer/limits';
 import { buildImportTable } from '@/domain/transfer/reading/buildImportTable';
@@ -84,7 +85,7 @@ export async function readImportFile(source: IImportSource, today: string): Prom
     for (const rawTable of rawTables.filter(({ rows }) => rows.length > 0)) {
         tables.push(await buildImportTable(rawTable));
     }
-    const rowCount = tables.reduce((count, table) => count + table.rows.length, 0);
+    const rowCount = sumNumbers(tables.map((table) => table.rows.length));
     if (rowCount === 0) {
         throw new ImportFileError('no_patients');
     }

@@ -8,6 +8,7 @@ import type { IStarterTopic } from '@/domain/api/starter';
 import { measureReadingGrade } from '@/domain/articles/readingGrade';
 import { renderMarkdown } from '@/domain/articles/renderMarkdown';
 import { LANGUAGES, type TLanguage } from '@/domain/languages';
+import { getMean } from '@/domain/numbers';
 import { listStarterResources } from '@/domain/starter/starterResources';
 import { loadReferenceIndex } from '@/server/reference/referenceIndex';
 import { getStarterVideoPath, loadStarterTopics } from '@/server/starter/starterFiles';
@@ -34,10 +35,6 @@ const GUESSING_STRATEGIES: Record<string, (lengths: number[]) => number> = {
 
 const topics = loadStarterTopics();
 const referenceIndex = loadReferenceIndex();
-
-function getMean(values: number[]) {
-    return values.reduce((total, value) => total + value, 0) / values.length;
-}
 
 function getGuessingAccuracy(
     questions: TQuestion[],
