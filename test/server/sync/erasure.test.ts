@@ -1,6 +1,7 @@
 // Erasing a patient removes every trace of their data from the server and from each device.
 
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { listTablesContaining } from '@/test/support/serverRows';
@@ -8,30 +9,66 @@ import { buildCreateEdit, buildUpdateEdit, setUpSyncServer } from '@/test/suppor
 
 const { getServer, createClients, openDevices } = setUpSyncServer();
 
-test('an erasure removes records, conflict values, queued edits and sent edits everywhere', async () => {
+/** Writes a unique `marker` to a patient's record, a conflict, sent edits and the queued edits of `otherDevice`. */
+async function seedMarkedPatient() {
+    const marker = randomUUID();
     const [device, otherDevice] = await openDevices();
     const keptId = await device.createRecord('patients');
-    const patientId = await device.createRecord('patients', { lastName: 'Secret name' });
+    const patientId = await device.createRecord('patients', { lastName: `${marker} name` });
     const riskFlagId = await device.createRecord('riskFlags', { patientId });
     await device.sync();
     await otherDevice.sync();
-    await device.updateRecord('patients', patientId, { notes: 'Secret loser' });
-    await otherDevice.updateRecord('patients', patientId, { notes: 'Secret winner' });
+    await device.updateRecord('patients', patientId, { notes: `${marker} loser` });
+    await otherDevice.updateRecord('patients', patientId, { notes: `${marker} winner` });
     await otherDevice.sync();
     await device.sync();
     assert.equal(device.store.listRecords('conflicts').length, 1);
-    await otherDevice.createRecord('riskFlagActions', { riskFlagId, note: 'Secret action' });
-    await otherDevice.createRecord('assessments', { patientId, title: 'Secret assessment' });
+    await otherDevice.createRecord('riskFlagActions', { riskFlagId, note: `${marker} action` });
+    await otherDevice.createRecord('assessments', { patientId, title: `${marker} assessment` });
+    return { device, otherDevice, keptId, patientId, marker };
+}
 
+async function eraseAndSync({ device, otherDevice, patientId }) {
     const erasureId = await device.createRecord('patientErasures', { patientId });
-    assert.doesNotMatch(await device.readStoredText(), /Secret/);
     await device.sync();
     await otherDevice.sync();
+    return erasureId;
+}
 
-    assert.deepEqual(await listTablesContaining(getServer().testDatabase, 'Secret'), []);
-    assert.doesNotMatch(await otherDevice.readStoredText(), /Secret/);
-    assert.deepEqual(Object.keys(otherDevice.getSnapshot()), [`patients/${keptId}`, `patientErasures/${erasureId}`]);
-    assert.equal(otherDevice.store.getQueuedEditCount(), 0);
+test("an erasure removes the patient's data from its own device before any sync", async () => {
+    const { device, patientId, marker } = await seedMarkedPatient();
+
+    await device.createRecord('patientErasures', { patientId });
+
+    assert.doesNotMatch(await device.readStoredText(), new RegExp(marker));
+});
+
+test("an erasure removes the patient's data from every table on the server", async () => {
+    const scenario = await seedMarkedPatient();
+
+    await eraseAndSync(scenario);
+
+    assert.deepEqual(await listTablesContaining(getServer().testDatabase, scenario.marker), []);
+});
+
+test("an erasure removes the patient's data, queued edits included, from another device", async () => {
+    const scenario = await seedMarkedPatient();
+
+    await eraseAndSync(scenario);
+
+    assert.doesNotMatch(await scenario.otherDevice.readStoredText(), new RegExp(scenario.marker));
+    assert.equal(scenario.otherDevice.store.getQueuedEditCount(), 0);
+});
+
+test("an erasure leaves only its own record and other patients' records", async () => {
+    const scenario = await seedMarkedPatient();
+
+    const erasureId = await eraseAndSync(scenario);
+
+    assert.deepEqual(Object.keys(scenario.otherDevice.getSnapshot()), [
+        `patients/${scenario.keptId}`,
+        `patientErasures/${erasureId}`,
+    ]);
 });
 
 test('later edits to an erased patient are accepted and dropped', async () => {

@@ -41,7 +41,8 @@ async function syncInOrder(...devices) {
     }
 }
 
-test('devices put back what a restore lost, even once the server has issued later stamps', async (context) => {
+/** Two devices edit after a dump. The restored server issues a later stamp before they sync with it. */
+async function restoreAndReplayEdits(context) {
     const email = createUniqueEmail();
     const [first, second] = await openDevices(email);
     const oldId = await first.createRecord('patients', { notes: 'Before the dump' });
@@ -63,15 +64,32 @@ test('devices put back what a restore lost, even once the server has issued late
     await client.createRecord('disorders');
     await syncInOrder(second, first, second, first);
 
+    return { client, devices: [first, second], oldId, newId, appointmentId, expectedNotes, expectedConflictIds };
+}
+
+test('devices replay the edits that a restore lost, even once the server has issued later stamps', async (context) => {
+    const { client, newId, appointmentId } = await restoreAndReplayEdits(context);
+
     const snapshot = await client.pullSnapshot();
-    assert.equal(snapshot[`patients/${oldId}`].notes, expectedNotes);
     assert.equal(snapshot[`patients/${newId}`].notes, 'Corrected');
     assert.ok(snapshot[`appointments/${appointmentId}`]);
+});
+
+test('replayed concurrent edits produce the same value and conflict as before the restore', async (context) => {
+    const { client, oldId, expectedNotes, expectedConflictIds } = await restoreAndReplayEdits(context);
+
+    assert.equal((await client.pullSnapshot())[`patients/${oldId}`].notes, expectedNotes);
     assert.deepEqual(
         (await client.pullTable('conflicts')).map(({ id }) => id),
         expectedConflictIds,
     );
-    for (const device of [first, second]) {
+});
+
+test('each device converges with a restored server after one replay', async (context) => {
+    const { client, devices } = await restoreAndReplayEdits(context);
+
+    const snapshot = await client.pullSnapshot();
+    for (const device of devices) {
         assert.deepEqual(device.getSnapshot(), snapshot);
         assert.deepEqual([device.store.getQueuedEditCount(), device.restoreCount], [0, 1]);
     }
