@@ -2,9 +2,10 @@
 
 import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
 import { usePathname, useRouter } from 'expo-router';
-import { useRef, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import {
     DESTINATION_GROUPS,
@@ -24,20 +25,20 @@ import { mergeClassNames } from '@/styles/classNames';
 interface IDrawerButtonProps {
     destination: TDestination;
     isActive: boolean;
-    onPress: () => void;
+    onSelect: (destination: TDestination) => void;
 }
 
 function isTabPath(pathname: string): boolean {
     return TAB_DESTINATIONS.some((tab) => tab.href === pathname);
 }
 
-function DrawerButton({ destination, isActive, onPress }: IDrawerButtonProps): ReactNode {
+const DrawerButton = memo(function DrawerButton({ destination, isActive, onSelect }: IDrawerButtonProps): ReactNode {
     const { t } = useTranslation('shell');
     return (
         <Pressable
             role="button"
             aria-current={isActive ? 'page' : undefined}
-            onPress={onPress}
+            onPress={() => onSelect(destination)}
             className={mergeClassNames(
                 'shape-leaf min-h-11 flex-row items-center gap-3 px-3 py-2 hover:bg-brand-raised active:bg-brand-raised web:-outline-offset-2 web:outline-gold',
                 isActive && 'bg-brand-raised',
@@ -49,7 +50,7 @@ function DrawerButton({ destination, isActive, onPress }: IDrawerButtonProps): R
             </AppText>
         </Pressable>
     );
-}
+});
 
 /** Mounted while the drawer covers the page, which makes it behave like any other modal layer. */
 function OpenDrawerBehavior(options: Omit<IModalBehaviorOptions, 'isCovered'>): ReactNode {
@@ -65,7 +66,7 @@ export function DrawerMenu({ navigation }: Pick<DrawerContentComponentProps, 'na
     const isWide = useIsWideLayout();
     const isOpen = useDrawerStatus() === 'open';
 
-    function openDestination({ href }: TDestination): void {
+    const openDestination = useLatestCallback(({ href }: TDestination): void => {
         navigation.closeDrawer();
         if (href === pathname) {
             return;
@@ -76,7 +77,7 @@ export function DrawerMenu({ navigation }: Pick<DrawerContentComponentProps, 'na
             // Returns to `href` if it is in the stack and otherwise replaces the page, so the stack stays shallow.
             router.dismissTo(href);
         }
-    }
+    });
 
     return (
         <InertView isInert={!isWide && !isOpen} className="flex-1 bg-brand py-safe pl-safe">
@@ -104,7 +105,7 @@ export function DrawerMenu({ navigation }: Pick<DrawerContentComponentProps, 'na
                                     key={destination.key}
                                     destination={destination}
                                     isActive={destination.href === getActiveHref(pathname)}
-                                    onPress={() => openDestination(destination)}
+                                    onSelect={openDestination}
                                 />
                             ))}
                         </View>

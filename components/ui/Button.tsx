@@ -1,7 +1,8 @@
 // HeroUI's button with the app's variants, an optional icon and a busy state.
 
-import { Button as HeroButton } from 'heroui-native/button';
+import { Button as HeroButton, buttonClassNames } from 'heroui-native/button';
 import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type TIcon } from '@/components/ui/Icon';
@@ -59,23 +60,35 @@ export function Button({
         }
     }
 
-    return (
-        <HeroButton
-            variant={variant}
-            size={size}
-            feedbackVariant="scale"
-            isDisabled={isDisabled}
-            aria-busy={isBusy}
-            aria-label={accessibilityLabel}
-            onPress={handlePress}
-            className={mergeClassNames('max-w-full py-2 hover:opacity-90 active:opacity-80', className)}
-            testID={testID}
-        >
+    const sharedProps = {
+        'aria-busy': isBusy,
+        'aria-label': accessibilityLabel,
+        onPress: handlePress,
+        className: mergeClassNames('max-w-full py-2 hover:opacity-90 active:opacity-80', className),
+        testID,
+    };
+    const content = (
+        <>
             {isBusy && <Spinner color={variantStyle.iconColor} />}
             {!isBusy && icon && <Icon icon={icon} color={variantStyle.iconColor} size={sizeStyle.iconSize} />}
             <AppText className={mergeClassNames('shrink text-center font-semibold', variantStyle.text, sizeStyle.text)}>
                 {label}
             </AppText>
+        </>
+    );
+
+    // A page holds many small buttons, so they take HeroUI's styles without the cost of mounting its animation.
+    if (size === 'sm') {
+        const rootClassName = buttonClassNames.root({ variant, size, isDisabled, className: sharedProps.className });
+        return (
+            <Pressable {...sharedProps} role="button" disabled={isDisabled} className={rootClassName}>
+                {content}
+            </Pressable>
+        );
+    }
+    return (
+        <HeroButton {...sharedProps} variant={variant} size={size} feedbackVariant="scale" isDisabled={isDisabled}>
+            {content}
         </HeroButton>
     );
 }
