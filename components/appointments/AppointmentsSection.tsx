@@ -1,7 +1,7 @@
 // A patient's appointments: those that need an outcome or are upcoming, then the past ones.
 
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -40,7 +40,7 @@ function AppointmentRow({ appointment, onEdit }: { appointment: TAppointment; on
     );
 }
 
-export function AppointmentsSection({ patientId }: IPatientIdProps): ReactNode {
+export const AppointmentsSection = memo(function AppointmentsSection({ patientId }: IPatientIdProps): ReactNode {
     const { t } = useTranslation('appointments');
     const [editing, setEditing] = useState<{ original?: TAppointment } | null>(null);
     const appointments = useRecordQuery(
@@ -69,4 +69,4 @@ export function AppointmentsSection({ patientId }: IPatientIdProps): ReactNode {
             {editing && <AppointmentSheet patientId={patientId} {...editing} onClose={() => setEditing(null)} />}
         </Section>
     );
-}
+});

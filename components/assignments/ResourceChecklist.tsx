@@ -10,6 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Checkbox } from '@/components/ui/fields/Checkbox';
 import { SearchField } from '@/components/ui/fields/SearchField';
 import { Icon } from '@/components/ui/Icon';
+import { ROW_LIST_PROPS } from '@/components/ui/layout/rowListProps';
 import { RESOURCE_FORMAT_ICONS } from '@/components/ui/ResourceFormat';
 import type { IAssignableResource } from '@/domain/assignments/assignableResources';
 import { getResourceFormat } from '@/domain/resources/format';
@@ -58,6 +59,7 @@ export function ResourceChecklist({ entries, selectedIds, onChange, assignedIds 
                 {matches.length === 0 && <EmptyNote message={t('common:fields.noMatches')} />}
             </View>
             <FlashList
+                {...ROW_LIST_PROPS}
                 data={matches}
                 keyExtractor={({ resource }) => resource.id}
                 renderItem={({ item, index }) => <View>{renderEntry(item, index)}</View>}

@@ -9,6 +9,7 @@ import { EmptyNote } from '@/components/feedback/EmptyNote';
 import { ResourceRow } from '@/components/resources/ResourceRow';
 import { SyncStateIcon } from '@/components/sync/SyncStateIcon';
 import { AppText } from '@/components/ui/AppText';
+import { ROW_LIST_PROPS } from '@/components/ui/layout/rowListProps';
 import { ListRow } from '@/components/ui/ListRow';
 import type { TLibraryRow } from '@/domain/disorders/libraryRows';
 import type { TRecord } from '@/domain/tables';
@@ -93,6 +94,7 @@ export function LibraryList({
 
     return (
         <FlashList
+            {...ROW_LIST_PROPS}
             data={rows}
             keyExtractor={({ key }) => key}
             getItemType={({ kind }) => kind}

@@ -1,6 +1,6 @@
 // The form of a patient's details, shared by the add form and the Details sheet.
 
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { Control, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -47,7 +47,7 @@ export function usePatientDetailsForm(
     });
 }
 
-export function PatientDetailsFields({
+export const PatientDetailsFields = memo(function PatientDetailsFields({
     control,
 }: {
     control: Control<TDetailsInput, unknown, TPatientDetails>;
@@ -67,4 +67,4 @@ export function PatientDetailsFields({
             <FormTextField control={control} name="notes" label={t('fields.notes')} isOptional multiline />
         </>
     );
-}
+});

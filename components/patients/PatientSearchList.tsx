@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { EmptyNote } from '@/components/feedback/EmptyNote';
 import { Separator } from '@/components/ui/Card';
 import { SearchField } from '@/components/ui/fields/SearchField';
+import { ROW_LIST_PROPS } from '@/components/ui/layout/rowListProps';
 import type { IDirectoryEntry } from '@/domain/patients/directory';
 import { usePatientDirectory } from '@/hooks/patients/usePatientDirectory';
 
@@ -31,6 +32,7 @@ const MatchList = memo(function MatchList({
     }
     return (
         <FlashList
+            {...ROW_LIST_PROPS}
             data={entries}
             keyExtractor={({ patient }) => patient.id}
             renderItem={({ item }) => renderEntry(item)}

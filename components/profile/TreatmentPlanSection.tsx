@@ -1,7 +1,7 @@
 // The patient's goals, interventions and review date.
 
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -72,7 +72,7 @@ function PlanValues({ plan }: { plan: TRecord<'treatmentPlans'> }): ReactNode {
     );
 }
 
-export function TreatmentPlanSection({ patientId }: IPatientIdProps): ReactNode {
+export const TreatmentPlanSection = memo(function TreatmentPlanSection({ patientId }: IPatientIdProps): ReactNode {
     const { t } = useTranslation('patients');
     const plan = useRecordQuery(['treatmentPlan', patientId], (records) => getTreatmentPlan(patientId, records), {
         rootId: patientId,
@@ -89,4 +89,4 @@ export function TreatmentPlanSection({ patientId }: IPatientIdProps): ReactNode 
             {plan && <PlanValues plan={plan} />}
         </EditableSection>
     );
-}
+});

@@ -1,6 +1,7 @@
 // Two values side by side for each of several groups, such as a first and a best score.
 
-import { lazy, type ReactNode } from 'react';
+import isEqual from 'fast-deep-equal';
+import { lazy, memo, type ReactNode } from 'react';
 
 import { ChartFrame } from '@/components/ui/charts/ChartFrame';
 import type { IBarGroup, IPairedBarData } from '@/components/ui/charts/charts.types';
@@ -14,7 +15,7 @@ interface IPairedBarChartProps extends IPairedBarData {
     formatValue?: (value: number) => string;
 }
 
-export function PairedBarChart({
+export const PairedBarChart = memo(function PairedBarChart({
     label,
     seriesLabels,
     groups,
@@ -42,4 +43,4 @@ export function PairedBarChart({
             renderPlot={(width) => <PairedBarPlot width={width} groups={groups} max={max} formatValue={formatValue} />}
         />
     );
-}
+}, isEqual);
