@@ -13,6 +13,8 @@ export class StorageError extends Error {
     override readonly name = 'StorageError';
 }
 
+type TStoredEntry = [string, Uint8Array];
+
 interface IReadResult<TValue> {
     entries: [string, TValue][];
     unreadableKeys: string[];
@@ -49,7 +51,43 @@ export class EncryptedValues {
     }
 
     async readByPrefix<TValue>(prefix: string): Promise<IReadResult<TValue>> {
-        const storedEntries = await this.storage.getByPrefix(prefix);
+        return this.decodeEntries(await this.storage.getByPrefix(prefix));
+    }
+
+    /** `keys` must come from `listKeys`, which also finds their parts. */
+    async readMany<TValue>(keys: string[]): Promise<IReadResult<TValue>> {
+        const storageKeys = [...keys, ...this.listPartKeys(keys)];
+        const ciphertexts = await this.storage.getMany(storageKeys);
+        return this.decodeEntries(
+            ciphertexts.flatMap((bytes, index): TStoredEntry[] => (bytes ? [[storageKeys[index], bytes]] : [])),
+        );
+    }
+
+    async writeMany(entries: [string, unknown][]): Promise<void> {
+        const parts: [string, string][] = [];
+        const heads = entries.map(([key, value]): [string, string] => {
+            const json = JSON.stringify(value);
+            if (json.length <= MAX_PART_LENGTH) {
+                return [key, json];
+            }
+            const partPrefix = `${key}${PART_MARKER}${this.createId()}`;
+            const valueParts = splitText(json).map((text, index): [string, string] => [`${partPrefix}.${index}`, text]);
+            parts.push(...valueParts);
+            return [key, PART_MARKER + valueParts.map(([partKey]) => partKey).join('\n')];
+        });
+        const obsoletePartKeys = this.listPartKeys(entries.map(([key]) => key));
+        parts.forEach(([partKey]) => this.trackPartKey(partKey));
+        await this.writeTexts(parts);
+        await this.writeTexts(heads);
+        await this.removeParts(obsoletePartKeys);
+    }
+
+    async removeMany(keys: string[]): Promise<void> {
+        await this.removeKeys(keys);
+        await this.removeParts(this.listPartKeys(keys));
+    }
+
+    private async decodeEntries<TValue>(storedEntries: TStoredEntry[]): Promise<IReadResult<TValue>> {
         const texts = await Promise.all(storedEntries.map(([, bytes]) => this.cipher.decrypt(bytes).catch(() => null)));
         const textsByKey = new Map(storedEntries.map(([key], index) => [key, texts[index]]));
 
@@ -76,30 +114,6 @@ export class EncryptedValues {
             }
         }
         return result;
-    }
-
-    async writeMany(entries: [string, unknown][]): Promise<void> {
-        const parts: [string, string][] = [];
-        const heads = entries.map(([key, value]): [string, string] => {
-            const json = JSON.stringify(value);
-            if (json.length <= MAX_PART_LENGTH) {
-                return [key, json];
-            }
-            const partPrefix = `${key}${PART_MARKER}${this.createId()}`;
-            const valueParts = splitText(json).map((text, index): [string, string] => [`${partPrefix}.${index}`, text]);
-            parts.push(...valueParts);
-            return [key, PART_MARKER + valueParts.map(([partKey]) => partKey).join('\n')];
-        });
-        const obsoletePartKeys = this.listPartKeys(entries.map(([key]) => key));
-        parts.forEach(([partKey]) => this.trackPartKey(partKey));
-        await this.writeTexts(parts);
-        await this.writeTexts(heads);
-        await this.removeParts(obsoletePartKeys);
-    }
-
-    async removeMany(keys: string[]): Promise<void> {
-        await this.removeKeys(keys);
-        await this.removeParts(this.listPartKeys(keys));
     }
 
     private listPartKeys(keys: string[]): string[] {

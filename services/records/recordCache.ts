@@ -13,6 +13,18 @@ import type { RecordIndex } from '@/services/records/recordIndex';
 import { getShard } from '@/services/records/storageFormat';
 import type { IQueuedEdit } from '@/services/records/types';
 
+/** In shards. Screens render between two batches, except while Home waits for the summary tier. */
+const READ_BATCH_SIZES = { summary: Infinity, bulk: 8 };
+const WRITE_BATCH_SIZE = 32;
+
+function splitIntoBatches(keys: string[], batchSize: number): string[][] {
+    const batches: string[][] = [];
+    for (let start = 0; start < keys.length; start += batchSize) {
+        batches.push(keys.slice(start, start + batchSize));
+    }
+    return batches;
+}
+
 function parseKey(key: string): { table: string; shard: number } {
     const [, table, shard] = key.split('/');
     return { table, shard: Number(shard) };
@@ -40,15 +52,20 @@ export class RecordCache {
     ) {}
 
     async loadTier(tier: TStorageTier): Promise<{ valueCount: number; unreadableCount: number }> {
-        const { entries, unreadableKeys } = await this.values.readByPrefix<TUntypedRecord[]>(`${tier}/`);
-        for (const [key, records] of entries) {
-            const { table } = parseKey(key);
-            if (isTableName(table)) {
-                records.forEach((record) => this.setServerRecord(table, record));
+        const counts = { valueCount: 0, unreadableCount: 0 };
+        for (const keys of splitIntoBatches(await this.values.listKeys(`${tier}/`), READ_BATCH_SIZES[tier])) {
+            const { entries, unreadableKeys } = await this.values.readMany<TUntypedRecord[]>(keys);
+            for (const [key, records] of entries) {
+                const { table } = parseKey(key);
+                if (isTableName(table)) {
+                    records.forEach((record) => this.setServerRecord(table, record));
+                }
             }
+            unreadableKeys.forEach((key) => this.dirtyKeys.add(key));
+            counts.valueCount += entries.length;
+            counts.unreadableCount += unreadableKeys.length;
         }
-        unreadableKeys.forEach((key) => this.dirtyKeys.add(key));
-        return { valueCount: entries.length, unreadableCount: unreadableKeys.length };
+        return counts;
     }
 
     getServerRecord(key: IRecordKey): TUntypedRecord | undefined {
@@ -97,9 +114,11 @@ export class RecordCache {
 
     /** Stores every shard that has changed. After a failure, the next call retries them. */
     async flush(): Promise<void> {
-        const entries = [...this.dirtyKeys].map((key): [string, TUntypedRecord[]] => [key, this.listShardRecords(key)]);
-        await this.values.removeMany(entries.filter(([, records]) => records.length === 0).map(([key]) => key));
-        await this.values.writeMany(entries.filter(([, records]) => records.length > 0));
+        for (const keys of splitIntoBatches([...this.dirtyKeys], WRITE_BATCH_SIZE)) {
+            const entries = keys.map((key): [string, TUntypedRecord[]] => [key, this.listShardRecords(key)]);
+            await this.values.removeMany(entries.filter(([, records]) => records.length === 0).map(([key]) => key));
+            await this.values.writeMany(entries.filter(([, records]) => records.length > 0));
+        }
         this.dirtyKeys.clear();
     }
 
