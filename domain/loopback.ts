@@ -1,4 +1,4 @@
-// Traffic that stays on one machine is the only traffic that may go without TLS.
+// Detects loopback hosts, the only ones to which a connection may omit TLS.
 
 const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d{1,3}){3}|::1|\[::1\])$/i;
 

@@ -114,7 +114,7 @@ test('a birth date entered in Auckland is the same date in Honolulu', async ({ c
     await expect(getSection(honoluluPage, 'Details')).toContainText('March 1, 2016');
 });
 
-test('Undo brings back a deleted patient with their assignments', async ({ page, clinician }) => {
+test('Undo restores a deleted patient with their assignments', async ({ page, clinician }) => {
     await clinician.seedRecords((seed) => seed.assignResource(seed.addPatient(), seed.addQuiz(seed.addDisorder())));
     await clinician.signIn(page);
     await openProfile(page, 'Maya Okafor');

@@ -4,7 +4,7 @@ import { expect, test } from '@/e2e/support/fixtures';
 import { goOffline, goOnline } from '@/e2e/support/network';
 import { openSettings, restorePatients, saveCrisisContact, seedDeletedPatients } from '@/e2e/support/settings';
 
-test('a value that lost a conflict can be put back', async ({ page, clinician, openDevice }) => {
+test('a value that lost a conflict can be restored', async ({ page, clinician, openDevice }) => {
     const otherPage = await openDevice();
     for (const devicePage of [page, otherPage]) {
         await clinician.signIn(devicePage);
@@ -58,7 +58,7 @@ test('a refused edit shows its reason, and can be retried or discarded', async (
     expect(await listRestoredLastNames()).toEqual(['Abara', 'Brandt', 'Dutta']);
 });
 
-test('erasing a patient for good removes the record from the server', async ({ page, clinician }) => {
+test('erasing a patient removes the record from the server', async ({ page, clinician }) => {
     await seedDeletedPatients(clinician, ['Abara']);
     await clinician.signIn(page);
     await openSettings(page, 'Recently deleted');

@@ -1,4 +1,4 @@
-// Says whether an answer was correct, and why.
+// Shows whether an answer was correct, and why.
 
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Languages from 'lucide-react-native/icons/languages';

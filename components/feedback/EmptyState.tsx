@@ -1,4 +1,4 @@
-// Says that a screen has nothing to show, and what to do next.
+// Shows that a screen has nothing to show, and what to do next.
 
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-// Says which record a conflict or a refused edit is about.
+// Shows which record a conflict or a refused edit is about.
 
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

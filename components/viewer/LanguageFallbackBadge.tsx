@@ -1,4 +1,4 @@
-// Says that a resource, or part of it, is not in the reader's language.
+// Shows that a resource, or part of it, is not in the reader's language.
 
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';

@@ -35,7 +35,7 @@ export function toInstant(date: string, time: string): string {
     return dayjs(`${date}T${time}`).toISOString();
 }
 
-/** Steps by calendar date, so every occurrence keeps `time` across a change of the clocks. */
+/** Steps by calendar date, so every occurrence keeps `time` across a daylight saving time transition. */
 export function listSeriesStarts({ date, time, repeatEveryDays, occurrenceCount }: ISeriesInput): string[] {
     return Array.from({ length: repeatEveryDays === 0 ? 1 : occurrenceCount }, (_value, index) =>
         toInstant(addDays(date, index * repeatEveryDays), time),

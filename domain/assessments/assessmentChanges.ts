@@ -1,4 +1,4 @@
-// Records, corrects and invalidates assessments, keeping the history in step.
+// Records, corrects and invalidates assessments, and updates their history events.
 
 import { findEditedScale } from '@/domain/assessments/scale';
 import { buildHistoryCorrections, buildHistoryEvent, listHistory } from '@/domain/history';

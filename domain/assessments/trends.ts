@@ -1,4 +1,4 @@
-// Groups a patient's assessments into trends, and tells how each has changed.
+// Groups a patient's assessments into trends, and computes how each has changed.
 
 import { findScale, toTitleKey, type IScale } from '@/domain/assessments/scale';
 import { classifyReliableChange, type TScoreChange } from '@/domain/instruments/scoring';
@@ -95,7 +95,7 @@ export function listComparisons({ scale, scores }: ITrend): ITrendComparison[] {
     });
 }
 
-/** Only an instrument has a threshold that tells a real change from noise, so only instruments count. */
+/** Only an instrument has a threshold that distinguishes a real change from noise, so only instruments count. */
 export function listWorsenedScaleNames(patientId: string, records: IRecordReader): string[] {
     return listTrends(patientId, records)
         .filter((trend) => trend.scale.instrument && listComparisons(trend).some(({ change }) => change === 'worse'))

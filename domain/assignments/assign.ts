@@ -1,4 +1,4 @@
-// Assigns disorders and resources to a patient without doubling them, on one device or across several.
+// Assigns disorders and resources to a patient without duplicating them, on one device or across several.
 
 import { isAssignmentActive } from '@/domain/assignments/status';
 import { buildHistoryEvent } from '@/domain/history';

@@ -11,7 +11,7 @@ import type { TRecord } from '@/domain/tables';
 export interface IHandoutResource {
     content: IResourceContent;
     format: 'article' | 'exercise';
-    /** The handout holds it unless the clinician takes it out. */
+    /** Included in the handout unless the clinician deselects it. */
     isPreselected: boolean;
 }
 

@@ -19,7 +19,7 @@ export function getMaxMediaBytes(kind: TMediaFileKind): number {
 
 export type TMediaFileIssue = 'too_large' | 'wrong_type' | 'empty';
 
-/** Checks a picked file by its metadata. One of unknown type passes, and the server judges it by its bytes. */
+/** Checks a picked file by its metadata. One of unknown type passes, and the server detects its type from its bytes. */
 export function findMediaFileIssue(
     { sizeBytes, mimeType }: { sizeBytes: number; mimeType: string | null },
     kind: TMediaFileKind,

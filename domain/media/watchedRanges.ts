@@ -23,7 +23,7 @@ function getRangeLength([start, end]: TWatchedRange): number {
     return end - start;
 }
 
-/** Returns the part that played between two samples of a playing video, or null if the position jumped or stood. */
+/** Returns the part that played between two samples of a playing video, or null if the position jumped or stalled. */
 export function getPlayedRange(previous: IPlaybackSample, current: IPlaybackSample): TWatchedRange | null {
     const advancedSec = current.positionSec - previous.positionSec;
     const elapsedSec = (current.monotonicMs - previous.monotonicMs) / 1000;

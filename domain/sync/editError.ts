@@ -23,7 +23,7 @@ export function createReferenceError({ field, table }: IReferencedKey): EditErro
     return new EditError('reference_missing', `Field "${field}" refers to a record that is not in "${table}".`);
 }
 
-/** Tells whether the edit may be accepted unchanged once another record exists. */
+/** Returns whether the edit may be accepted unchanged once another record exists. */
 export function isMissingRecordError({ code }: IApiError): boolean {
     return code === 'record_missing' || code === 'reference_missing';
 }

@@ -25,7 +25,7 @@ export interface ITableRules<TField extends string = string, TTable extends stri
     tier: TStorageTier;
     /** Fields that are valid only together, so an edit carries them and a merge moves them as one. */
     fieldGroups: TField[][];
-    /** Bookkeeping fields: the later write wins, and no conflict is recorded. */
+    /** Metadata fields: the later write wins, and no conflict is recorded. */
     conflictFreeFields: TField[];
     /** Fields, besides `parent`, that keep the value that the record was created with. */
     immutableFields: TField[];

@@ -30,7 +30,7 @@ export interface IRawRow {
     /** From 1: the row as a spreadsheet program numbers it, or the Patient's position in a FHIR file. */
     rowNumber: number;
     cells: string[];
-    /** Broken quoting or surplus cells mean that values may be in the wrong columns. */
+    /** Broken quoting or extra cells mean that values may be in the wrong columns. */
     isMalformed: boolean;
 }
 

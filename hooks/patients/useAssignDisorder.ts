@@ -1,4 +1,4 @@
-// Assigns a disorder to a patient, and says so, or says that the patient already has it.
+// Assigns a disorder to a patient, and reports whether it was added or already active.
 
 import { useTranslation } from 'react-i18next';
 

@@ -1,4 +1,4 @@
-// Tells an empty list from one whose records are still on their way.
+// Distinguishes an empty list from one whose records are still loading.
 
 import type { TStorageTier } from '@/domain/tables/defineTable';
 import { useStoreSnapshot } from '@/hooks/records/useStoreSnapshot';

@@ -1,4 +1,4 @@
-// Sign-in codes. A new code leaves earlier ones valid, so that a stranger's request cannot cancel the owner's code.
+// Sign-in codes. A new code leaves earlier ones valid, so that a third party's request cannot invalidate them.
 
 import { randomInt, randomUUID } from 'node:crypto';
 

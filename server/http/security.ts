@@ -39,7 +39,7 @@ export function createSecurityHeaders(): RequestHandler {
     });
 }
 
-/** Tells whether a proxy reports having received the request without TLS, under a host other than loopback. */
+/** Returns whether a proxy reports having received the request without TLS, under a host other than loopback. */
 export function isForwardedWithoutTls({ headers }: IncomingMessage): boolean {
     const hostname = String(headers['x-forwarded-host'] ?? headers.host).replace(/:\d+$/, '');
     return PLAIN_PROTOCOLS.includes(String(headers['x-forwarded-proto'])) && !isLoopbackHost(hostname);

@@ -1,4 +1,4 @@
-// The socket.io connection on which the server says that there is something to pull.
+// The socket.io connection on which the server notifies the device of changes to pull.
 
 import { io as createSocket, type Socket } from 'socket.io-client';
 

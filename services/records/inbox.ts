@@ -16,7 +16,7 @@ export class Inbox {
         return this.core.checkpoint.value;
     }
 
-    /** Tells whether the device has every change up to `stamp`, and every other one that it knows of. */
+    /** Returns whether the device has every change up to `stamp`, and every other one that it knows of. */
     isCaughtUp(stamp: number): boolean {
         const { isResyncing, lastSeenStamp } = this.core.checkpoint.value;
         const { since, tier } = this.getNextQuery();

@@ -117,7 +117,7 @@ export class Outbox {
             if (!core.checkpoint.value.isReplayPending) {
                 return;
             }
-            // Every device that knows of an erasure repeats it, so that a restore brings no erased patient back.
+            // Every device that has received an erasure replays it, so that a restore does not undo it.
             const erasures = core.index
                 .listRecords('patientErasures')
                 .map(({ id, patientId }) => buildCreate('patientErasures', id, { patientId }));

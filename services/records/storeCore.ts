@@ -168,7 +168,7 @@ export class StoreCore {
         this.cache.markAllStale();
     }
 
-    /** Removes the records, queued edits and sent edits of `patientIds`. Repeating it is harmless. */
+    /** Removes the records, queued edits and sent edits of `patientIds`. It is idempotent. */
     async erasePatients(patientIds: ReadonlySet<string>): Promise<void> {
         if (patientIds.size === 0) {
             return;

@@ -71,7 +71,7 @@ function joinWords(cells: string[]): string {
     return cells.join(' ').replace(/\s+/g, ' ').trim();
 }
 
-/** Reads the fields that are free text. A Kenwell export is taken verbatim; other files are tidied. */
+/** Reads the fields that are free text. A Kenwell export is taken verbatim; other files are normalized. */
 function readTextFields(
     getCells: (field: TImportField) => string[],
     context: IRowContext,

@@ -1,4 +1,4 @@
-// The bookkeeping of sync: which edits were applied, and which stamps were issued.
+// Sync metadata: which edits were applied, and which stamps were issued.
 
 import { bigint, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 

@@ -80,7 +80,7 @@ describe('downloads', () => {
         expect(fileSizesByUri.size).toBe(0);
     });
 
-    it('blames the address when another host is unreachable from a connected phone', async () => {
+    it('reports an address error when another host is unreachable from a connected phone', async () => {
         const { showViewer } = await launchMediaPhone();
         await showViewer(VideoViewer, EXTERNAL_VIDEO);
         const download = await takeNextDownload();

@@ -67,7 +67,7 @@ export async function launchMediaPhone(uploadAdapter?: AxiosAdapter) {
     await services.sessionStore.beginSession({ token, clinician });
     await renderAsync(<View />, { wrapper: View });
 
-    /** Each call mounts `element` afresh. */
+    /** Each call remounts `element`. */
     async function showComponent(element: ReactNode) {
         await screen.rerenderAsync(
             <ServicesContext key={randomUUID()} value={services}>

@@ -1,4 +1,4 @@
-// What `npm run dev` says when the machine is not ready.
+// The error messages of `npm run dev` when a prerequisite is missing.
 
 import assert from 'node:assert/strict';
 import { once } from 'node:events';

@@ -95,7 +95,7 @@ test('each device converges with a restored server after one replay', async (con
     }
 });
 
-test('any device that knew of an erasure repeats it after a restore', async (context) => {
+test('any device that has received an erasure replays it after a restore', async (context) => {
     const [erasingDevice, otherDevice] = await openDevices();
     const patientId = await otherDevice.createRecord('patients', { lastName: 'Erased name' });
     await syncInOrder(otherDevice, erasingDevice);
@@ -109,7 +109,7 @@ test('any device that knew of an erasure repeats it after a restore', async (con
     assert.deepEqual(await listTablesContaining(server.testDatabase, 'Erased name'), []);
 });
 
-test('a device never brings a removed account back, with its old token or after signing up again', async (context) => {
+test('a device never recreates a removed account, with its old token or after signing up again', async (context) => {
     const email = createUniqueEmail();
     const [device] = await openDevices(email);
     await device.createRecord('patients', { lastName: 'Removed sent' });

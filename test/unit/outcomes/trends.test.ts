@@ -91,7 +91,7 @@ describe('listComparisons', () => {
         assert.deepEqual(describeComparisons(trend), ['improved since first']);
     });
 
-    it('does not judge a title that has no direction', () => {
+    it('does not classify the change of a title that has no direction', () => {
         assert.deepEqual(
             describeComparisons(
                 createPatient([

@@ -193,7 +193,7 @@ describe('the idle lock', () => {
         });
     }
 
-    test('stays engaged after the clock is put back and the app restarts', async () => {
+    test('stays engaged after the clock is set back and the app restarts', async () => {
         advanceTime(15 * MINUTE_MS);
         wallMs -= 15 * MINUTE_MS;
         await restartApp();

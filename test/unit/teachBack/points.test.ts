@@ -164,7 +164,7 @@ test('a result entered in error takes its points with it', () => {
     assert.equal(hasOpenPoint(), false);
 });
 
-test('a result that counts again brings its points back', () => {
+test('a result that counts again restores its points', () => {
     const result = scenario.saveAnswers(LAST_WRONG);
     scenario.markEnteredInError(result.id);
     scenario.markEnteredInError(result.id, false);
