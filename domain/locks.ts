@@ -21,7 +21,7 @@ export interface IClockReading {
 
 /**
  * Neither clock is enough alone: the wall clock can be changed, and the monotonic clock can pause during sleep and
- * restart with the app. So the timeout elapses when it has elapsed on either clock, or when the wall clock has moved back.
+ * restart with the app. So the timeout elapses on either clock, or when the wall clock has moved back.
  */
 export function hasIdleTimeoutElapsed(
     lastActivity: IClockReading,

@@ -9,6 +9,6 @@ export function getMean(values: readonly number[]): number {
 }
 
 /** Returns `max` when `min` is greater than `max`. */
-export function clampNumber(value: number, min: number, max: number): number {
+export function clampToRange(value: number, min: number, max: number): number {
     return Math.min(Math.max(value, min), max);
 }

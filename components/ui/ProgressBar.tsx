@@ -3,7 +3,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
-import { clampNumber } from '@/domain/numbers';
+import { clampToRange } from '@/domain/numbers';
 import { mergeClassNames } from '@/styles/classNames';
 import { TONE_STYLES, type TTone } from '@/styles/tones';
 
@@ -25,7 +25,7 @@ export function ProgressBar({
     size = 'md',
     className,
 }: IProgressBarProps): ReactNode {
-    const percent = max > 0 ? Math.round(100 * clampNumber(value / max, 0, 1)) : 0;
+    const percent = max > 0 ? Math.round(100 * clampToRange(value / max, 0, 1)) : 0;
     const fillStyle = useMemo<ViewStyle>(() => ({ width: `${percent}%` }), [percent]);
     return (
         <View

@@ -1,6 +1,6 @@
 // When a PDF or an article has been read to its end, and how far along the reader is.
 
-import { clampNumber } from '@/domain/numbers';
+import { clampToRange } from '@/domain/numbers';
 
 /** Covers fractional scroll offsets and the blank margin below the last line. */
 const END_TOLERANCE_PX = 32;
@@ -24,5 +24,5 @@ export function isLastPage(pageNumber: number, pageCount: number): boolean {
 /** Returns a value from 0 to 1, also during overscroll. */
 export function getScrollFraction({ offset, viewportHeight, contentHeight }: IScrollMetrics): number {
     const maxOffset = contentHeight - viewportHeight;
-    return maxOffset > 0 ? clampNumber(offset / maxOffset, 0, 1) : 0;
+    return maxOffset > 0 ? clampToRange(offset / maxOffset, 0, 1) : 0;
 }

@@ -1,6 +1,6 @@
 // Interpolation helpers. Every frame is a pure function of time, so a render is repeatable.
 
-import { clampNumber } from '@/domain/numbers';
+import { clampToRange } from '@/domain/numbers';
 
 export type TKeyframe = [position: number, value: number];
 
@@ -13,7 +13,7 @@ export function interpolateNumber(from: number, to: number, fraction: number): n
 
 /** Returns the fraction of the interval from `start` to `end` that `position` has covered, clamped to 0..1. */
 export function getProgress(position: number, start: number, end: number): number {
-    return clampNumber((position - start) / (end - start), 0, 1);
+    return clampToRange((position - start) / (end - start), 0, 1);
 }
 
 /** Returns `getProgress` with sine easing at both ends. */

@@ -2,7 +2,7 @@
 
 import type { IServerContext } from '@/server/context';
 
-/** Runs `callback` for each of `owners`. A failure is logged and left to the job's next run, and stops no other owner. */
+/** Runs `callback` for each of `owners`. A failure is logged, is retried at the next run, and stops no other owner. */
 export async function runForOwners(
     { logger }: IServerContext,
     owners: { id: string }[],

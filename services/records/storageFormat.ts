@@ -22,7 +22,7 @@ export function getShard(rootId: string): number {
     return Number.parseInt(rootId.slice(-2), 16) % SHARD_COUNT;
 }
 
-export class UnsupportedFormatError extends Error {
+class UnsupportedFormatError extends Error {
     override readonly name = 'UnsupportedFormatError';
 }
 

@@ -3,7 +3,7 @@
 import { getDocument, GlobalWorkerOptions, type PDFPageProxy, TextLayer } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import type { IContentBounds, IPdfGeometry } from '@/components/media/pdf/pdfLayout';
-import { clampNumber } from '@/domain/numbers';
+import { clampToRange } from '@/domain/numbers';
 
 const ASSET_PATH = '/pdfjs/';
 const MEASURED_PAGE_WIDTH = 200;
@@ -61,7 +61,7 @@ function findContentBounds(canvases: HTMLCanvasElement[]): IContentBounds {
 async function renderPage(page: PDFPageProxy, pageWidth: number, signal: AbortSignal): Promise<HTMLElement[]> {
     const viewport = page.getViewport({ scale: getScale(page, pageWidth) });
     const maxPixelRatio = Math.sqrt(MAX_CANVAS_PIXEL_COUNT / (viewport.width * viewport.height));
-    const pixelRatio = clampNumber(window.devicePixelRatio, MIN_PIXEL_RATIO, maxPixelRatio);
+    const pixelRatio = clampToRange(window.devicePixelRatio, MIN_PIXEL_RATIO, maxPixelRatio);
     const canvas = await drawPage(page, pageWidth * pixelRatio, signal);
 
     const container = document.createElement('div');

@@ -1,6 +1,6 @@
 // Where a PDF's pages lie in the browser's scrolling column, and the zoom at which it opens. Lengths are CSS pixels.
 
-import { clampNumber } from '@/domain/numbers';
+import { clampToRange } from '@/domain/numbers';
 
 export const PAGE_GAP = 12;
 export const MIN_ZOOM = 1;
@@ -47,7 +47,7 @@ interface IPdfLayout {
 }
 
 function getUnzoomedPageWidth(viewport: IViewportSize): number {
-    return clampNumber(viewport.width - 2 * PAGE_GAP, 0, MAX_UNZOOMED_PAGE_WIDTH);
+    return clampToRange(viewport.width - 2 * PAGE_GAP, 0, MAX_UNZOOMED_PAGE_WIDTH);
 }
 
 export function layOutPages(geometry: IPdfGeometry, viewport: IViewportSize, zoom: number): IPdfLayout {

@@ -7,7 +7,7 @@ import Svg, { Circle, Line, Rect } from 'react-native-svg';
 
 import { ChartLabel } from '@/components/ui/charts/ChartLabel';
 import type { IPlotProps, ITrendData } from '@/components/ui/charts/charts.types';
-import { clampNumber } from '@/domain/numbers';
+import { clampToRange } from '@/domain/numbers';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useThemeColors } from '@/hooks/ui/useThemeColors';
 import { createValueScale, getTimeFractions } from '@/services/formatting/chartScale';
@@ -51,7 +51,7 @@ export function TrendPlot({
 
     function getY(value: number): number {
         const fraction = (value - scale.min) / (scale.max - scale.min);
-        return PLOT_TOP + PLOT_HEIGHT * (1 - clampNumber(fraction, 0, 1));
+        return PLOT_TOP + PLOT_HEIGHT * (1 - clampToRange(fraction, 0, 1));
     }
 
     return (
