@@ -6,6 +6,7 @@ import { test as baseTest, expect, type BrowserContext, type BrowserContextOptio
 
 import { startAppServer, type TAppServer } from '@/e2e/support/appServer';
 import { BrowserMonitor } from '@/e2e/support/browserMonitor';
+import { deferServiceWorker } from '@/e2e/support/network';
 import { signInToHome } from '@/e2e/support/signIn';
 import { createTestClinician, type TTestClinician } from '@/test/support/testClinician';
 
@@ -47,6 +48,7 @@ export const test = baseTest.extend<ITestFixtures, { server: TAppServer }>({
 
     context: async ({ context, monitor }, provide) => {
         monitor.watchContext(context);
+        await deferServiceWorker(context);
         await provide(context);
     },
 
@@ -61,6 +63,7 @@ export const test = baseTest.extend<ITestFixtures, { server: TAppServer }>({
             const context = await browser.newContext(options);
             contexts.push(context);
             monitor.watchContext(context);
+            await deferServiceWorker(context);
             return context.newPage();
         });
         await Promise.all(contexts.map((context) => context.close()));
