@@ -63,7 +63,7 @@ function CaseloadPage({ title }: { title: string }): ReactNode {
 
     if (caseload.patientCount === 0) {
         return (
-            <TabPage title={title} subtitle={subtitle}>
+            <TabPage title={title} subtitle={subtitle} width="wide">
                 <NoPatientsState />
                 <StarterLibraryOffer />
             </TabPage>
@@ -95,7 +95,7 @@ export function HomeScreen(): ReactNode {
     // Counts over a partly loaded caseload would be wrong.
     if (!useIsTierComplete('summary')) {
         return (
-            <TabPage title={title}>
+            <TabPage title={title} width="wide">
                 <PatientsLoadingState />
             </TabPage>
         );
