@@ -136,3 +136,16 @@ test('the Profile tab offers a picker, and then keeps the patient opened last', 
     await page.reload();
     await expect(page.getByRole('heading', { name: 'Maya Okafor' })).toBeVisible();
 });
+
+test('Home keeps only a window of its rows while a Profile covers it', async ({ page, clinician }) => {
+    await clinician.seedRecords((seed) => {
+        for (let index = 100; index < 200; index += 1) {
+            seed.addPatient({ firstName: 'Patient', lastName: String(index) });
+        }
+    });
+    await clinician.signIn(page);
+    await openProfile(page, 'Patient 100');
+    await expect(getSection(page, 'History')).toBeVisible();
+
+    expect(await page.getByLabel('Start Patient mode for').count()).toBeLessThan(30);
+});
