@@ -6,12 +6,15 @@ import type { Page } from '@playwright/test';
 export async function capturePrintedHtml(page: Page, startPrinting: () => Promise<void>): Promise<string> {
     const capture = await page.evaluateHandle(() => ({
         html: new Promise<string>((resolve) => {
-            function replaceFramePrint({ target }: Event) {
-                if (target instanceof HTMLIFrameElement) {
-                    target.contentWindow!.print = () => resolve(target.srcdoc);
-                }
-            }
-            document.addEventListener('load', replaceFramePrint, { capture: true });
+            document.addEventListener(
+                'load',
+                ({ target }) => {
+                    if (target instanceof HTMLIFrameElement) {
+                        target.contentWindow!.print = () => resolve(target.srcdoc);
+                    }
+                },
+                { capture: true },
+            );
         }),
     }));
     await startPrinting();
