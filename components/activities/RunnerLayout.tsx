@@ -48,14 +48,13 @@ function RunnerBody({ feedback, children }: Pick<IRunnerLayoutProps, 'feedback' 
                 ) : null}
             </ScrollView>
             {hasContentBelow && (
-                <View className="absolute right-4 bottom-2">
+                <View className="absolute right-4 bottom-2 rounded-[13px] border border-accent">
                     <Button
                         variant="secondary"
                         size="sm"
                         icon={ChevronsDown}
                         label={t('moreBelow')}
                         onPress={() => scrollToOffset(getNextPageOffset())}
-                        className="rounded-full border border-accent"
                     />
                 </View>
             )}
