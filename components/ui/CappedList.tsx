@@ -20,7 +20,7 @@ export function CappedList<TItem>({
     container: Container = Fragment,
     initialCount = PAGE_SIZE,
 }: ICappedListProps<TItem>): ReactNode {
-    const { t } = useTranslation('sync');
+    const { t } = useTranslation();
     const [visibleCount, setVisibleCount] = useState(initialCount);
     const hiddenCount = items.length - visibleCount;
 
@@ -31,7 +31,7 @@ export function CappedList<TItem>({
                 <Button
                     variant="ghost"
                     size="sm"
-                    label={t('showMore', { hiddenCount })}
+                    label={t('actions.showMore', { hiddenCount })}
                     onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
                 />
             )}

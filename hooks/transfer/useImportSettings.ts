@@ -43,6 +43,7 @@ export function useImportSettings(file: IOpenedFile): IImportSettings {
         queryKey: ['importRows', file.id, settings, today],
         queryFn: ({ signal }) => parseTable(table, { mapping, answers, today, signal }),
         placeholderData: keepPreviousData,
+        throwOnError: true,
         staleTime: Infinity,
         gcTime: 0,
         structuralSharing: false,

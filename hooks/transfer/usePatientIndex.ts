@@ -23,6 +23,7 @@ export function usePatientIndex(): IPatientIndex | undefined {
             return buildPatientIndex(store.listRecords('patients'));
         },
         placeholderData: keepPreviousData,
+        throwOnError: true,
         staleTime: Infinity,
         gcTime: 0,
         structuralSharing: false,
