@@ -44,11 +44,11 @@ export function createApp(context: IServerContext, config: IAppConfig): Express 
     app.use(createSecurityHeaders());
     app.use(rejectForwardedPlainHttp);
     app.use(cors({ origin: allowedOrigins, exposedHeaders: '*', maxAge: PREFLIGHT_MAX_AGE_SECONDS }));
-    app.use(createCompression());
     if (webDirectory !== undefined) {
         app.use(createWebAppRouter(webDirectory));
     }
 
+    app.use(createCompression());
     app.use(disableCaching);
     app.use(createHealthRouter(context));
     app.use(createSignInRouter(context, signUpDomains));

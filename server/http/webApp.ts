@@ -2,6 +2,7 @@
 
 import path from 'node:path';
 
+import compression from 'compression';
 import express, { Router, type Response } from 'express';
 
 import { API_PATH_PATTERN } from '@/domain/api/paths';
@@ -19,6 +20,7 @@ export function createWebAppRouter(webDirectory: string): Router {
     const router = Router();
 
     router.use((request, _response, next) => next(API_PATH_PATTERN.test(request.path) ? 'router' : undefined));
+    router.use(compression());
     router.use(express.static(webDirectory, { redirect: false, setHeaders: setCacheControl }));
 
     router.use((request, response) => {
