@@ -10,11 +10,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Checkbox } from '@/components/ui/fields/Checkbox';
 import { SearchField } from '@/components/ui/fields/SearchField';
 import { Icon } from '@/components/ui/Icon';
-import { ROW_LIST_PROPS } from '@/components/ui/layout/rowListProps';
 import { RESOURCE_FORMAT_ICONS } from '@/components/ui/ResourceFormat';
 import type { IAssignableResource } from '@/domain/assignments/assignableResources';
 import { getResourceFormat } from '@/domain/resources/format';
 import { searchEntries } from '@/domain/search';
+import { useRowListProps } from '@/hooks/ui/useRowListProps';
 
 interface IResourceChecklistProps {
     entries: IAssignableResource[];
@@ -25,6 +25,7 @@ interface IResourceChecklistProps {
 }
 
 export function ResourceChecklist({ entries, selectedIds, onChange, assignedIds }: IResourceChecklistProps): ReactNode {
+    const rowListProps = useRowListProps();
     const { t } = useTranslation(['assignments', 'common']);
     const [query, setQuery] = useState('');
     const matches = searchEntries(entries, query);
@@ -59,7 +60,7 @@ export function ResourceChecklist({ entries, selectedIds, onChange, assignedIds 
                 {matches.length === 0 && <EmptyNote message={t('common:fields.noMatches')} />}
             </View>
             <FlashList
-                {...ROW_LIST_PROPS}
+                {...rowListProps}
                 data={matches}
                 keyExtractor={({ resource }) => resource.id}
                 renderItem={({ item, index }) => <View>{renderEntry(item, index)}</View>}

@@ -9,10 +9,10 @@ import { EmptyNote } from '@/components/feedback/EmptyNote';
 import { ResourceRow } from '@/components/resources/ResourceRow';
 import { SyncStateIcon } from '@/components/sync/SyncStateIcon';
 import { AppText } from '@/components/ui/AppText';
-import { ROW_LIST_PROPS } from '@/components/ui/layout/rowListProps';
 import { ListRow } from '@/components/ui/ListRow';
 import type { TLibraryRow } from '@/domain/disorders/libraryRows';
 import type { TRecord } from '@/domain/tables';
+import { useRowListProps } from '@/hooks/ui/useRowListProps';
 import { mergeClassNames } from '@/styles/classNames';
 
 interface IDisorderRowProps {
@@ -58,6 +58,7 @@ export function LibraryList({
     footer,
     children,
 }: ILibraryListProps): ReactNode {
+    const rowListProps = useRowListProps();
     const { t } = useTranslation('disorders');
 
     function renderRow(row: TLibraryRow, index: number): ReactElement {
@@ -94,7 +95,7 @@ export function LibraryList({
 
     return (
         <FlashList
-            {...ROW_LIST_PROPS}
+            {...rowListProps}
             data={rows}
             keyExtractor={({ key }) => key}
             getItemType={({ kind }) => kind}

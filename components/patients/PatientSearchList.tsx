@@ -8,9 +8,9 @@ import { View } from 'react-native';
 import { EmptyNote } from '@/components/feedback/EmptyNote';
 import { Separator } from '@/components/ui/Card';
 import { SearchField } from '@/components/ui/fields/SearchField';
-import { ROW_LIST_PROPS } from '@/components/ui/layout/rowListProps';
 import type { IDirectoryEntry } from '@/domain/patients/directory';
 import { usePatientDirectory } from '@/hooks/patients/usePatientDirectory';
+import { useRowListProps } from '@/hooks/ui/useRowListProps';
 
 interface IPatientSearchListProps {
     renderEntry: (entry: IDirectoryEntry) => ReactElement;
@@ -22,6 +22,7 @@ const MatchList = memo(function MatchList({
     entries,
     renderEntry,
 }: Pick<IPatientSearchListProps, 'renderEntry'> & { entries: IDirectoryEntry[] }): ReactNode {
+    const rowListProps = useRowListProps();
     const { t } = useTranslation('patients');
     if (entries.length === 0) {
         return (
@@ -32,7 +33,7 @@ const MatchList = memo(function MatchList({
     }
     return (
         <FlashList
-            {...ROW_LIST_PROPS}
+            {...rowListProps}
             data={entries}
             keyExtractor={({ patient }) => patient.id}
             renderItem={({ item }) => renderEntry(item)}

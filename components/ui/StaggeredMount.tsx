@@ -2,13 +2,18 @@
 
 import { Children, startTransition, useEffect, useState, type ReactNode } from 'react';
 
-export function StaggeredMount({ children }: { children: ReactNode }): ReactNode {
+interface IStaggeredMountProps {
+    /** The number of children in the first render. */
+    initialCount?: number;
+    children: ReactNode;
+}
+
+/** Once every child has mounted, a new one mounts at once. */
+export function StaggeredMount({ initialCount = 0, children }: IStaggeredMountProps): ReactNode {
     const items = Children.toArray(children);
-    const [mountedCount, setMountedCount] = useState(0);
+    const [mountLimit, setMountLimit] = useState(initialCount < items.length ? initialCount : Infinity);
     useEffect(() => {
-        if (mountedCount < items.length) {
-            startTransition(() => setMountedCount(mountedCount + 1));
-        }
-    }, [mountedCount, items.length]);
-    return items.slice(0, mountedCount);
+        startTransition(() => setMountLimit(mountLimit + 1 < items.length ? mountLimit + 1 : Infinity));
+    }, [mountLimit, items.length]);
+    return items.slice(0, mountLimit);
 }

@@ -1,6 +1,8 @@
 // The device's copy of the server's records, stored under `<tier>/<table>/<shard>`.
 // The index holds each of them directly, unless queued edits overlay it.
 
+import pLimit from 'p-limit';
+
 import type { TRecordsByTable } from '@/domain/api/sync';
 import { RecordMap } from '@/domain/sync/recordMap';
 import { ERASABLE_TABLES, listDistinctKeys, type IRecordKey } from '@/domain/sync/tableGraph';
@@ -13,9 +15,11 @@ import type { RecordIndex } from '@/services/records/recordIndex';
 import { getShard } from '@/services/records/storageFormat';
 import type { IQueuedEdit } from '@/services/records/types';
 
-/** In shards. Screens render between two batches, except while Home waits for the summary tier. */
-const READ_BATCH_SIZES = { summary: Infinity, bulk: 8 };
+/** In shards. Screens can render between two batches. */
+const READ_BATCH_SIZES = { summary: 32, bulk: 8 };
 const WRITE_BATCH_SIZE = 32;
+/** Home waits for the summary tier, so its reads overlap with parsing. The bulk tier must not crowd out input. */
+const READ_CONCURRENCY = { summary: 3, bulk: 1 };
 
 function splitIntoBatches(keys: string[], batchSize: number): string[][] {
     const batches: string[][] = [];
@@ -53,7 +57,7 @@ export class RecordCache {
 
     async loadTier(tier: TStorageTier): Promise<{ valueCount: number; unreadableCount: number }> {
         const counts = { valueCount: 0, unreadableCount: 0 };
-        for (const keys of splitIntoBatches(await this.values.listKeys(`${tier}/`), READ_BATCH_SIZES[tier])) {
+        const loadBatch = async (keys: string[]): Promise<void> => {
             const { entries, unreadableKeys } = await this.values.readMany<TUntypedRecord[]>(keys);
             for (const [key, records] of entries) {
                 const { table } = parseKey(key);
@@ -64,7 +68,13 @@ export class RecordCache {
             unreadableKeys.forEach((key) => this.dirtyKeys.add(key));
             counts.valueCount += entries.length;
             counts.unreadableCount += unreadableKeys.length;
-        }
+        };
+        const batches = splitIntoBatches(await this.values.listKeys(`${tier}/`), READ_BATCH_SIZES[tier]);
+        const limitConcurrency = pLimit(READ_CONCURRENCY[tier]);
+        const loads = batches.map((keys) => limitConcurrency(loadBatch, keys));
+        // A failure is reported only once no batch can change the index any more.
+        await Promise.allSettled(loads);
+        await Promise.all(loads);
         return counts;
     }
 

@@ -19,6 +19,7 @@ import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/fields/FieldFrame';
 import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/Section';
+import { StaggeredMount } from '@/components/ui/StaggeredMount';
 import { MAX_ITEM_COUNT } from '@/domain/limits';
 import {
     createQuestionDraft,
@@ -29,6 +30,8 @@ import {
     type TItemListName,
 } from '@/domain/resources/draft/resourceDraft';
 import { useConfirm } from '@/hooks/ui/useConfirm';
+
+const INITIAL_ITEM_COUNT = 3;
 
 interface IItemCardProps {
     name: TItemListName;
@@ -126,17 +129,19 @@ export function ItemList({ name }: { name: TItemListName }): ReactNode {
 
     return (
         <Section title={t(`${name}.title`)} description={t(`${name}.hint`)}>
-            {fields.map(({ id }, index) => (
-                <ItemCard
-                    key={id}
-                    name={name}
-                    index={index}
-                    isLast={index === fields.length - 1}
-                    onMove={move}
-                    onRemove={removeItem}
-                    onNext={focusNextItem}
-                />
-            ))}
+            <StaggeredMount initialCount={INITIAL_ITEM_COUNT}>
+                {fields.map(({ id }, index) => (
+                    <ItemCard
+                        key={id}
+                        name={name}
+                        index={index}
+                        isLast={index === fields.length - 1}
+                        onMove={move}
+                        onRemove={removeItem}
+                        onNext={focusNextItem}
+                    />
+                ))}
+            </StaggeredMount>
             <ItemListError name={name} />
             {canAddItem && <Button variant="secondary" icon={Plus} label={t(`${name}.add`)} onPress={addItem} />}
         </Section>

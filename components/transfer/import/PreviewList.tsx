@@ -9,6 +9,7 @@ import { PreviewRow } from '@/components/transfer/import/PreviewRow';
 import { FilterChips } from '@/components/ui/FilterChips';
 import type { IParsedRow } from '@/domain/transfer/parsing/parseRow';
 import { countByStatus, ROW_STATUSES, type IPreviewRow } from '@/domain/transfer/preview';
+import { useRowListProps } from '@/hooks/ui/useRowListProps';
 
 const FILTERS = ['all', ...ROW_STATUSES] as const;
 /** By default FlashList scrolls to keep a row in view when the filter changes. */
@@ -21,6 +22,7 @@ interface IPreviewListProps {
 }
 
 export function PreviewList({ rows, onToggleRow, onEditRow }: IPreviewListProps): ReactNode {
+    const rowListProps = useRowListProps();
     const { t } = useTranslation('transfer');
     const [chosenFilter, setChosenFilter] = useState<(typeof FILTERS)[number]>('all');
     const counts = useMemo(() => ({ all: rows.length, ...countByStatus(rows) }), [rows]);
@@ -37,6 +39,7 @@ export function PreviewList({ rows, onToggleRow, onEditRow }: IPreviewListProps)
 
     return (
         <FlashList
+            {...rowListProps}
             data={visibleRows}
             keyExtractor={({ row }) => row.source.importKey}
             getItemType={({ status }) => status}
