@@ -28,7 +28,8 @@ export function EditableSection<TValue>({
     children,
 }: IEditableSectionProps<TValue>): ReactNode {
     const { t } = useTranslation();
-    const [editing, setEditing] = useState<{ original: TValue } | null>(null);
+    // Keeping the element spares the open sheet a render when its save changes `record`.
+    const [sheet, setSheet] = useState<ReactNode>(null);
     return (
         <Section
             title={title}
@@ -36,11 +37,11 @@ export function EditableSection<TValue>({
                 label: t('actions.edit'),
                 accessibilityLabel: editLabel,
                 icon: Pencil,
-                onPress: () => setEditing({ original: record }),
+                onPress: () => setSheet(renderSheet({ original: record, onClose: () => setSheet(null) })),
             }}
         >
             {!children && emptyMessage ? <EmptyNote message={emptyMessage} /> : <Card>{children}</Card>}
-            {editing && renderSheet({ original: editing.original, onClose: () => setEditing(null) })}
+            {sheet}
         </Section>
     );
 }

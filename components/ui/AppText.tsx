@@ -1,6 +1,6 @@
 // The app's text styles.
 
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { mergeClassNames } from '@/styles/classNames';
@@ -40,7 +40,7 @@ export function getTitleVariant(text: string): 'title' | 'heading' {
     return text.length > MAX_FULL_SIZE_TITLE_LENGTH ? 'heading' : 'title';
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
     variant = 'body',
     tone = 'default',
     headingLevel,
@@ -55,4 +55,4 @@ export function AppText({
             {...textProps}
         />
     );
-}
+});

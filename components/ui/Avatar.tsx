@@ -1,6 +1,6 @@
 // A person's initials on the leaf of the Kenwell mark. It is decorative: show or announce the name beside it.
 
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text, View } from 'react-native';
 
 import { getInitials } from '@/services/formatting/initials';
@@ -22,7 +22,7 @@ interface IAvatarProps {
     variant?: keyof typeof VARIANT_STYLES;
 }
 
-export function Avatar({ name, size = 'md', variant = 'soft' }: IAvatarProps): ReactNode {
+export const Avatar = memo(function Avatar({ name, size = 'md', variant = 'soft' }: IAvatarProps): ReactNode {
     const sizeStyle = SIZE_STYLES[size];
     const variantStyle = VARIANT_STYLES[variant];
     return (
@@ -32,4 +32,4 @@ export function Avatar({ name, size = 'md', variant = 'soft' }: IAvatarProps): R
             </Text>
         </View>
     );
-}
+});

@@ -1,6 +1,6 @@
 // A short status in words, with a tone and an optional icon.
 
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -15,7 +15,7 @@ interface IBadgeProps {
     className?: string;
 }
 
-export function Badge({ label, tone = 'neutral', icon, className }: IBadgeProps): ReactNode {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon, className }: IBadgeProps): ReactNode {
     const { softFill, text, iconColor } = TONE_STYLES[tone];
     return (
         <View
@@ -31,4 +31,4 @@ export function Badge({ label, tone = 'neutral', icon, className }: IBadgeProps)
             </AppText>
         </View>
     );
-}
+});

@@ -1,6 +1,6 @@
 // A read-only value under its label.
 
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -14,7 +14,12 @@ interface ILabeledValueProps {
     className?: string;
 }
 
-export function LabeledValue({ label, value, emptyText, className }: ILabeledValueProps): ReactNode {
+export const LabeledValue = memo(function LabeledValue({
+    label,
+    value,
+    emptyText,
+    className,
+}: ILabeledValueProps): ReactNode {
     return (
         <View className={mergeClassNames('gap-0.5', className)}>
             <AppText variant="label" tone="muted">
@@ -23,4 +28,4 @@ export function LabeledValue({ label, value, emptyText, className }: ILabeledVal
             {value ? <AppText selectable>{value}</AppText> : <AppText tone="muted">{emptyText}</AppText>}
         </View>
     );
-}
+});

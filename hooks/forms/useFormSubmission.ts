@@ -21,9 +21,10 @@ export interface IFormSubmission {
     errorMessage: string | undefined;
 }
 
+/** A custom `onSaved` must unmount the form, which is otherwise reset to the saved values. */
 export function useFormSubmission<TInput extends FieldValues, TOutput>(
     { form, onSubmit, describeError }: IFormSubmissionOptions<TInput, TOutput>,
-    onSaved?: () => void,
+    onSaved = (): void => form.reset(form.getValues()),
 ): IFormSubmission {
     const { t } = useTranslation();
     const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
@@ -39,8 +40,7 @@ export function useFormSubmission<TInput extends FieldValues, TOutput>(
     async function saveValues(values: TOutput): Promise<void> {
         try {
             if ((await onSubmit(values)) !== false) {
-                form.reset(form.getValues());
-                onSaved?.();
+                onSaved();
             }
         } catch (error) {
             setFailureMessage(describeError?.(error) ?? t('form.saveFailed'));

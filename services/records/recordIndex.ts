@@ -9,6 +9,8 @@ import type { IRecordScope, IStoreEvent } from '@/services/records/types';
 interface ITableEntry {
     version: number;
     records: Map<string, TUntypedRecord>;
+    /** Listing a table tests each record's root against this set, which is much smaller than `records`. */
+    deletedIds: Set<string>;
 }
 
 /** The records of one table under one root. Most groups hold a few, for which an array is cheaper than a map. */
@@ -26,7 +28,7 @@ interface IRootEntry {
 let latestVersion = 0;
 
 function createTableEntry(): ITableEntry {
-    return { version: 0, records: new Map() };
+    return { version: 0, records: new Map(), deletedIds: new Set() };
 }
 
 export class RecordIndex implements IRecordReader {
@@ -72,12 +74,17 @@ export class RecordIndex implements IRecordReader {
     }
 
     setRecord(table: TTableName, record: TUntypedRecord): void {
-        const { records } = this.tables[table];
+        const { records, deletedIds } = this.tables[table];
         const previousRecord = records.get(record.id);
         if (previousRecord && previousRecord.rootId !== record.rootId) {
             this.removeRecord(table, record.id);
         }
         records.set(record.id, record);
+        if (record.deleted) {
+            deletedIds.add(record.id);
+        } else if (previousRecord) {
+            deletedIds.delete(record.id);
+        }
         const group = this.markChanged(table, record.rootId);
         if (previousRecord?.rootId === record.rootId) {
             group.records[group.records.indexOf(previousRecord)] = record;
@@ -90,6 +97,7 @@ export class RecordIndex implements IRecordReader {
         const record = this.tables[table].records.get(id);
         if (record) {
             this.tables[table].records.delete(id);
+            this.tables[table].deletedIds.delete(id);
             const group = this.markChanged(table, record.rootId);
             group.records.splice(group.records.indexOf(record), 1);
         }
@@ -124,6 +132,6 @@ export class RecordIndex implements IRecordReader {
         // A conflict has the root of the record that it is about.
         const conflictTable = rootTable === 'conflicts' ? String(record.table) : null;
         const table = conflictTable && isTableName(conflictTable) ? getRootTable(conflictTable) : rootTable;
-        return this.tables[table].records.get(record.rootId)?.deleted === true;
+        return this.tables[table].deletedIds.has(record.rootId);
     }
 }
