@@ -33,7 +33,7 @@ export function throwStorageError(cause: unknown): never {
     throw new StorageError('Could not write to the storage of the device.', { cause });
 }
 
-/** Calls must not overlap, except for reads of different prefixes. */
+/** Calls may overlap only if they concern different keys. */
 export class EncryptedValues {
     /** Every part key that may be in storage, including those of an interrupted write. */
     private readonly partKeysByKey = new Map<string, string[]>();

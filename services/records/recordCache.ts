@@ -1,8 +1,6 @@
 // The device's copy of the server's records, stored under `<tier>/<table>/<shard>`.
 // The index holds each of them directly, unless queued edits overlay it.
 
-import pLimit from 'p-limit';
-
 import type { TRecordsByTable } from '@/domain/api/sync';
 import { RecordMap } from '@/domain/sync/recordMap';
 import { ERASABLE_TABLES, listDistinctKeys, type IRecordKey } from '@/domain/sync/tableGraph';
@@ -12,22 +10,13 @@ import type { EditQueue } from '@/services/records/editQueue';
 import type { EncryptedValues } from '@/services/records/encryptedValues';
 import { overlayEdits } from '@/services/records/overlayEdits';
 import type { RecordIndex } from '@/services/records/recordIndex';
+import { runInBatches } from '@/services/records/runInBatches';
 import { getShard } from '@/services/records/storageFormat';
 import type { IQueuedEdit } from '@/services/records/types';
 
-/** In shards. Screens can render between two batches. */
-const READ_BATCH_SIZES = { summary: 32, bulk: 8 };
-const WRITE_BATCH_SIZE = 32;
-/** Home waits for the summary tier, so its reads overlap with parsing. The bulk tier must not crowd out input. */
-const READ_CONCURRENCY = { summary: 3, bulk: 1 };
-
-function splitIntoBatches(keys: string[], batchSize: number): string[][] {
-    const batches: string[][] = [];
-    for (let start = 0; start < keys.length; start += batchSize) {
-        batches.push(keys.slice(start, start + batchSize));
-    }
-    return batches;
-}
+/** In shards. Home waits for the summary tier, whereas the bulk tier loads while the clinician taps. */
+const READ_BATCHING = { summary: { batchSize: 32, concurrency: 3 }, bulk: { batchSize: 8, concurrency: 1 } };
+const WRITE_BATCHING = { batchSize: 16, concurrency: 3 };
 
 function parseKey(key: string): { table: string; shard: number } {
     const [, table, shard] = key.split('/');
@@ -57,7 +46,7 @@ export class RecordCache {
 
     async loadTier(tier: TStorageTier): Promise<{ valueCount: number; unreadableCount: number }> {
         const counts = { valueCount: 0, unreadableCount: 0 };
-        const loadBatch = async (keys: string[]): Promise<void> => {
+        await runInBatches(await this.values.listKeys(`${tier}/`), READ_BATCHING[tier], async (keys) => {
             const { entries, unreadableKeys } = await this.values.readMany<TUntypedRecord[]>(keys);
             for (const [key, records] of entries) {
                 const { table } = parseKey(key);
@@ -68,13 +57,7 @@ export class RecordCache {
             unreadableKeys.forEach((key) => this.dirtyKeys.add(key));
             counts.valueCount += entries.length;
             counts.unreadableCount += unreadableKeys.length;
-        };
-        const batches = splitIntoBatches(await this.values.listKeys(`${tier}/`), READ_BATCH_SIZES[tier]);
-        const limitConcurrency = pLimit(READ_CONCURRENCY[tier]);
-        const loads = batches.map((keys) => limitConcurrency(loadBatch, keys));
-        // A failure is reported only once no batch can change the index any more.
-        await Promise.allSettled(loads);
-        await Promise.all(loads);
+        });
         return counts;
     }
 
@@ -124,11 +107,11 @@ export class RecordCache {
 
     /** Stores every shard that has changed. After a failure, the next call retries them. */
     async flush(): Promise<void> {
-        for (const keys of splitIntoBatches([...this.dirtyKeys], WRITE_BATCH_SIZE)) {
+        await runInBatches([...this.dirtyKeys], WRITE_BATCHING, async (keys) => {
             const entries = keys.map((key): [string, TUntypedRecord[]] => [key, this.listShardRecords(key)]);
             await this.values.removeMany(entries.filter(([, records]) => records.length === 0).map(([key]) => key));
             await this.values.writeMany(entries.filter(([, records]) => records.length > 0));
-        }
+        });
         this.dirtyKeys.clear();
     }
 
