@@ -11,6 +11,7 @@ import { expect, test } from '@/e2e/support/fixtures';
 import { goOffline, waitForServiceWorker } from '@/e2e/support/network';
 import { expectHome } from '@/e2e/support/signIn';
 import { addServiceWorker } from '@/scripts/build/addServiceWorker';
+import { getChromiumLaunchOptions } from '@/scripts/chromium';
 
 const NOT_PRECACHED_PATTERN = /^(metadata\.json|sw\.js)$/;
 const NEW_VERSION_SELECTOR = 'html[data-version="next"]';
@@ -76,9 +77,9 @@ test('a navigation to an API path reaches the server', async ({ page }) => {
     expect(response.headers()['content-type']).toContain('application/json');
 });
 
-test('Chromium finds the app installable', async ({ baseURL, launchOptions }) => {
-    // Playwright's usual context is incognito, where no app is installable.
-    const context = await chromium.launchPersistentContext('', launchOptions);
+test('Chromium finds the app installable', async ({ baseURL }) => {
+    // No app is installable in Playwright's usual incognito context, and the headless shell does not check at all.
+    const context = await chromium.launchPersistentContext('', getChromiumLaunchOptions({ needsFullBrowser: true }));
     const page = await context.newPage();
     await page.goto(baseURL);
     const session = await context.newCDPSession(page);
@@ -113,6 +114,8 @@ test.describe('a new version', () => {
             seed.applyBuilder((patient) => [buildUpdate('patients', patient, { deleted: true })], seed.addPatient());
         });
         await page.route('/sync', (route) => route.abort('internetdisconnected'));
+        // Playwright does not route the requests of a document that a service worker claimed after it had loaded.
+        await page.reload();
         await page.getByRole('button', { name: 'Open settings' }).click();
         await page.getByRole('button', { name: 'Crisis contact' }).click();
         await page.getByRole('textbox', { name: 'Whom to contact' }).fill('Duty nurse');

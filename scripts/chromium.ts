@@ -5,12 +5,13 @@ import path from 'node:path';
 
 import type { LaunchOptions } from '@playwright/test';
 
-/** The headless shell comes first, because it renders no browser interface for each test. */
-const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
+/** Preferred where it is installed, because it renders no browser interface for each test. */
+const HEADLESS_SHELL_NAME = 'chromium-headless-shell';
+const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
-function findChromium(): string {
+function findChromium(executableNames: string[]): string {
     const searchDirectories = (process.env.PATH ?? '').split(path.delimiter);
-    const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    const candidates = executableNames.flatMap((name) =>
         searchDirectories.map((directory) => path.join(directory, name)),
     );
     const executablePath = process.env.CHROMIUM_PATH || candidates.find((candidate) => existsSync(candidate));
@@ -20,6 +21,7 @@ function findChromium(): string {
     return executablePath;
 }
 
-export function getChromiumLaunchOptions(): LaunchOptions {
-    return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
+export function getChromiumLaunchOptions({ needsFullBrowser = false } = {}): LaunchOptions {
+    const executableNames = needsFullBrowser ? BROWSER_NAMES : [HEADLESS_SHELL_NAME, ...BROWSER_NAMES];
+    return { executablePath: findChromium(executableNames), args: ['--disable-gpu', '--disable-quic'] };
 }
