@@ -11,11 +11,12 @@ import type { EncryptedValues } from '@/services/records/encryptedValues';
 import { overlayEdits } from '@/services/records/overlayEdits';
 import type { RecordIndex } from '@/services/records/recordIndex';
 import { runInBatches } from '@/services/records/runInBatches';
+import { decodeShard, encodeShard, type IEncodedShard } from '@/services/records/shardEncoding';
 import { getShard } from '@/services/records/storageFormat';
 import type { IQueuedEdit } from '@/services/records/types';
 
 /** In shards. Home waits for the summary tier, whereas the bulk tier loads while the clinician taps. */
-const READ_BATCHING = { summary: { batchSize: 32, concurrency: 3 }, bulk: { batchSize: 8, concurrency: 1 } };
+const READ_BATCHING = { summary: { batchSize: 16, concurrency: 8 }, bulk: { batchSize: 8, concurrency: 1 } };
 const WRITE_BATCHING = { batchSize: 16, concurrency: 3 };
 
 function parseKey(key: string): { table: string; shard: number } {
@@ -47,11 +48,11 @@ export class RecordCache {
     async loadTier(tier: TStorageTier): Promise<{ valueCount: number; unreadableCount: number }> {
         const counts = { valueCount: 0, unreadableCount: 0 };
         await runInBatches(await this.values.listKeys(`${tier}/`), READ_BATCHING[tier], async (keys) => {
-            const { entries, unreadableKeys } = await this.values.readMany<TUntypedRecord[]>(keys);
-            for (const [key, records] of entries) {
+            const { entries, unreadableKeys } = await this.values.readMany<IEncodedShard>(keys);
+            for (const [key, shard] of entries) {
                 const { table } = parseKey(key);
                 if (isTableName(table)) {
-                    records.forEach((record) => this.setServerRecord(table, record));
+                    decodeShard(shard).forEach((record) => this.setServerRecord(table, record));
                 }
             }
             unreadableKeys.forEach((key) => this.dirtyKeys.add(key));
@@ -110,15 +111,22 @@ export class RecordCache {
         await runInBatches([...this.dirtyKeys], WRITE_BATCHING, async (keys) => {
             const entries = keys.map((key): [string, TUntypedRecord[]] => [key, this.listShardRecords(key)]);
             await this.values.removeMany(entries.filter(([, records]) => records.length === 0).map(([key]) => key));
-            await this.values.writeMany(entries.filter(([, records]) => records.length > 0));
+            await this.values.writeMany(
+                entries
+                    .filter(([, records]) => records.length > 0)
+                    .map(([key, records]) => [key, encodeShard(records)]),
+            );
         });
         this.dirtyKeys.clear();
     }
 
     private listShardRecords(key: string): TUntypedRecord[] {
         const { table, shard } = parseKey(key);
-        const rootIds = this.index.listRootIdsOfShard(shard);
-        return isTableName(table) ? rootIds.flatMap((rootId) => this.listServerRecords(table, rootId)) : [];
+        if (!isTableName(table)) {
+            return [];
+        }
+        const rootIds = this.index.listRootIdsOfShard(getTable(table).tier, shard);
+        return rootIds.flatMap((rootId) => this.listServerRecords(table, rootId));
     }
 
     private listServerRecords(table: TTableName, rootId: string): TUntypedRecord[] {
@@ -130,7 +138,8 @@ export class RecordCache {
     }
 
     private markDirty(table: TTableName, rootId: string): void {
-        this.dirtyKeys.add(`${getTable(table).tier}/${table}/${getShard(rootId)}`);
+        const { tier } = getTable(table);
+        this.dirtyKeys.add(`${tier}/${table}/${getShard(tier, rootId)}`);
     }
 
     private removeServerRecord(table: TTableName, record: TUntypedRecord): void {

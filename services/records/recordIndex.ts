@@ -3,7 +3,8 @@
 import type { IListOptions, IRecordReader } from '@/domain/records';
 import { getRootTable } from '@/domain/sync/tableGraph';
 import { isTableName, TABLE_NAMES, type TRecord, type TTableName, type TUntypedRecord } from '@/domain/tables';
-import { getShard, SHARD_COUNT } from '@/services/records/storageFormat';
+import type { TStorageTier } from '@/domain/tables/defineTable';
+import { getShard } from '@/services/records/storageFormat';
 import type { IRecordScope, IStoreEvent } from '@/services/records/types';
 
 interface ITableEntry {
@@ -37,7 +38,10 @@ export class RecordIndex implements IRecordReader {
         ITableEntry
     >;
     private readonly roots = new Map<string, IRootEntry>();
-    private readonly rootIdsByShard = Array.from({ length: SHARD_COUNT }, (): string[] => []);
+    private readonly rootIdsByShard: Record<TStorageTier, Partial<Record<number, string[]>>> = {
+        summary: {},
+        bulk: {},
+    };
     private event = { tables: new Set<TTableName>(), rootIds: new Set<string>() };
 
     getRecord<TName extends TTableName>(table: TName, id: string): TRecord<TName> | undefined {
@@ -60,8 +64,8 @@ export class RecordIndex implements IRecordReader {
         return (options?.includeDeleted ? [...records] : records.filter(({ deleted }) => !deleted)) as TRecord<TName>[];
     }
 
-    listRootIdsOfShard(shard: number): readonly string[] {
-        return this.rootIdsByShard[shard];
+    listRootIdsOfShard(tier: TStorageTier, shard: number): readonly string[] {
+        return this.rootIdsByShard[tier][shard] ?? [];
     }
 
     getRootVersion(rootId: string): number {
@@ -109,7 +113,8 @@ export class RecordIndex implements IRecordReader {
         if (!root) {
             root = { version: 0, groups: {} };
             this.roots.set(rootId, root);
-            this.rootIdsByShard[getShard(rootId)].push(rootId);
+            (this.rootIdsByShard.summary[getShard('summary', rootId)] ??= []).push(rootId);
+            (this.rootIdsByShard.bulk[getShard('bulk', rootId)] ??= []).push(rootId);
         }
         const group = (root.groups[table] ??= { version: 0, records: [] });
         latestVersion += 1;

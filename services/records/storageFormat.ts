@@ -1,5 +1,6 @@
 // The keys of the device's format, and its version.
 
+import type { TStorageTier } from '@/domain/tables/defineTable';
 import type { IKeyValueStorage } from '@/services/platform/types';
 
 const FORMAT_VERSION = 1;
@@ -12,14 +13,14 @@ export const QUEUE_PREFIX = 'queue/';
 export const SENT_PREFIX = 'sent/';
 
 /**
- * A table is stored as this many values. Each value costs a storage request and a cipher call, which dominate
- * start-up and sync if every patient has their own. A synced edit rewrites one shard, after the save has finished.
+ * A table is stored as this many values. Each value costs a storage request and a cipher call at start-up, and a synced
+ * edit rewrites one. Home waits for the summary tier, whereas the bulk tier has the tables that grow fastest.
  */
-export const SHARD_COUNT = 64;
+const SHARD_COUNTS: Record<TStorageTier, number> = { summary: 16, bulk: 64 };
 
 /** Uses the last byte of `rootId`, which is evenly distributed in random, derived and time-ordered UUIDs. */
-export function getShard(rootId: string): number {
-    return Number.parseInt(rootId.slice(-2), 16) % SHARD_COUNT;
+export function getShard(tier: TStorageTier, rootId: string): number {
+    return Number.parseInt(rootId.slice(-2), 16) % SHARD_COUNTS[tier];
 }
 
 class UnsupportedFormatError extends Error {

@@ -29,7 +29,9 @@ test('a save writes one queue key, and its sync rewrites one record key', async 
 
     await device.sync();
     const recordKeys = device.storage.writtenKeys.filter((key) => /summary|bulk/.test(key));
-    assert.deepEqual(recordKeys, [`records/${device.options.ownerId}/summary/patients/${getShard(patientId)}`]);
+    assert.deepEqual(recordKeys, [
+        `records/${device.options.ownerId}/summary/patients/${getShard('summary', patientId)}`,
+    ]);
 });
 
 test('no stored value holds patient data in the clear', async () => {
