@@ -6,6 +6,8 @@ const { withUniwindConfig } = require('uniwind/metro');
 const config = getDefaultConfig(__dirname);
 // A production transform inlines this value, but Metro leaves it out of the cache key.
 config.cacheVersion = process.env.EXPO_PUBLIC_API_URL ?? '';
+// On a machine with two cores, Metro's default is one worker.
+config.maxWorkers = Math.max(2, config.maxWorkers);
 
 module.exports = withUniwindConfig(config, {
     cssEntryFile: './global.css',

@@ -3,9 +3,13 @@
 
 import { spawnSync } from 'node:child_process';
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { loadEnvFile } from '@/scripts/loadEnvFile';
+
+/** Each server test file has its own connection pools, and PostgreSQL allows 100 connections by default. */
+const MAX_CONCURRENCY = 3;
 
 const [testDirectory, ...nodeOptions] = process.argv.slice(2);
 
@@ -19,5 +23,11 @@ if (testFiles.length === 0) {
 
 loadEnvFile();
 
-const nodeArguments = ['--import', 'tsx', '--test', '--test-reporter', 'spec', ...nodeOptions, ...testFiles];
+// The default concurrency leaves one core unused.
+const testOptions = [
+    '--test',
+    '--test-reporter=spec',
+    `--test-concurrency=${Math.min(availableParallelism(), MAX_CONCURRENCY)}`,
+];
+const nodeArguments = ['--import', 'tsx', ...testOptions, ...nodeOptions, ...testFiles];
 process.exitCode = spawnSync(process.execPath, nodeArguments, { stdio: 'inherit' }).status ?? 1;
