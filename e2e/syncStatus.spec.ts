@@ -1,5 +1,7 @@
 // Conflicts, refused edits, erasure, and a large local copy with no network.
 
+import { randomUUID } from 'node:crypto';
+
 import { expect, test } from '@/e2e/support/fixtures';
 import { goOffline, goOnline } from '@/e2e/support/network';
 import { openSettings, restorePatients, saveCrisisContact, seedDeletedPatients } from '@/e2e/support/settings';
@@ -71,11 +73,16 @@ test('erasing a patient removes the record from the server', async ({ page, clin
 });
 
 test('10 MB of records are readable after a restart with no network', async ({ page, clinician }) => {
-    const text = 'x'.repeat(20_000);
-    const largeFields = { notes: text, allergies: text, conditions: text, medications: text };
-    for (const batch of ['A', 'B', 'C']) {
-        const lastNames = Array.from({ length: 45 }, (_, index) => `${batch}-${index}`);
-        await seedDeletedPatients(clinician, lastNames, largeFields);
+    // Each text is distinct, because the device stores equal values once.
+    const createText = () => randomUUID().padEnd(20_000, 'x');
+    for (let index = 0; index < 135; index += 1) {
+        const largeFields = {
+            notes: createText(),
+            allergies: createText(),
+            conditions: createText(),
+            medications: createText(),
+        };
+        await seedDeletedPatients(clinician, [`Patient-${index}`], largeFields);
     }
     await clinician.signIn(page);
     await openSettings(page);
