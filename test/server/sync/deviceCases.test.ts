@@ -151,7 +151,12 @@ test("the next clinician on a device gets their own records, and neither sees no
 test('10 MB of records are readable after a restart with no network', async () => {
     const [device, otherDevice] = await openDevices();
     await otherDevice.store.saveChanges(
-        Array.from({ length: 520 }, () => buildTestCreate('patients', { notes: 'n'.repeat(20_000) })),
+        Array.from({ length: 520 }, (_, index) =>
+            buildTestCreate('patients', {
+                notes: String(index).padEnd(20_000, 'n'),
+                allergies: String(index).padEnd(500, 'a'),
+            }),
+        ),
     );
     await otherDevice.sync();
     await device.sync();
