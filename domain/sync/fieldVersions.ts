@@ -48,6 +48,14 @@ export function compareVersions(incoming: IIncomingVersion, current: IEditVersio
     return current.base === incoming.previousStamp ? 'older' : 'concurrent';
 }
 
+/** Equal times are ordered by their stamps from before a restore, so that the order of a replay changes nothing. */
+export function isLaterVersion(incoming: IEditVersion, current: IEditVersion): boolean {
+    if (incoming.timeMs !== current.timeMs) {
+        return incoming.timeMs > current.timeMs;
+    }
+    return (incoming.previousStamp ?? incoming.stamp) >= (current.previousStamp ?? current.stamp);
+}
+
 /** Shifts the edit's time by the error of the device's clock, and limits it to the range from 1970 to now. */
 export function createVersion(edit: IEdit, stamp: number, sentAt: string, context: IPushContext): IIncomingVersion {
     const nowMs = context.now.getTime();

@@ -7,6 +7,7 @@ import { listFieldGroups, pickFields } from '@/domain/sync/fieldGroups';
 import {
     compareVersions,
     findFieldVersion,
+    isLaterVersion,
     type IEditVersion,
     type IIncomingVersion,
     type TVersionOrder,
@@ -53,7 +54,7 @@ export function mergeEdit(row: ISyncedRow, fields: TUntypedFields, incoming: IIn
             Object.assign(result.winningFields, incomingFields);
         } else if (order === 'concurrent') {
             const currentFields = pickFields(record, group);
-            const isLater = incoming.timeMs >= current.timeMs;
+            const isLater = isLaterVersion(incoming, current);
             if (isLater) {
                 Object.assign(result.winningFields, incomingFields);
             }

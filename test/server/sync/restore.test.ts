@@ -50,6 +50,7 @@ async function restoreAndReplayEdits(context) {
     const dump = dumpDatabase();
     const newId = await first.createRecord('patients', { notes: 'Draft' });
     await first.updateRecord('patients', oldId, { notes: 'Loser' });
+    getServer().clock.advanceTime(DAY_MS);
     await second.updateRecord('patients', oldId, { notes: 'Winner' });
     await syncInOrder(first, second);
     const expectedNotes = second.getRecord('patients', oldId).notes;
