@@ -3,21 +3,21 @@
 /* A minimum height in place of a fixed one lets a label wrap at large text sizes. */
 .button__root--size-sm {
     height: auto;
-    min-height: 2.75rem;
-    padding-inline: 0.75rem;
-    border-radius: 0.75rem;
+    min-height: 44px;
+    padding-inline: 12px;
+    border-radius: 12px;
 }
 
 .button__root--size-md {
     height: auto;
-    min-height: 3rem;
-    border-radius: 0.75rem;
+    min-height: 48px;
+    border-radius: 12px;
 }
 
 .button__root--size-lg {
     height: auto;
-    min-height: 3.75rem;
-    border-radius: 1rem;
+    min-height: 60px;
+    border-radius: 16px;
 }
 
 .button__root--variant-secondary {

@@ -114,15 +114,18 @@
 }
 
 @theme {
+    /* In px, not rem: a browser's text size setting then scales only text, as a phone's does, and not the margins. */
+    --spacing: 4px;
+    --radius: 8px;
     --font-heading: 'AleoBold';
     --field-border-width: 1px;
-    --field-radius: 0.75rem;
+    --field-radius: 12px;
 }
 
 /* The leaf of the Kenwell mark, used for avatars and icon tiles. */
 @utility shape-leaf {
-    border-top-left-radius: 1.125rem;
-    border-top-right-radius: 0.375rem;
-    border-bottom-right-radius: 1.125rem;
-    border-bottom-left-radius: 0.375rem;
+    border-top-left-radius: 18px;
+    border-top-right-radius: 6px;
+    border-bottom-right-radius: 18px;
+    border-bottom-left-radius: 6px;
 }
