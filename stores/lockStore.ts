@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import { SECOND_MS } from '@/domain/durations';
+import type { TLanguage } from '@/domain/languages';
 import {
     DEFAULT_IDLE_TIMEOUT_MINUTES,
     hasIdleTimeoutElapsed,
@@ -20,6 +21,8 @@ import { createSecureValue } from '@/services/session/secureValue';
 export interface IPatientMode {
     patientId: string;
     visitId: string;
+    /** The language that the patient chose for this session. Their record's preferred language is the default. */
+    language?: TLanguage;
 }
 
 export interface ILockState {
@@ -120,6 +123,16 @@ export class LockStore {
 
     enterPatientMode(patientMode: IPatientMode): Promise<void> {
         return this.runInOrder(() => this.commit({ patientMode }));
+    }
+
+    /** Does nothing if Patient mode has ended. */
+    setPatientModeLanguage(language: TLanguage): Promise<void> {
+        return this.runInOrder(async () => {
+            const { patientMode } = this.state.getState();
+            if (patientMode) {
+                await this.commit({ patientMode: { ...patientMode, language } });
+            }
+        });
     }
 
     setIdleTimeout(idleTimeoutMinutes: number): Promise<void> {

@@ -21,7 +21,7 @@ export function PatientModeLayout(): ReactNode {
             patientMode && {
                 ...patientMode,
                 firstName: patient?.firstName ?? null,
-                preferredLanguage: patient?.preferredLanguage ?? clinicianLanguage,
+                language: patientMode.language ?? patient?.preferredLanguage ?? clinicianLanguage,
                 textSize: patient?.textSize ?? 'standard',
                 isCalmMode: patient?.isCalmMode ?? false,
             },
@@ -33,7 +33,7 @@ export function PatientModeLayout(): ReactNode {
     }
     return (
         <PatientSessionContext value={session}>
-            <PatientUiProvider language={session.preferredLanguage} textSize={session.textSize}>
+            <PatientUiProvider language={session.language} textSize={session.textSize}>
                 <View role="main" className="flex-1 bg-background">
                     <Stack screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}>
                         <Stack.Screen name="patient-mode/index" />

@@ -1,4 +1,4 @@
-// Lets the patient change their language, text size and calm setting. Each choice is saved on their record at once.
+// Lets the patient choose a language for this session, and a text size and calm setting that are kept for them.
 
 import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactNode } from 'react';
@@ -14,11 +14,13 @@ import { TEXT_SIZES } from '@/domain/tables/patientTables';
 import { usePatientSession } from '@/hooks/patientMode/usePatientSession';
 import { useRecordMutation } from '@/hooks/records/useRecordMutation';
 import { useErrorToast } from '@/hooks/useErrorToast';
+import { useServices } from '@/hooks/useServices';
 
 export function PreferencesButton(): ReactNode {
     const { t } = useTranslation(['patientMode', 'common', 'patients']);
-    const { patientId, preferredLanguage, textSize, isCalmMode } = usePatientSession();
+    const { patientId, language, textSize, isCalmMode } = usePatientSession();
     const { mutate } = useRecordMutation(buildPreferencesUpdate);
+    const { lockStore } = useServices();
     const onError = useErrorToast();
     const [isOpen, setIsOpen] = useState(false);
 
@@ -45,8 +47,8 @@ export function PreferencesButton(): ReactNode {
                         variant="segmented"
                         label={t('preferences.language')}
                         options={LANGUAGES.map((value) => ({ value, label: t(`preferences.languageNames.${value}`) }))}
-                        value={preferredLanguage}
-                        onChange={(value) => savePreferences({ preferredLanguage: value })}
+                        value={language}
+                        onChange={(value) => void lockStore.setPatientModeLanguage(value).catch(onError)}
                     />
                     <ChoiceGroup
                         variant="segmented"

@@ -1,9 +1,9 @@
-// The only fields of their own record that a patient can change.
+// The display settings that a patient can change, which are kept for their next visit.
 
 import { buildUpdate, type IChange, type IChangeContext } from '@/domain/records';
 import type { TFields } from '@/domain/tables';
 
-export type TPatientPreferences = Pick<TFields<'patients'>, 'preferredLanguage' | 'textSize' | 'isCalmMode'>;
+export type TPatientPreferences = Pick<TFields<'patients'>, 'textSize' | 'isCalmMode'>;
 
 export function buildPreferencesUpdate(
     { patientId, preferences }: { patientId: string; preferences: Partial<TPatientPreferences> },

@@ -2,11 +2,13 @@
 
 import { createContext, useContext } from 'react';
 
+import type { TLanguage } from '@/domain/languages';
 import type { TPatientPreferences } from '@/domain/patientMode/preferences';
 
 export interface IPatientSession extends TPatientPreferences {
     patientId: string;
     visitId: string;
+    language: TLanguage;
     /** Null when the patient has been erased on another device. */
     firstName: string | null;
 }

@@ -66,6 +66,14 @@ describe('Patient mode', () => {
         assert.deepEqual(getState().patientMode, PATIENT_MODE);
     });
 
+    test('a language chosen after the exit does not restore the lock', async () => {
+        await lockStore.clearLocks();
+
+        await lockStore.setPatientModeLanguage('es');
+
+        assert.equal(getState().patientMode, null);
+    });
+
     test('four wrong PINs, a restart and one more lock the exit for 60 s', async () => {
         await enterWrongPins(4);
         await restartApp();
