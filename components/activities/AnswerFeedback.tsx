@@ -10,7 +10,8 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
-import { localizeRecord } from '@/domain/resources/content';
+import type { TLanguage } from '@/domain/languages';
+import { getTextLanguage, localizeRecord } from '@/domain/resources/content';
 import type { TQuestionSnapshot } from '@/domain/tables/libraryTables';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -19,19 +20,23 @@ import { TONE_STYLES } from '@/styles/tones';
 interface IAnswerFeedbackProps {
     /** Not localized. */
     question: TQuestionSnapshot;
+    sourceLanguage: TLanguage;
     answerIndex: number;
     hasPoints: boolean;
 }
 
-export function AnswerFeedback({ question, answerIndex, hasPoints }: IAnswerFeedbackProps): ReactNode {
+export function AnswerFeedback({ question, sourceLanguage, answerIndex, hasPoints }: IAnswerFeedbackProps): ReactNode {
     const { t } = useTranslation('activities');
     const language = useLanguage();
     const { options, reason } = localizeRecord(question, language);
     const isCorrect = answerIndex === question.correctIndex;
     const tone = TONE_STYLES[isCorrect ? 'success' : 'warning'];
     const heading = t(isCorrect ? 'quiz.correct' : 'quiz.incorrect');
-    const correction = isCorrect ? '' : t('quiz.correctAnswerIs', { answer: options[question.correctIndex] });
-    const isReasonUntranslated = reason !== '' && question.translations[language]?.reason === '';
+    const correctOption = options[question.correctIndex];
+    const correction = isCorrect ? '' : `${t('quiz.correctAnswerIs')} ${correctOption}`;
+    const optionLanguage = getTextLanguage(question, 'options', { language, sourceLanguage });
+    const reasonLanguage = getTextLanguage(question, 'reason', { language, sourceLanguage });
+    const isReasonUntranslated = reason !== '' && reasonLanguage !== optionLanguage;
     useAnnouncement([heading, correction, reason].filter(Boolean).join('. '));
 
     return (
@@ -47,12 +52,19 @@ export function AnswerFeedback({ question, answerIndex, hasPoints }: IAnswerFeed
                     </AppText>
                 )}
             </View>
-            {correction ? (
-                <AppText variant="large" className="font-semibold">
-                    {correction}
+            {!isCorrect && (
+                <AppText variant="large">
+                    {t('quiz.correctAnswerIs')}{' '}
+                    <AppText variant="large" language={optionLanguage} className="font-semibold">
+                        {correctOption}
+                    </AppText>
+                </AppText>
+            )}
+            {reason ? (
+                <AppText variant="large" language={reasonLanguage}>
+                    {reason}
                 </AppText>
             ) : null}
-            {reason ? <AppText variant="large">{reason}</AppText> : null}
             {isReasonUntranslated && <Badge icon={Languages} label={t('quiz.untranslatedReason')} />}
         </View>
     );

@@ -10,11 +10,15 @@ import { tv } from 'tailwind-variants';
 import { AppText } from '@/components/ui/AppText';
 import { Checkable } from '@/components/ui/Checkable';
 import { Icon } from '@/components/ui/Icon';
+import { getLanguageProps } from '@/components/ui/languageProps';
+import type { TLanguage } from '@/domain/languages';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 
 type TOptionState = 'unselected' | 'selected' | 'correct' | 'incorrect' | 'inactive';
 
 interface IAnswerOptionProps {
     label: string;
+    language?: TLanguage;
     isSelected: boolean;
     /** Set once the question is answered, which also disables the option. */
     isCorrect?: boolean;
@@ -47,8 +51,9 @@ function getOptionState(isSelected: boolean, isCorrect: boolean | undefined): TO
     return isSelected ? 'incorrect' : 'inactive';
 }
 
-export function AnswerOption({ label, isSelected, isCorrect, onPress }: IAnswerOptionProps): ReactNode {
+export function AnswerOption({ label, language, isSelected, isCorrect, onPress }: IAnswerOptionProps): ReactNode {
     const { t } = useTranslation('activities');
+    const interfaceLanguage = useLanguage();
     const state = getOptionState(isSelected, isCorrect);
     const styles = getOptionStyles({ state });
     return (
@@ -58,6 +63,7 @@ export function AnswerOption({ label, isSelected, isCorrect, onPress }: IAnswerO
             disabled={isCorrect !== undefined}
             onPress={onPress}
             className={styles.card()}
+            {...getLanguageProps(language)}
         >
             <View className={styles.marker()}>
                 {state === 'selected' && <View className="size-2.5 rounded-full bg-accent-foreground" />}
@@ -69,12 +75,12 @@ export function AnswerOption({ label, isSelected, isCorrect, onPress }: IAnswerO
                     {label}
                 </AppText>
                 {state === 'correct' && (
-                    <AppText variant="label" className="text-success-soft-foreground">
+                    <AppText variant="label" language={interfaceLanguage} className="text-success-soft-foreground">
                         {t('quiz.correctOption')}
                     </AppText>
                 )}
                 {state === 'incorrect' && (
-                    <AppText variant="label" className="text-warning-soft-foreground">
+                    <AppText variant="label" language={interfaceLanguage} className="text-warning-soft-foreground">
                         {t('quiz.chosenOption')}
                     </AppText>
                 )}

@@ -13,9 +13,11 @@ import { RunnerLayout } from '@/components/activities/RunnerLayout';
 import { AppText } from '@/components/ui/AppText';
 import { Checkable } from '@/components/ui/Checkable';
 import { Icon } from '@/components/ui/Icon';
+import { getLanguageProps } from '@/components/ui/languageProps';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { isExerciseFinished } from '@/domain/activities/exerciseAttempt';
-import { localizeRecord } from '@/domain/resources/content';
+import type { TLanguage } from '@/domain/languages';
+import { getTextLanguage, localizeRecord } from '@/domain/resources/content';
 import { useExerciseAttempt } from '@/hooks/activities/useExerciseAttempt';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -23,6 +25,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 interface IStepCardProps {
     stepNumber: number;
     text: string;
+    textLanguage: TLanguage;
     isChecked: boolean;
     isDisabled: boolean;
     onPress: () => void;
@@ -41,8 +44,9 @@ const getStepStyles = tv({
     },
 });
 
-function StepCard({ stepNumber, text, isChecked, isDisabled, onPress }: IStepCardProps): ReactNode {
+function StepCard({ stepNumber, text, textLanguage, isChecked, isDisabled, onPress }: IStepCardProps): ReactNode {
     const { t } = useTranslation('activities');
+    const interfaceLanguage = useLanguage();
     const styles = getStepStyles({ isChecked });
     return (
         <Checkable
@@ -51,10 +55,11 @@ function StepCard({ stepNumber, text, isChecked, isDisabled, onPress }: IStepCar
             disabled={isDisabled}
             onPress={onPress}
             className={styles.card()}
+            {...getLanguageProps(textLanguage)}
         >
             <View className={styles.box()}>{isChecked && <Icon icon={Check} color="surface" size={22} />}</View>
             <View className="flex-1">
-                <AppText variant="label" tone="muted">
+                <AppText variant="label" tone="muted" language={interfaceLanguage}>
                     {t('exercise.step', { number: stepNumber })}
                 </AppText>
                 <AppText variant="large">{text}</AppText>
@@ -68,6 +73,7 @@ export function ExerciseRunner({ content, target, isCalmMode, onClose }: IRunner
     const language = useLanguage();
     const { attempt, save, toggleChecked, restartExercise } = useExerciseAttempt(content, target);
     const { description } = localizeRecord(content.resource, language);
+    const languages = { language, sourceLanguage: content.resource.language };
     const checkedCount = attempt.checkedStepIds.length;
     const isFinished = isExerciseFinished(attempt);
     useAnnouncement(isFinished ? t('exercise.finished') : undefined);
@@ -105,13 +111,18 @@ export function ExerciseRunner({ content, target, isCalmMode, onClose }: IRunner
             feedback={isFinished && congratulation}
             footer={isFinished ? finishButtons : hint}
         >
-            {description ? <AppText variant="large">{description}</AppText> : null}
+            {description ? (
+                <AppText variant="large" language={getTextLanguage(content.resource, 'description', languages)}>
+                    {description}
+                </AppText>
+            ) : null}
             <View className="gap-3">
                 {content.steps.map((step, index) => (
                     <StepCard
                         key={step.id}
                         stepNumber={index + 1}
                         text={localizeRecord(step, language).text}
+                        textLanguage={getTextLanguage(step, 'text', languages)}
                         isChecked={attempt.checkedStepIds.includes(step.id)}
                         isDisabled={isFinished}
                         onPress={() => toggleChecked(step.id)}

@@ -7,15 +7,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AnswerFeedback } from '@/components/activities/AnswerFeedback';
-import { AnswerOption } from '@/components/activities/AnswerOption';
-import { QuestionPrompt } from '@/components/activities/QuestionPrompt';
+import { ChoiceQuestion } from '@/components/activities/ChoiceQuestion';
 import { RunnerLayout } from '@/components/activities/RunnerLayout';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { scoreAnswers } from '@/domain/activities/scoring';
-import { localizeRecord } from '@/domain/resources/content';
+import type { TLanguage } from '@/domain/languages';
+import { getTextLanguage, localizeRecord } from '@/domain/resources/content';
 import type { TQuestionSnapshot } from '@/domain/tables/libraryTables';
 import type { ISaveState } from '@/hooks/activities/saveState';
 import { useLanguage } from '@/hooks/ui/useLanguage';
@@ -27,6 +27,9 @@ interface IQuestionSequenceProps {
     answers: number[];
     /** Shown above the first question. */
     introduction: string;
+    introductionLanguage?: TLanguage;
+    /** Returns the language of the resource that a question belongs to. */
+    getSourceLanguage: (questionIndex: number) => TLanguage;
     /** Renders a note above a question. */
     renderNote?: (questionIndex: number) => ReactNode;
     /** Shows points and the streak. */
@@ -37,14 +40,26 @@ interface IQuestionSequenceProps {
     onFinish: () => void;
 }
 
-export function QuestionSequence(props: IQuestionSequenceProps): ReactNode {
-    const { questions, answers, introduction, renderNote, hasPoints, finishLabel, save, onAnswer, onFinish } = props;
+export function QuestionSequence({
+    questions,
+    answers,
+    introduction,
+    introductionLanguage,
+    getSourceLanguage,
+    renderNote,
+    hasPoints,
+    finishLabel,
+    save,
+    onAnswer,
+    onFinish,
+}: IQuestionSequenceProps): ReactNode {
     const { t } = useTranslation(['activities', 'common']);
     const language = useLanguage();
     const [questionIndex, setQuestionIndex] = useState(answers.length);
     const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 
     const question = questions[questionIndex];
+    const sourceLanguage = getSourceLanguage(questionIndex);
     const { prompt, options } = localizeRecord(question, language);
     const { points, streak } = scoreAnswers(questions, answers);
     const isAnswered = questionIndex < answers.length;
@@ -98,25 +113,30 @@ export function QuestionSequence(props: IQuestionSequenceProps): ReactNode {
             save={save}
             feedback={
                 isAnswered && (
-                    <AnswerFeedback question={question} answerIndex={answers[questionIndex]} hasPoints={hasPoints} />
+                    <AnswerFeedback
+                        question={question}
+                        sourceLanguage={sourceLanguage}
+                        answerIndex={answers[questionIndex]}
+                        hasPoints={hasPoints}
+                    />
                 )
             }
             footer={<Button size="lg" {...(isAnswered ? continueAction : checkAction)} />}
         >
-            {questionIndex === 0 && introduction ? <AppText tone="muted">{introduction}</AppText> : null}
+            {questionIndex === 0 && introduction ? (
+                <AppText tone="muted" language={introductionLanguage}>
+                    {introduction}
+                </AppText>
+            ) : null}
             {renderNote?.(questionIndex)}
-            <QuestionPrompt text={prompt} />
-            <View role="radiogroup" aria-label={prompt} className="gap-3">
-                {options.map((option, index) => (
-                    <AnswerOption
-                        key={index}
-                        label={option}
-                        isSelected={index === selectedIndex}
-                        isCorrect={isAnswered ? index === question.correctIndex : undefined}
-                        onPress={() => setSelectedIndex(index)}
-                    />
-                ))}
-            </View>
+            <ChoiceQuestion
+                prompt={prompt}
+                options={options}
+                language={getTextLanguage(question, 'prompt', { language, sourceLanguage })}
+                selectedIndex={selectedIndex}
+                correctIndex={isAnswered ? question.correctIndex : undefined}
+                onSelect={setSelectedIndex}
+            />
         </RunnerLayout>
     );
 }

@@ -12,13 +12,15 @@ import { Icon } from '@/components/ui/Icon';
 import { Section } from '@/components/ui/Section';
 import type { IQuizAttempt } from '@/domain/activities/quizAttempt';
 import { getBadge, isPassingScore, scoreAnswers } from '@/domain/activities/scoring';
-import { localizeRecord } from '@/domain/resources/content';
+import type { TLanguage } from '@/domain/languages';
+import { getTextLanguage, localizeRecord } from '@/domain/resources/content';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface IQuizResultProps {
     attempt: IQuizAttempt;
+    sourceLanguage: TLanguage;
     /** The best score of the assignment. Undefined in a preview. */
     bestScorePct: number | undefined;
     isCalmMode: boolean;
@@ -35,7 +37,7 @@ function Statistic({ label, value }: { label: string; value: string | number }):
     );
 }
 
-export function QuizResult({ attempt, bestScorePct = 0, isCalmMode }: IQuizResultProps): ReactNode {
+export function QuizResult({ attempt, sourceLanguage, bestScorePct = 0, isCalmMode }: IQuizResultProps): ReactNode {
     const { t } = useTranslation('activities');
     const { formatPercent } = useFormatters();
     const language = useLanguage();
@@ -46,7 +48,10 @@ export function QuizResult({ attempt, bestScorePct = 0, isCalmMode }: IQuizResul
     const passLabel = t(isPassed ? 'result.passed' : 'result.notPassed');
     const missedQuestions = questions
         .filter((question, index) => answers[index] !== question.correctIndex)
-        .map((question) => localizeRecord(question, language));
+        .map((question) => ({
+            ...localizeRecord(question, language),
+            textLanguage: getTextLanguage(question, 'prompt', { language, sourceLanguage }),
+        }));
     useAnnouncement(`${t(`result.badges.${badge}`)}. ${formatPercent(scorePct)}. ${passLabel}`);
 
     return (
@@ -96,12 +101,12 @@ export function QuizResult({ attempt, bestScorePct = 0, isCalmMode }: IQuizResul
             {missedQuestions.length > 0 && (
                 <Section title={t('result.toRemember')}>
                     <ListCard>
-                        {missedQuestions.map(({ id, prompt, options, correctIndex }) => (
+                        {missedQuestions.map(({ id, prompt, options, correctIndex, textLanguage }) => (
                             <View key={id} className="gap-1.5 p-4">
-                                <AppText>{prompt}</AppText>
+                                <AppText language={textLanguage}>{prompt}</AppText>
                                 <View className="flex-row gap-2">
                                     <Icon icon={CircleCheck} color="success" size={22} />
-                                    <AppText variant="strong" className="flex-1">
+                                    <AppText variant="strong" language={textLanguage} className="flex-1">
                                         {options[correctIndex]}
                                     </AppText>
                                 </View>

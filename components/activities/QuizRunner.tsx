@@ -8,7 +8,7 @@ import { QuestionSequence } from '@/components/activities/QuestionSequence';
 import { QuizResult } from '@/components/activities/QuizResult';
 import type { IRunnerProps } from '@/components/activities/runner.types';
 import { RunnerLayout } from '@/components/activities/RunnerLayout';
-import { localizeRecord } from '@/domain/resources/content';
+import { getTextLanguage, localizeRecord } from '@/domain/resources/content';
 import { useBestResult } from '@/hooks/activities/useBestResult';
 import { useQuizAttempt } from '@/hooks/activities/useQuizAttempt';
 import { useLanguage } from '@/hooks/ui/useLanguage';
@@ -16,6 +16,8 @@ import { useLanguage } from '@/hooks/ui/useLanguage';
 export function QuizRunner({ content, target, isCalmMode, onClose }: IRunnerProps): ReactNode {
     const { t } = useTranslation('activities');
     const language = useLanguage();
+    const { resource } = content;
+    const sourceLanguage = resource.language;
     const { attempt, save, addAnswer, restartQuiz } = useQuizAttempt(content, target);
     const bestResult = useBestResult(target?.assignmentId);
     const [finishedAttemptId, setFinishedAttemptId] = useState<string | null>(null);
@@ -30,7 +32,12 @@ export function QuizRunner({ content, target, isCalmMode, onClose }: IRunnerProp
                     )
                 }
             >
-                <QuizResult attempt={attempt} bestScorePct={bestResult?.scorePct} isCalmMode={isCalmMode} />
+                <QuizResult
+                    attempt={attempt}
+                    sourceLanguage={sourceLanguage}
+                    bestScorePct={bestResult?.scorePct}
+                    isCalmMode={isCalmMode}
+                />
             </RunnerLayout>
         );
     }
@@ -38,7 +45,9 @@ export function QuizRunner({ content, target, isCalmMode, onClose }: IRunnerProp
         <QuestionSequence
             questions={attempt.questions}
             answers={attempt.answers}
-            introduction={localizeRecord(content.resource, language).description}
+            introduction={localizeRecord(resource, language).description}
+            introductionLanguage={getTextLanguage(resource, 'description', { language, sourceLanguage })}
+            getSourceLanguage={() => sourceLanguage}
             hasPoints={!isCalmMode}
             finishLabel={t('quiz.seeScore')}
             save={save}

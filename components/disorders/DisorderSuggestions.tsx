@@ -10,7 +10,9 @@ import { AppText } from '@/components/ui/AppText';
 import { ListCard } from '@/components/ui/Card';
 import { SuggestionChips } from '@/components/ui/fields/SuggestionChips';
 import { Icon } from '@/components/ui/Icon';
+import { getLanguageProps } from '@/components/ui/languageProps';
 import { ListRow } from '@/components/ui/ListRow';
+import { REFERENCE_LANGUAGE } from '@/domain/api/reference';
 import type { TDisorderFormInput, TDisorderFormValues } from '@/domain/disorders/disorderChanges';
 import { useUsedLabels } from '@/hooks/disorders/useLibrary';
 import { useCodeSuggestions } from '@/hooks/disorders/useReference';
@@ -46,7 +48,7 @@ export function CodeSuggestions({ form }: ISuggestionsProps): ReactNode {
             <AppText variant="label" tone="muted">
                 {t('editor.codeSuggestions')}
             </AppText>
-            <ListCard>
+            <ListCard {...getLanguageProps(REFERENCE_LANGUAGE)}>
                 {suggestions.map(({ code, title }) => (
                     <ListRow
                         key={code}

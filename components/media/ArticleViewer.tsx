@@ -13,7 +13,7 @@ import type { IViewerProps } from '@/components/media/viewer.types';
 import { renderArticle } from '@/domain/articles/renderArticle';
 import { useProgressReporter } from '@/hooks/media/useProgressReporter';
 
-function ArticleSession({ resource, ...progressOptions }: IViewerProps): ReactNode {
+function ArticleSession({ resource, language, ...progressOptions }: IViewerProps): ReactNode {
     const { t } = useTranslation('media');
     const { title, articleMarkdown, figures } = resource;
     const reporter = useProgressReporter(resource, progressOptions);
@@ -37,7 +37,7 @@ function ArticleSession({ resource, ...progressOptions }: IViewerProps): ReactNo
             <EmptyState icon={FileQuestionMark} title={t('article.emptyTitle')} message={t('article.emptyMessage')} />
         );
     }
-    return <ArticleContent html={html} title={title} reporter={reporter} />;
+    return <ArticleContent html={html} title={title} language={language} reporter={reporter} />;
 }
 
 export function ArticleViewer(props: IViewerProps): ReactNode {

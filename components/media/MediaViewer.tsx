@@ -29,7 +29,7 @@ interface IMediaViewerProps extends IViewerProps {
     Content: ComponentType<IMediaContentProps>;
 }
 
-interface IOpenAttemptProps extends Pick<IMediaContentProps, 'title' | 'reporter'> {
+interface IOpenAttemptProps extends Pick<IMediaContentProps, 'title' | 'language' | 'reporter'> {
     Content: ComponentType<IMediaContentProps>;
     source: IMediaSource;
     onRetry: () => void;
@@ -66,7 +66,7 @@ function DownloadProgress({ progressPct }: { progressPct: number }): ReactNode {
     );
 }
 
-function OpenAttempt({ Content, source, title, reporter, onRetry }: IOpenAttemptProps): ReactNode {
+function OpenAttempt({ Content, source, onRetry, ...contentProps }: IOpenAttemptProps): ReactNode {
     const { media } = useClinicianServices();
     const state = useOpenedMedia(source);
     const downloadPct = useMediaSnapshot(() => media.getDownloadPct(source.mediaUrl));
@@ -81,7 +81,7 @@ function OpenAttempt({ Content, source, title, reporter, onRetry }: IOpenAttempt
         return <MediaErrorState reason={failure} onRetry={failure === 'pdf_password' ? undefined : onRetry} />;
     }
     if (state.status === 'open') {
-        return <Content uri={state.uri} title={title} reporter={reporter} onFailure={setFailure} />;
+        return <Content uri={state.uri} onFailure={setFailure} {...contentProps} />;
     }
     if (downloadPct !== null) {
         return <DownloadProgress progressPct={downloadPct} />;
@@ -89,7 +89,7 @@ function OpenAttempt({ Content, source, title, reporter, onRetry }: IOpenAttempt
     return state.status === 'opening' ? <LoadingState /> : <MediaErrorState reason={state.reason} onRetry={onRetry} />;
 }
 
-function MediaSession({ Content, resource, ...progressOptions }: IMediaViewerProps): ReactNode {
+function MediaSession({ Content, resource, language, ...progressOptions }: IMediaViewerProps): ReactNode {
     const reporter = useProgressReporter(resource, progressOptions);
     const [attemptCount, setAttemptCount] = useState(0);
     const source = getMediaSource(resource);
@@ -102,6 +102,7 @@ function MediaSession({ Content, resource, ...progressOptions }: IMediaViewerPro
             Content={Content}
             source={source}
             title={resource.title}
+            language={language}
             reporter={reporter}
             onRetry={() => setAttemptCount(attemptCount + 1)}
         />

@@ -1,5 +1,6 @@
 // The props of the three viewers, and of the platform components that they draw with.
 
+import type { TLanguage } from '@/domain/languages';
 import type { TViewedResource } from '@/domain/media/resume';
 import type { TFields } from '@/domain/tables';
 import type { IProgressOptions } from '@/hooks/media/useProgressReporter';
@@ -9,6 +10,8 @@ import type { IProgressReporter } from '@/services/media/progressReporter';
 export interface IViewerProps extends IProgressOptions {
     /** Already localized. */
     resource: TViewedResource & Pick<TFields<'resources'>, 'title' | 'figures'>;
+    /** The language of the article or file. */
+    language: TLanguage;
 }
 
 export type TMediaFailure = 'video_unplayable' | 'pdf_damaged' | 'pdf_password';
@@ -16,6 +19,7 @@ export type TMediaFailure = 'video_unplayable' | 'pdf_damaged' | 'pdf_password';
 export interface IMediaContentProps {
     uri: string;
     title: string;
+    language: TLanguage;
     reporter: IProgressReporter;
     /** Keeps its identity between renders. */
     onFailure: (failure: TMediaFailure) => void;
@@ -24,5 +28,6 @@ export interface IMediaContentProps {
 export interface IArticleContentProps {
     html: string;
     title: string;
+    language: TLanguage;
     reporter: IProgressReporter;
 }

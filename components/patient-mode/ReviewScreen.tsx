@@ -70,6 +70,7 @@ function ReviewRunner(): ReactNode {
             questions={questions}
             answers={answers}
             introduction={t('review.description')}
+            getSourceLanguage={(questionIndex) => openPoints[questionIndex].resource.language}
             renderNote={renderFallbackBadge}
             hasPoints={false}
             finishLabel={t('review.finish')}

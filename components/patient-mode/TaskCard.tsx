@@ -15,7 +15,7 @@ import { RESOURCE_FORMAT_ICONS } from '@/components/ui/ResourceFormat';
 import { LanguageFallbackBadge } from '@/components/viewer/LanguageFallbackBadge';
 import { isAssignmentOverdue } from '@/domain/assignments/status';
 import { canOpenTask, type IPatientTask } from '@/domain/patientMode/tasks';
-import { localizeRecord } from '@/domain/resources/content';
+import { getTextLanguage, localizeRecord } from '@/domain/resources/content';
 import { useBestResult } from '@/hooks/activities/useBestResult';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useLanguage } from '@/hooks/ui/useLanguage';
@@ -34,7 +34,9 @@ export function TaskCard({ task, isNext = false }: { task: IPatientTask; isNext?
     const { formatRelativeDate } = useFormatters();
     const { assignment, content, format } = task;
     const { status, dueDate } = assignment;
-    const { title, description } = localizeRecord(content.resource, useLanguage());
+    const language = useLanguage();
+    const { title, description } = localizeRecord(content.resource, language);
+    const languages = { language, sourceLanguage: content.resource.language };
     const bestResult = useBestResult(assignment.id);
 
     const details = [
@@ -61,8 +63,10 @@ export function TaskCard({ task, isNext = false }: { task: IPatientTask; isNext?
             icon={RESOURCE_FORMAT_ICONS[format]}
             tone={status === 'completed' ? 'success' : 'accent'}
             title={title}
+            titleLanguage={getTextLanguage(content.resource, 'title', languages)}
             detail={details.filter(Boolean).join(' · ')}
             description={description}
+            descriptionLanguage={getTextLanguage(content.resource, 'description', languages)}
             badges={badges}
             isNext={isNext}
             actionLabel={t(status === 'assigned' ? 'task.start' : 'task.continue')}

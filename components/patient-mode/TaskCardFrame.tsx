@@ -10,15 +10,18 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon, IconTile, type TIcon } from '@/components/ui/Icon';
+import type { TLanguage } from '@/domain/languages';
 import type { TTone } from '@/styles/tones';
 
 interface ITaskCardFrameProps {
     icon: TIcon;
     tone?: TTone;
     title: string;
+    titleLanguage?: TLanguage;
     detail: string;
     /** Shown on the next task only. */
     description: string;
+    descriptionLanguage?: TLanguage;
     badges?: ReactNode;
     isNext: boolean;
     actionLabel: string;
@@ -26,8 +29,19 @@ interface ITaskCardFrameProps {
     onPress?: () => void;
 }
 
-export function TaskCardFrame(props: ITaskCardFrameProps): ReactNode {
-    const { icon, tone, title, detail, description, badges, isNext, actionLabel, onPress } = props;
+export function TaskCardFrame({
+    icon,
+    tone,
+    title,
+    titleLanguage,
+    detail,
+    description,
+    descriptionLanguage,
+    badges,
+    isNext,
+    actionLabel,
+    onPress,
+}: ITaskCardFrameProps): ReactNode {
     const { t } = useTranslation();
     const summary = (
         <>
@@ -36,7 +50,9 @@ export function TaskCardFrame(props: ITaskCardFrameProps): ReactNode {
                     <IconTile icon={icon} tone={tone} size="lg" />
                 </View>
                 <View className="flex-1">
-                    <AppText variant="heading">{title}</AppText>
+                    <AppText variant="heading" language={titleLanguage}>
+                        {title}
+                    </AppText>
                     <AppText tone="muted">{detail}</AppText>
                 </View>
                 {!isNext && onPress && <Icon icon={ChevronRight} size={24} />}
@@ -51,7 +67,7 @@ export function TaskCardFrame(props: ITaskCardFrameProps): ReactNode {
         <Card className="gap-4 border-2 border-accent">
             {summary}
             {description ? (
-                <AppText variant="large" numberOfLines={4}>
+                <AppText variant="large" language={descriptionLanguage} numberOfLines={4}>
                     {description}
                 </AppText>
             ) : null}

@@ -13,7 +13,7 @@ import { ResourceViewer } from '@/components/viewer/ResourceViewer';
 import { ResourceInfoButton } from '@/components/viewer/ResourceInfoButton';
 import { buildAssignmentStart } from '@/domain/assignments/progress';
 import type { IPatientTask } from '@/domain/patientMode/tasks';
-import { localizeRecord } from '@/domain/resources/content';
+import { getTextLanguage, localizeRecord } from '@/domain/resources/content';
 import { usePatientSession } from '@/hooks/patientMode/usePatientSession';
 import { useOpenedTask } from '@/hooks/patientMode/usePatientTasks';
 import { useRecordMutation } from '@/hooks/records/useRecordMutation';
@@ -73,9 +73,10 @@ function TaskPage({ assignmentId }: { assignmentId: string }): ReactNode {
     return (
         <Page
             title={resource.title}
+            titleLanguage={getTextLanguage(resource, 'title', { language, sourceLanguage: resource.language })}
             documentTitle={t('title')}
             backHref="/patient-mode"
-            actions={<ResourceInfoButton resource={resource} />}
+            actions={<ResourceInfoButton resource={resource} language={language} />}
             layout="fill"
         >
             <StartedTask task={task} onClose={goBack} />

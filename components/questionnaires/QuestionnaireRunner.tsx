@@ -5,8 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AnswerOption } from '@/components/activities/AnswerOption';
-import { QuestionPrompt } from '@/components/activities/QuestionPrompt';
+import { ChoiceQuestion } from '@/components/activities/ChoiceQuestion';
 import type { IRunnerProps } from '@/components/activities/runner.types';
 import { RunnerLayout } from '@/components/activities/RunnerLayout';
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -84,17 +83,7 @@ function InstrumentRunner({ instrument, target, onClose }: IRunnerProps & { inst
             }
         >
             {isScored && <AppText tone="muted">{text.instructions}</AppText>}
-            <QuestionPrompt text={prompt} />
-            <View role="radiogroup" aria-label={prompt} className="gap-3">
-                {options.map((label, index) => (
-                    <AnswerOption
-                        key={label}
-                        label={label}
-                        isSelected={answer === index}
-                        onPress={() => attempt.selectAnswer(index)}
-                    />
-                ))}
-            </View>
+            <ChoiceQuestion prompt={prompt} options={options} selectedIndex={answer} onSelect={attempt.selectAnswer} />
             {answer === null && (
                 <Button variant="ghost" label={t('skip')} className="self-center" onPress={attempt.goToNext} />
             )}

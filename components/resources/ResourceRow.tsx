@@ -50,6 +50,7 @@ export const ResourceRow = memo(function ResourceRow({ resource }: { resource: T
         <View>
             <ListRow
                 title={resource.title}
+                titleLanguage={resource.language}
                 subtitle={details.filter(Boolean).join(' · ')}
                 leading={<ResourceFormatIcon format={format} />}
                 trailing={<SyncStateIcon table="resources" id={resource.id} isHiddenWhenSynced />}

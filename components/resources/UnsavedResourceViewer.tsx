@@ -2,25 +2,21 @@
 
 import type { ReactNode } from 'react';
 
-import { ResourceViewer } from '@/components/viewer/ResourceViewer';
+import { ArticleViewer } from '@/components/media/ArticleViewer';
+import { VideoViewer } from '@/components/media/VideoViewer';
+import type { TLanguage } from '@/domain/languages';
 import { getDefaultFields } from '@/domain/sync/editValidation';
-import type { TFieldsInput, TRecord } from '@/domain/tables';
-import { useLanguage } from '@/hooks/ui/useLanguage';
+import type { TFields, TFieldsInput } from '@/domain/tables';
 
-/** Fills its parent. `fields` must already be in the language to show. */
-export function UnsavedResourceViewer({
-    fields,
-}: {
+interface IUnsavedResourceViewerProps {
     fields: Omit<TFieldsInput<'resources'>, 'disorderId'>;
-}): ReactNode {
-    // Without a target, the article and video viewers read no record metadata and never call `onClose`.
-    const resource = { ...getDefaultFields('resources'), ...fields, language: useLanguage() } as TRecord<'resources'>;
-    return (
-        <ResourceViewer
-            content={{ resource, questions: [], steps: [], isComplete: true }}
-            target={null}
-            isCalmMode={false}
-            onClose={() => undefined}
-        />
-    );
+    /** The language of the text in `fields`. */
+    language: TLanguage;
+}
+
+/** Fills its parent. */
+export function UnsavedResourceViewer({ fields, language }: IUnsavedResourceViewerProps): ReactNode {
+    const resource = { ...getDefaultFields('resources'), ...fields } as TFields<'resources'>;
+    const Viewer = resource.type === 'video' ? VideoViewer : ArticleViewer;
+    return <Viewer resource={resource} language={language} />;
 }

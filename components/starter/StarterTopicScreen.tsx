@@ -34,7 +34,10 @@ function TopicPart({ part, topic, language }: ITopicPartProps & { part: TTopicPa
         const { fields } = toArticleResource(topic);
         const { title, articleMarkdown } = topic.article[language];
         return (
-            <UnsavedResourceViewer fields={{ ...fields, title, articleMarkdown: `# ${title}\n\n${articleMarkdown}` }} />
+            <UnsavedResourceViewer
+                language={language}
+                fields={{ ...fields, title, articleMarkdown: `# ${title}\n\n${articleMarkdown}` }}
+            />
         );
     }
     const PartComponent = SCROLLED_PART_COMPONENTS[part];

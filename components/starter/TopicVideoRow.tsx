@@ -21,7 +21,7 @@ function TopicVideoPlayer({ video, language }: ITopicVideoProps): ReactNode {
     if (!resource) {
         return <StarterRequestState error={error} onRetry={refetch} />;
     }
-    return <UnsavedResourceViewer fields={{ ...resource.fields, ...resource.text[language] }} />;
+    return <UnsavedResourceViewer language={language} fields={{ ...resource.fields, ...resource.text[language] }} />;
 }
 
 export function TopicVideoRow({ video, language }: ITopicVideoProps): ReactNode {

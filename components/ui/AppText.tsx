@@ -3,6 +3,8 @@
 import { memo, type ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 
+import { getLanguageProps } from '@/components/ui/languageProps';
+import type { TLanguage } from '@/domain/languages';
 import { mergeClassNames } from '@/styles/classNames';
 
 const MAX_FULL_SIZE_TITLE_LENGTH = 24;
@@ -33,6 +35,8 @@ interface IAppTextProps extends TextProps {
     tone?: keyof typeof TONE_CLASSES;
     /** Exposes the text to screen readers as a heading of this level. */
     headingLevel?: 1 | 2 | 3;
+    /** For content that may be in another language than the interface. */
+    language?: TLanguage;
 }
 
 /** Returns a smaller variant for a long name or title, which would otherwise fill a phone's screen. */
@@ -44,6 +48,7 @@ export const AppText = memo(function AppText({
     variant = 'body',
     tone = 'default',
     headingLevel,
+    language,
     className,
     ...textProps
 }: IAppTextProps): ReactNode {
@@ -52,6 +57,7 @@ export const AppText = memo(function AppText({
             role={headingLevel && 'heading'}
             aria-level={headingLevel}
             className={mergeClassNames('max-w-full min-w-0', VARIANT_CLASSES[variant], TONE_CLASSES[tone], className)}
+            {...getLanguageProps(language)}
             {...textProps}
         />
     );

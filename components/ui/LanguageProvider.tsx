@@ -2,19 +2,16 @@
 
 import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { Platform, View, type ViewProps } from 'react-native';
+import { View } from 'react-native';
 
+import { getLanguageProps } from '@/components/ui/languageProps';
 import type { TLanguage } from '@/domain/languages';
 import { I18N_BY_LANGUAGE } from '@/locales/i18n';
 
 export function LanguageProvider({ language, children }: { language: TLanguage; children: ReactNode }): ReactNode {
-    const languageProps = Platform.select<ViewProps & { lang?: string }>({
-        web: { lang: language },
-        default: { accessibilityLanguage: language },
-    });
     return (
         <I18nextProvider i18n={I18N_BY_LANGUAGE[language]}>
-            <View className="flex-1" {...languageProps}>
+            <View className="flex-1" {...getLanguageProps(language)}>
                 {children}
             </View>
         </I18nextProvider>

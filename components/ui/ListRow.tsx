@@ -6,12 +6,14 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import type { TLanguage } from '@/domain/languages';
 import { mergeClassNames } from '@/styles/classNames';
 
 const CONTENT_CLASSES = 'min-h-14 flex-1 flex-row items-center gap-3 px-4 py-3';
 
 interface IListRowProps {
     title: string;
+    titleLanguage?: TLanguage;
     subtitle?: string;
     leading?: ReactNode;
     /** A value, badge or icon inside the pressable area. */
@@ -30,6 +32,7 @@ interface IListRowProps {
 
 export function ListRow({
     title,
+    titleLanguage,
     subtitle,
     leading,
     trailing,
@@ -46,7 +49,7 @@ export function ListRow({
         <>
             {leading}
             <View className="flex-1 gap-0.5">
-                <AppText variant="strong" tone={tone}>
+                <AppText variant="strong" tone={tone} language={titleLanguage}>
                     {title}
                 </AppText>
                 {subtitle ? (

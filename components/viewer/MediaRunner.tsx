@@ -15,7 +15,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { buildTaskCompletion } from '@/domain/activities/completion';
 import { buildProgressUpdate } from '@/domain/assignments/progress';
-import { localizeRecord } from '@/domain/resources/content';
+import { getTextLanguage, localizeRecord } from '@/domain/resources/content';
 import { toSaveState } from '@/hooks/activities/saveState';
 import { useInitialProgress } from '@/hooks/activities/useInitialProgress';
 import { useRecord } from '@/hooks/records/useRecord';
@@ -31,7 +31,10 @@ export function MediaRunner({
     onClose,
 }: IRunnerProps & { format: keyof typeof VIEWERS }): ReactNode {
     const { t } = useTranslation(['activities', 'common']);
-    const resource = localizeRecord(content.resource, useLanguage());
+    const language = useLanguage();
+    const resource = localizeRecord(content.resource, language);
+    const contentField = format === 'article' ? 'articleMarkdown' : 'mediaUrl';
+    const contentLanguage = getTextLanguage(resource, contentField, { language, sourceLanguage: resource.language });
     const initialProgress = useInitialProgress(target);
     const progressUpdate = useRecordMutation(buildProgressUpdate);
     const completion = useRecordMutation(buildTaskCompletion);
@@ -43,13 +46,14 @@ export function MediaRunner({
     const Viewer = VIEWERS[format];
 
     if (!target) {
-        return <Viewer resource={resource} />;
+        return <Viewer resource={resource} language={contentLanguage} />;
     }
     return (
         <>
             <View className="flex-1">
                 <Viewer
                     resource={resource}
+                    language={contentLanguage}
                     initialProgress={initialProgress}
                     onProgress={(state) => progressUpdate.mutate({ assignmentId: target.assignmentId, state })}
                     onComplete={() => completion.mutate(target)}

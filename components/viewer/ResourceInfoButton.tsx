@@ -7,12 +7,21 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/overlay/Sheet';
+import type { TLanguage } from '@/domain/languages';
+import { getTextLanguage } from '@/domain/resources/content';
 import type { TRecord } from '@/domain/tables';
 
-export function ResourceInfoButton({ resource }: { resource: TRecord<'resources'> }): ReactNode {
+interface IResourceInfoButtonProps {
+    /** Already localized to `language`. */
+    resource: TRecord<'resources'>;
+    language: TLanguage;
+}
+
+export function ResourceInfoButton({ resource, language }: IResourceInfoButtonProps): ReactNode {
     const { t } = useTranslation('activities');
     const [isOpen, setIsOpen] = useState(false);
-    const { title, description, sourceNote } = resource;
+    const { title, description, sourceNote, language: sourceLanguage } = resource;
+    const descriptionLanguage = getTextLanguage(resource, 'description', { language, sourceLanguage });
     if (!description && !sourceNote) {
         return null;
     }
@@ -21,7 +30,11 @@ export function ResourceInfoButton({ resource }: { resource: TRecord<'resources'
             <IconButton icon={Info} label={t('viewer.about')} onPress={() => setIsOpen(true)} />
             {isOpen && (
                 <Sheet title={title} onClose={() => setIsOpen(false)}>
-                    {description ? <AppText variant="large">{description}</AppText> : null}
+                    {description ? (
+                        <AppText variant="large" language={descriptionLanguage}>
+                            {description}
+                        </AppText>
+                    ) : null}
                     {sourceNote ? <AppText tone="muted">{t('viewer.source', { sourceNote })}</AppText> : null}
                 </Sheet>
             )}

@@ -20,7 +20,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { ResourceViewer } from '@/components/viewer/ResourceViewer';
 import { ResourceInfoButton } from '@/components/viewer/ResourceInfoButton';
 import { LANGUAGES } from '@/domain/languages';
-import { localizeRecord, type IResourceContent } from '@/domain/resources/content';
+import { getTextLanguage, localizeRecord, type IResourceContent } from '@/domain/resources/content';
 import { getResourceFormat } from '@/domain/resources/format';
 import { useResourceContent } from '@/hooks/disorders/useResourceContent';
 import { useIsTierComplete } from '@/hooks/records/useIsTierComplete';
@@ -65,7 +65,7 @@ function ResourcePreview({ content }: { content: IResourceContent }): ReactNode 
 
     const actions = (
         <>
-            <ResourceInfoButton resource={resource} />
+            <ResourceInfoButton resource={resource} language={language} />
             <IconButton
                 icon={Pencil}
                 variant="secondary"
@@ -77,6 +77,7 @@ function ResourcePreview({ content }: { content: IResourceContent }): ReactNode 
     return (
         <Page
             title={resource.title}
+            titleLanguage={getTextLanguage(resource, 'title', { language, sourceLanguage: resource.language })}
             subtitle={t('preview.subtitle')}
             backHref={backHref}
             actions={actions}

@@ -1,5 +1,10 @@
 // The responses of the reference endpoints.
 
+import type { TLanguage } from '@/domain/languages';
+
+/** The language of every title and summary. */
+export const REFERENCE_LANGUAGE: TLanguage = 'en';
+
 export interface IReferenceCode {
     code: string;
     title: string;

@@ -57,6 +57,16 @@ export function localizeRecord<TValue extends ITranslatable>(record: TValue, lan
     return { ...record, ...Object.fromEntries(translatedEntries) };
 }
 
+/** Returns the language of `field` in `localizeRecord(record, language)`. `sourceLanguage` is that of the resource. */
+export function getTextLanguage<TTranslation>(
+    record: { translations: Partial<Record<TLanguage, TTranslation>> },
+    field: keyof NoInfer<TTranslation>,
+    { language, sourceLanguage }: { language: TLanguage; sourceLanguage: TLanguage },
+): TLanguage {
+    const translation = record.translations[language];
+    return translation && isFilled(translation[field]) ? language : sourceLanguage;
+}
+
 /** Does not cover a questionnaire's items, or a question's reason, which is marked where it is shown. */
 export function isFullyTranslated({ resource, questions, steps }: IResourceContent, language: TLanguage): boolean {
     if (resource.language === language) {

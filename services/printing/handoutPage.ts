@@ -6,7 +6,7 @@ import { renderArticle } from '@/domain/articles/renderArticle';
 import type { IHandout, IHandoutResource } from '@/domain/handout/handout';
 import type { TLanguage } from '@/domain/languages';
 import { formatPatientName } from '@/domain/patients/name';
-import { localizeRecord } from '@/domain/resources/content';
+import { getTextLanguage, localizeRecord } from '@/domain/resources/content';
 import { getLanguageFallback } from '@/domain/resources/languageFallback';
 import type { TRecord } from '@/domain/tables';
 import type { IFormatters } from '@/services/formatting/formatters';
@@ -45,14 +45,14 @@ function renderAppointment(
     );
 }
 
-function renderStepTable(stepTexts: string[], { t }: IHandoutContext): SafeHtml {
+function renderStepTable(steps: { text: string; language: TLanguage }[], { t }: IHandoutContext): SafeHtml {
     const dayHeaders = DAY_NUMBERS.map((number) => html`<th class="day">${t('handout.day', { number })}</th>`);
     const checkboxes = DAY_NUMBERS.map(() => html`<td class="day"><div class="checkbox"></div></td>`);
-    const rows = stepTexts.map(
-        (text, index) =>
+    const rows = steps.map(
+        ({ text, language }, index) =>
             html`<tr>
                 <td class="number">${index + 1}</td>
-                <td>${text}</td>
+                <td lang="${language}">${text}</td>
                 ${checkboxes}
             </tr>`,
     );
@@ -78,15 +78,22 @@ async function renderResource(
     const resource = localizeRecord(content.resource, language);
     const fallback = getLanguageFallback(content, language);
     const fallbackText = fallback && context.t(`activities:viewer.fallback.${fallback}.${resource.language}`);
-    const stepTexts = content.steps.map((step) => localizeRecord(step, language).text);
+    const languages = { language, sourceLanguage: resource.language };
+    const steps = content.steps.map((step) => ({
+        text: localizeRecord(step, language).text,
+        language: getTextLanguage(step, 'text', languages),
+    }));
     const body =
         format === 'article'
-            ? html`<div class="article">
+            ? html`<div class="article" lang="${getTextLanguage(resource, 'articleMarkdown', languages)}">
                   ${new SafeHtml(await renderArticle(resource.articleMarkdown ?? '', resource.figures))}
               </div>`
-            : [renderParagraphs(resource.description), renderStepTable(stepTexts, context)];
+            : html`<div lang="${getTextLanguage(resource, 'description', languages)}">
+                      ${renderParagraphs(resource.description)}
+                  </div>
+                  ${renderStepTable(steps, context)}`;
     return html`<section class="resource ${format === 'exercise' && 'exercise'}">
-        <h2>${resource.title}</h2>
+        <h2 lang="${getTextLanguage(resource, 'title', languages)}">${resource.title}</h2>
         ${fallbackText && html`<p class="fallback">${fallbackText}</p>`} ${body}
         <div class="source">${renderParagraphs(resource.sourceNote ?? '')}</div>
     </section>`;

@@ -38,6 +38,24 @@ test('a starter topic is added from the empty Disorder tab', async () => {
     expect(screen.getByText('GAD-7')).toBeOnTheScreen();
 });
 
+test('a reference summary is tagged as English for screen readers', async () => {
+    const { phone, clinician } = await launchSignedInApp();
+    const disorder = await clinician.seedRecords((seed) => seed.addDisorder({ code: 'F41.1' }));
+
+    await phone.restartApp(`/disorders/${disorder.id}`);
+
+    expect(await screen.findByText('Generalized anxiety disorder')).toHaveProp('accessibilityLanguage', 'en');
+});
+
+test("an untranslated quiz's options are tagged with its own language for screen readers", async () => {
+    const { phone, clinician } = await launchSignedInApp();
+    const quiz = await clinician.seedRecords((seed) => seed.addQuiz(seed.addDisorder(), { language: 'es' }));
+
+    await phone.restartApp(`/resources/${quiz.id}`);
+
+    expect(await screen.findByRole('radio', { name: 'Right answer' })).toHaveProp('accessibilityLanguage', 'es');
+});
+
 test('typing in a quiz re-renders only the edited field', async () => {
     await openQuizEditor();
     jest.mocked(TextField).mockClear();

@@ -9,7 +9,6 @@ import { buildArticleCss } from '@/components/media/article/articleStyles';
 import { reportArticleScroll } from '@/components/media/article/reportArticleScroll';
 import type { IArticleContentProps } from '@/components/media/viewer.types';
 import type { IScrollMetrics } from '@/domain/media/documentEnd';
-import { useLanguage } from '@/hooks/ui/useLanguage';
 import { useTextScale } from '@/hooks/ui/useTextScale';
 import { useThemeColors } from '@/hooks/ui/useThemeColors';
 
@@ -22,8 +21,7 @@ interface IArticleWebViewProps extends IArticleContentProps {
     onProcessEnd: () => void;
 }
 
-function ArticleWebView({ html, reporter, onProcessEnd }: IArticleWebViewProps): ReactNode {
-    const language = useLanguage();
+function ArticleWebView({ html, language, reporter, onProcessEnd }: IArticleWebViewProps): ReactNode {
     // Only Android applies the system's font scale to a web view, so `textZoom` turns that off and the CSS applies it.
     const css = buildArticleCss(useThemeColors(), useTextScale() * useWindowDimensions().fontScale);
 

@@ -10,7 +10,7 @@ import type { IScrollMetrics } from '@/domain/media/documentEnd';
 import { useTextScale } from '@/hooks/ui/useTextScale';
 import { useThemeColors } from '@/hooks/ui/useThemeColors';
 
-export function ArticleContent({ html, title, reporter }: IArticleContentProps): ReactNode {
+export function ArticleContent({ html, title, language, reporter }: IArticleContentProps): ReactNode {
     const css = buildArticleCss(useThemeColors(), useTextScale());
     const innerHtml = useMemo(() => ({ __html: html }), [html]);
     const paneRef = useRef<HTMLDivElement>(null);
@@ -39,7 +39,12 @@ export function ArticleContent({ html, title, reporter }: IArticleContentProps):
     return (
         <DocumentPane label={title} paneRef={paneRef} onMeasure={handleMeasure}>
             <style>{css}</style>
-            <article className="article" hidden={!hasLoadedImages} dangerouslySetInnerHTML={innerHtml} />
+            <article
+                lang={language}
+                className="article"
+                hidden={!hasLoadedImages}
+                dangerouslySetInnerHTML={innerHtml}
+            />
         </DocumentPane>
     );
 }

@@ -22,6 +22,7 @@ import {
 import { PdfPage } from '@/components/media/pdf/PdfPage';
 import { PdfToolbar } from '@/components/media/pdf/PdfToolbar';
 import { IconButton } from '@/components/ui/IconButton';
+import type { TLanguage } from '@/domain/languages';
 import { isScrolledToEnd } from '@/domain/media/documentEnd';
 import type { IProgressReporter } from '@/services/media/progressReporter';
 
@@ -31,11 +32,12 @@ const INITIAL_PANE_METRICS: IPaneMetrics = { offset: 0, viewportWidth: 0, viewpo
 interface IPdfColumnProps {
     pdf: IPdfDocument;
     title: string;
+    language: TLanguage;
     reporter: IProgressReporter;
     onError: (error: unknown) => void;
 }
 
-export function PdfColumn({ pdf, title, reporter, onError }: IPdfColumnProps): ReactNode {
+export function PdfColumn({ pdf, title, language, reporter, onError }: IPdfColumnProps): ReactNode {
     const { t } = useTranslation('media');
     const paneRef = useRef<HTMLDivElement>(null);
     const previousPageWidthRef = useRef(0);
@@ -84,7 +86,7 @@ export function PdfColumn({ pdf, title, reporter, onError }: IPdfColumnProps): R
     return (
         <View className="flex-1">
             <DocumentPane label={title} paneRef={paneRef} onMeasure={setMetrics}>
-                <div className="pdf-column">
+                <div lang={language} className="pdf-column">
                     {layout.pages.map(({ height }, index) => (
                         <PdfPage
                             key={index}

@@ -8,7 +8,7 @@ import type { IPdfDocument } from '@/components/media/pdf/pdfDocument';
 import { getPdfFailure } from '@/components/media/pdf/pdfEvents';
 import type { IMediaContentProps } from '@/components/media/viewer.types';
 
-export function PdfContent({ uri, title, reporter, onFailure }: IMediaContentProps): ReactNode {
+export function PdfContent({ uri, onFailure, ...columnProps }: IMediaContentProps): ReactNode {
     const [pdf, setPdf] = useState<IPdfDocument | null>(null);
     const handleError = useCallback((error: unknown) => onFailure(getPdfFailure(error)), [onFailure]);
 
@@ -24,5 +24,5 @@ export function PdfContent({ uri, title, reporter, onFailure }: IMediaContentPro
         return () => controller.abort();
     }, [uri, handleError]);
 
-    return pdf ? <PdfColumn pdf={pdf} title={title} reporter={reporter} onError={handleError} /> : <LoadingState />;
+    return pdf ? <PdfColumn pdf={pdf} onError={handleError} {...columnProps} /> : <LoadingState />;
 }

@@ -61,6 +61,7 @@ export function ArticleField({ version, figures }: IArticleFieldProps): ReactNod
                     onClose={() => setIsPreviewOpen(false)}
                 >
                     <UnsavedResourceViewer
+                        language={language}
                         fields={{
                             ...FORMAT_FIELDS.article,
                             title: t('article.previewLabel'),

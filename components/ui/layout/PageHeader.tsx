@@ -10,10 +10,12 @@ import { Platform, View } from 'react-native';
 import { AppText, getTitleVariant } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { DetailPaneContext } from '@/components/ui/layout/SplitLayout';
+import type { TLanguage } from '@/domain/languages';
 import { useGoBack } from '@/hooks/ui/useGoBack';
 
 export interface IPageHeaderProps {
     title: string;
+    titleLanguage?: TLanguage;
     subtitle?: string;
     /** Replaces `title` in the browser's tab and history. Required when `title` names a patient. */
     documentTitle?: string;
@@ -26,6 +28,7 @@ export interface IPageHeaderProps {
 
 export function PageHeader({
     title,
+    titleLanguage,
     subtitle,
     documentTitle = title,
     backHref,
@@ -49,6 +52,7 @@ export function PageHeader({
                 <AppText
                     variant={getTitleVariant(title)}
                     headingLevel={isDetailPane ? 2 : 1}
+                    language={titleLanguage}
                     numberOfLines={4}
                     maxFontSizeMultiplier={1.4}
                 >

@@ -82,7 +82,9 @@ export async function launchMediaPhone(uploadAdapter?: AxiosAdapter) {
     async function showViewer(Viewer: ComponentType<any>, resource, savedProgress = {}) {
         const listeners = { onProgress: jest.fn(), onComplete: jest.fn() };
         const initialProgress = { contentKey: getMediaContentKey(resource), ...savedProgress };
-        await showComponent(<Viewer resource={resource} initialProgress={initialProgress} {...listeners} />);
+        await showComponent(
+            <Viewer resource={resource} language="en" initialProgress={initialProgress} {...listeners} />,
+        );
         return listeners;
     }
 

@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { getResourceContent, localizeRecord } from '@/domain/resources/content';
+import { getResourceContent, getTextLanguage, localizeRecord } from '@/domain/resources/content';
 import { FORMAT_FIELDS } from '@/domain/resources/format';
 import { getLanguageFallback } from '@/domain/resources/languageFallback';
 import { MemoryRecords } from '@/test/support/memoryRecords';
@@ -39,6 +39,16 @@ test('an untranslated article text is a partial fallback', () => {
 test('a description that is blank in both languages is no fallback', () => {
     assert.equal(getLanguageFallback(createArticleContent({ description: '' }, {}), 'es'), null);
 });
+
+for (const [field, expectedLanguage] of [
+    ['title', 'es'],
+    ['articleMarkdown', 'en'],
+]) {
+    test(`the ${field} of an article with only a Spanish title is in "${expectedLanguage}"`, () => {
+        const { resource } = createArticleContent({}, { articleMarkdown: null });
+        assert.equal(getTextLanguage(resource, field, { language: 'es', sourceLanguage: 'en' }), expectedLanguage);
+    });
+}
 
 test('an untranslated reason is shown in its own language', () => {
     const question = new MemoryRecords().addRecord('questions', {

@@ -105,6 +105,12 @@ test('an untranslated article says which language it is in', async () => {
     assert.match(await renderPage(), /Solo en inglés/);
 });
 
+test('an untranslated article is tagged with its own language', async () => {
+    scenario.assignResource(scenario.addResource(ARTICLE_FIELDS));
+    scenario.updateRecord('patients', scenario.patient.id, { preferredLanguage: 'es' });
+    assert.match(await renderPage(), /<div class="article" lang="en">/);
+});
+
 for (const [lastName, escapedName] of Object.entries(ESCAPED_LAST_NAMES)) {
     test(`the last name ${lastName} prints as text`, async () => {
         scenario.updateRecord('patients', scenario.patient.id, { lastName });
