@@ -50,7 +50,7 @@ function TodayRow({ appointment, onEdit }: { appointment: TAppointment; onEdit: 
         <AgendaRow
             patientId={appointment.patientId}
             subtitle={`${formatTime(appointment.startsAt)} · ${detailText}`}
-            trailing={appointment.status !== 'scheduled' && <AppointmentStatusBadge appointment={appointment} />}
+            status={appointment.status !== 'scheduled' && <AppointmentStatusBadge appointment={appointment} />}
             actions={<AppointmentMenu title={startText} appointment={appointment} onEdit={onEdit} />}
         />
     );

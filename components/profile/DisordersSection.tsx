@@ -63,7 +63,7 @@ function PatientDisorderRow({ link, disorder }: IPatientDisorder): ReactNode {
             title={disorder.name}
             subtitle={disorder.code ? `${disorder.code} · ${sinceText}` : sinceText}
             tone={isActive ? 'default' : 'muted'}
-            trailing={!isActive && <Badge label={t('disorders.resolved')} />}
+            status={!isActive && <Badge label={t('disorders.resolved')} />}
             actions={<ActionMenu title={disorder.name} actions={actions} />}
             onPress={disorder.deleted ? undefined : (): void => router.push(`/disorders/${disorder.id}`)}
         >

@@ -42,7 +42,7 @@ export function EnrollmentRow({ title, enrollment, onPress }: IEnrollmentRowProp
         <ListRow
             title={title}
             subtitle={`${progressText} · ${t('enrollment.from', { date: formatDate(enrollment.startDate) })}`}
-            trailing={
+            status={
                 status !== 'running' && (
                     <Badge tone={status === 'finished' ? 'success' : 'neutral'} label={t(`enrollment.${status}`)} />
                 )

@@ -14,12 +14,14 @@ import { AppearanceProvider } from '@/components/shell/AppearanceProvider';
 import { LanguageProvider } from '@/components/ui/LanguageProvider';
 import { OverlayProvider } from '@/components/ui/overlay/OverlayProvider';
 import { useClinicianLanguage } from '@/hooks/ui/useClinicianLanguage';
+import { LayoutSizeContext, useWindowLayoutSize } from '@/hooks/ui/useLayoutSize';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
 const HERO_UI_CONFIG = { devInfo: { stylingPrinciples: false } };
 
 export function UiProvider({ children }: { children: ReactNode }): ReactNode {
     const language = useClinicianLanguage();
+    const layoutSize = useWindowLayoutSize();
     const isHydrated = usePreferencesStore((state) => state.isHydrated);
     const [isFontLoaded, fontError] = useFonts({ AleoBold: headingFont });
     // A browser redraws text when its font arrives. A phone does not, so it has to wait.
@@ -40,9 +42,11 @@ export function UiProvider({ children }: { children: ReactNode }): ReactNode {
                 <HeroUINativeProviderRaw config={HERO_UI_CONFIG}>
                     <AppearanceProvider>
                         <LanguageProvider language={language}>
-                            <View className="flex-1 bg-background">
-                                <OverlayProvider>{children}</OverlayProvider>
-                            </View>
+                            <LayoutSizeContext value={layoutSize}>
+                                <View className="flex-1 bg-background">
+                                    <OverlayProvider>{children}</OverlayProvider>
+                                </View>
+                            </LayoutSizeContext>
                         </LanguageProvider>
                     </AppearanceProvider>
                 </HeroUINativeProviderRaw>

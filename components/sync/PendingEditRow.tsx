@@ -36,5 +36,5 @@ export function PendingEditRow({ edit }: { edit: IQueuedEdit }): ReactNode {
             {formatRelativeTime(edit.updatedAt, now)}
         </AppText>
     );
-    return <ListRow testID="pending-edit" title={title} subtitle={details.join(' · ')} trailing={savedTime} />;
+    return <ListRow testID="pending-edit" title={title} subtitle={details.join(' · ')} status={savedTime} />;
 }

@@ -5,10 +5,11 @@ import { Text, View } from 'react-native';
 
 import { getInitials } from '@/services/formatting/initials';
 
+/** Sizes in px do not follow a browser's font size setting, so the initials stay inside the tile. */
 const SIZE_STYLES = {
-    sm: { tile: 'size-9', text: 'text-sm' },
-    md: { tile: 'size-11', text: 'text-base' },
-    lg: { tile: 'size-16', text: 'text-2xl' },
+    sm: { tile: 'size-9', text: 'text-[14px]' },
+    md: { tile: 'size-11', text: 'text-[16px]' },
+    lg: { tile: 'size-16', text: 'text-[24px]' },
 };
 
 const VARIANT_STYLES = {

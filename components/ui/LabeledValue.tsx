@@ -21,7 +21,7 @@ export const LabeledValue = memo(function LabeledValue({
     className,
 }: ILabeledValueProps): ReactNode {
     return (
-        <View className={mergeClassNames('gap-0.5', className)}>
+        <View className={mergeClassNames('max-w-full gap-0.5', className)}>
             <AppText variant="label" tone="muted">
                 {label}
             </AppText>

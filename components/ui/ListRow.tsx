@@ -7,6 +7,7 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import type { TLanguage } from '@/domain/languages';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 import { mergeClassNames } from '@/styles/classNames';
 
 const CONTENT_CLASSES = 'min-h-14 flex-1 flex-row items-center gap-3 px-4 py-3';
@@ -15,8 +16,11 @@ interface IListRowProps {
     title: string;
     titleLanguage?: TLanguage;
     subtitle?: string;
+    /** A decorative picture. A narrow layout omits it, to leave the title room. */
     leading?: ReactNode;
-    /** A value, badge or icon inside the pressable area. */
+    /** A badge or short text: beside the title, or under it in a narrow layout. */
+    status?: ReactNode;
+    /** An icon at the end of the pressable area. */
     trailing?: ReactNode;
     /** Buttons or a menu, placed beside the pressable area because controls must not nest. */
     actions?: ReactNode;
@@ -35,6 +39,7 @@ export function ListRow({
     titleLanguage,
     subtitle,
     leading,
+    status,
     trailing,
     actions,
     children,
@@ -45,9 +50,10 @@ export function ListRow({
     className,
     testID,
 }: IListRowProps): ReactNode {
+    const isNarrow = useLayoutSize() === 'narrow';
     const content = (
         <>
-            {leading}
+            {!isNarrow && leading}
             <View className="flex-1 gap-0.5">
                 <AppText variant="strong" tone={tone} language={titleLanguage}>
                     {title}
@@ -58,8 +64,10 @@ export function ListRow({
                     </AppText>
                 ) : null}
                 {children}
+                {isNarrow && status}
             </View>
-            {trailing ? <View className="max-w-[45%] items-end">{trailing}</View> : null}
+            {!isNarrow && status ? <View className="max-w-[45%]">{status}</View> : null}
+            {trailing}
             {hasChevron && <Icon icon={ChevronRight} size={18} />}
         </>
     );

@@ -40,7 +40,7 @@ export function ColumnList({ table, mapping, onMapColumn }: IColumnListProps): R
             <ListRow
                 key={index}
                 title={getColumnName(index)}
-                trailing={field && <Badge label={t(`fields.${field}`)} tone="accent" />}
+                status={field && <Badge label={t(`fields.${field}`)} tone="accent" />}
                 onPress={() => setEditedIndex(index)}
             >
                 <AppText variant="small" tone="muted" numberOfLines={1}>

@@ -30,9 +30,9 @@ export function ChartFrame({ descriptionParts, legend, renderPlot }: IChartFrame
                 {legend.length > 0 && (
                     <View className="flex-row flex-wrap justify-center gap-x-4 gap-y-1">
                         {legend.map(({ label, swatchClassName }) => (
-                            <View key={label} className="flex-row items-center gap-1.5">
+                            <View key={label} className="max-w-full flex-row items-center gap-1.5">
                                 <View className={swatchClassName} />
-                                <AppText variant="caption" tone="muted">
+                                <AppText variant="caption" tone="muted" className="shrink">
                                     {label}
                                 </AppText>
                             </View>

@@ -11,7 +11,7 @@ import { useThemeColors } from '@/hooks/ui/useThemeColors';
 const PLOT_HEIGHT = 140;
 const VALUE_LABEL_HEIGHT = 22;
 const MIN_GROUP_WIDTH = 96;
-const BAR_WIDTH = 38;
+const BAR_WIDTH = 42;
 const BAR_GAP = 4;
 
 function BarRow({ width, groups, max, formatValue }: IPairedBarData & IPlotProps): ReactNode {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
 
-import { ChartLabel } from '@/components/ui/charts/ChartLabel';
+import { ChartLabel, getChartLabelScale } from '@/components/ui/charts/ChartLabel';
 import type { IPlotProps, ITrendData } from '@/components/ui/charts/charts.types';
 import { clampToRange } from '@/domain/numbers';
 import { useFormatters } from '@/hooks/ui/useFormatters';
@@ -38,8 +38,10 @@ export function TrendPlot({
         max,
     );
     const visibleBands = bands.filter((band) => band.to > scale.min && band.from < scale.max);
-    const axisWidth = LABEL_CHARACTER_WIDTH * (1 + Math.max(...scale.ticks.map((tick) => formatValue(tick).length)));
-    const plotWidth = width - axisWidth - (visibleBands.length > 0 ? BAND_LABEL_WIDTH : 0);
+    const labelScale = getChartLabelScale();
+    const maxTickLength = Math.max(...scale.ticks.map((tick) => formatValue(tick).length));
+    const axisWidth = LABEL_CHARACTER_WIDTH * labelScale * (1 + maxTickLength);
+    const plotWidth = width - axisWidth - (visibleBands.length > 0 ? BAND_LABEL_WIDTH * labelScale : 0);
     const xPositions = getTimeFractions(points.map((point) => point.date)).map(
         (fraction) => LINE_INSET + fraction * (plotWidth - 2 * LINE_INSET),
     );
@@ -62,7 +64,7 @@ export function TrendPlot({
                         key={tick}
                         numberOfLines={1}
                         className="absolute right-[6px]"
-                        style={{ top: getY(tick) - LABEL_HALF_HEIGHT }}
+                        style={{ top: getY(tick) - LABEL_HALF_HEIGHT * labelScale }}
                     >
                         {formatValue(tick)}
                     </ChartLabel>

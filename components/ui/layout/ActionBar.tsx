@@ -1,16 +1,23 @@
-// A footer's button, full width on a phone and at the right on a desk, with an optional line of text before it.
+// A footer's buttons, full width on a phone and otherwise at the right, with an optional line of text before them.
 
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
+import { useIsPhoneLayout } from '@/hooks/ui/useIsPhoneLayout';
 
 export function ActionBar({ message, children }: { message?: ReactNode; children: ReactNode }): ReactNode {
-    const isWide = useIsWideLayout();
+    if (useIsPhoneLayout()) {
+        return (
+            <View className="gap-2">
+                {message ? <View>{message}</View> : null}
+                {children}
+            </View>
+        );
+    }
     return (
-        <View className={isWide ? 'flex-row items-center justify-end gap-4' : 'gap-2'}>
-            {message ? <View className={isWide ? 'flex-1' : undefined}>{message}</View> : null}
-            {children}
+        <View className="flex-row items-center justify-end gap-4">
+            {message ? <View className="flex-1">{message}</View> : null}
+            <View className="flex-row gap-2">{children}</View>
         </View>
     );
 }

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FOCUSABLE_SCROLL_PROPS } from '@/components/ui/layout/focusableScroll';
 import { PageHeader, type IPageHeaderProps } from '@/components/ui/layout/PageHeader';
-import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
+import { useIsPhoneLayout } from '@/hooks/ui/useIsPhoneLayout';
 
 /** Room under the caret for the rest of the field and its error. */
 const CARET_CLEARANCE = 56;
@@ -36,9 +36,9 @@ export function Page({
     ...headerProps
 }: IPageProps): ReactNode {
     const insets = useSafeAreaInsets();
-    const isWide = useIsWideLayout();
+    const isPhone = useIsPhoneLayout();
     const [footerHeight, setFooterHeight] = useState(0);
-    const columnClassName = `${WIDTH_CLASSES[width]} ${isWide ? 'px-3' : ''}`;
+    const columnClassName = `${WIDTH_CLASSES[width]} ${isPhone ? '' : 'px-3'}`;
     const safeAreaStyle = {
         paddingTop: insets.top,
         paddingRight: insets.right,
@@ -47,7 +47,7 @@ export function Page({
     };
     return (
         <View className="flex-1 bg-background" style={safeAreaStyle} testID={testID}>
-            <View className={`${columnClassName} ${isWide ? 'pt-3' : ''}`}>
+            <View className={`${columnClassName} ${isPhone ? '' : 'pt-3'}`}>
                 <PageHeader {...headerProps} />
             </View>
             {layout === 'fill' ? (

@@ -20,27 +20,27 @@ export function ConfirmDialog(): ReactNode {
     const { resolveConfirmation } = store.getState();
     return (
         <ModalLayer role="alertdialog" label={options.title} onDismiss={() => resolveConfirmation(false)}>
-            <View className="max-h-[85%] w-[90%] max-w-md gap-6 rounded-3xl border border-border bg-overlay p-6">
-                <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2">
+            <View className="max-h-[85%] w-[90%] max-w-md overflow-hidden rounded-3xl border border-border bg-overlay">
+                <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-6">
                     <AppText variant="heading" headingLevel={2}>
                         {options.title}
                     </AppText>
                     {options.message ? <AppText tone="muted">{options.message}</AppText> : null}
+                    <View className="mt-4 flex-row flex-wrap gap-3">
+                        <Button
+                            variant="outline"
+                            label={options.cancelLabel ?? t('actions.cancel')}
+                            onPress={() => resolveConfirmation(false)}
+                            className="grow"
+                        />
+                        <Button
+                            variant={options.isDestructive ? 'danger' : 'primary'}
+                            label={options.confirmLabel}
+                            onPress={() => resolveConfirmation(true)}
+                            className="grow"
+                        />
+                    </View>
                 </ScrollView>
-                <View className="flex-row flex-wrap gap-3">
-                    <Button
-                        variant="outline"
-                        label={options.cancelLabel ?? t('actions.cancel')}
-                        onPress={() => resolveConfirmation(false)}
-                        className="grow"
-                    />
-                    <Button
-                        variant={options.isDestructive ? 'danger' : 'primary'}
-                        label={options.confirmLabel}
-                        onPress={() => resolveConfirmation(true)}
-                        className="grow"
-                    />
-                </View>
             </View>
         </ModalLayer>
     );

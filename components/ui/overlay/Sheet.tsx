@@ -1,4 +1,4 @@
-// A modal panel: a bottom sheet on narrow screens and a centred dialog on wide ones. It is open while it is mounted.
+// A modal panel: a bottom sheet on a phone and a centred dialog on larger screens. It is open while it is mounted.
 
 import { Portal } from 'heroui-native/portal';
 import { useId, type ReactNode } from 'react';
@@ -20,7 +20,12 @@ export function Sheet({ isSwipeEnabled = true, ...contentProps }: ISheetProps): 
     return (
         <Portal name={portalName} hostName={hostName}>
             <ModalLayer role="dialog" label={title} onDismiss={onClose}>
-                <SheetFrame isFullHeight={layout === 'fill'} isSwipeEnabled={isSwipeEnabled} onSwipeClose={onClose}>
+                <SheetFrame
+                    isFullHeight={layout === 'fill'}
+                    isMenu={layout === 'rows'}
+                    isSwipeEnabled={isSwipeEnabled}
+                    onSwipeClose={onClose}
+                >
                     <SheetContent {...contentProps} />
                 </SheetFrame>
             </ModalLayer>

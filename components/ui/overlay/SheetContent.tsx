@@ -8,6 +8,7 @@ import { Keyboard, ScrollView, TextInput, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { FOCUSABLE_SCROLL_PROPS } from '@/components/ui/layout/focusableScroll';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 
 /** Keeps a focused field's label in view above it. */
 const FOCUSED_FIELD_OFFSET = 48;
@@ -59,18 +60,21 @@ export function SheetContent({
     children,
 }: ISheetContentProps): ReactNode {
     const { t } = useTranslation();
+    // In large text, a pinned description would leave the body no room above the keyboard.
+    const isDescriptionInBody = useLayoutSize() === 'narrow' && layout === 'scroll';
+    const descriptionText = description ? (
+        <AppText variant="small" tone="muted">
+            {description}
+        </AppText>
+    ) : null;
     return (
         <>
             <View className="flex-row items-start gap-2 pr-2 pb-1 pl-4">
                 <View className="flex-1 gap-0.5 py-2">
-                    <AppText variant="heading" headingLevel={2} numberOfLines={3}>
+                    <AppText variant="heading" headingLevel={2} numberOfLines={4} maxFontSizeMultiplier={1.5}>
                         {title}
                     </AppText>
-                    {description ? (
-                        <AppText variant="small" tone="muted">
-                            {description}
-                        </AppText>
-                    ) : null}
+                    {!isDescriptionInBody && descriptionText}
                 </View>
                 <IconButton
                     icon={X}
@@ -83,7 +87,10 @@ export function SheetContent({
             {layout === 'fill' ? (
                 <View className="flex-1">{children}</View>
             ) : (
-                <ScrollingBody isPadded={layout === 'scroll'}>{children}</ScrollingBody>
+                <ScrollingBody isPadded={layout === 'scroll'}>
+                    {isDescriptionInBody && descriptionText}
+                    {children}
+                </ScrollingBody>
             )}
             {footer ? <View className="gap-2 border-t border-separator px-4 py-3">{footer}</View> : null}
         </>

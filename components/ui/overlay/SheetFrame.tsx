@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
+import { useIsPhoneLayout } from '@/hooks/ui/useIsPhoneLayout';
 
 /** Room for the handle and a strip of backdrop. */
 const VERTICAL_MARGIN = 56;
@@ -15,6 +15,8 @@ const SLIDE_ANIMATION = { duration: 220 };
 
 interface ISheetFrameProps {
     isFullHeight: boolean;
+    /** Makes the dialog narrower. */
+    isMenu: boolean;
     isSwipeEnabled: boolean;
     onSwipeClose: () => void;
     children: ReactNode;
@@ -28,9 +30,15 @@ function SheetHandle(): ReactNode {
     );
 }
 
-export function SheetFrame({ isFullHeight, isSwipeEnabled, onSwipeClose, children }: ISheetFrameProps): ReactNode {
+export function SheetFrame({
+    isFullHeight,
+    isMenu,
+    isSwipeEnabled,
+    onSwipeClose,
+    children,
+}: ISheetFrameProps): ReactNode {
     // Fixed at opening: switching frames on rotation would remount the content and lose its state.
-    const [isDialog] = useState(useIsWideLayout());
+    const [isDialog] = useState(!useIsPhoneLayout());
     const insets = useSafeAreaInsets();
     const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
     const availableHeight = useSafeAreaFrame().height - insets.top - keyboardHeight - VERTICAL_MARGIN;
@@ -43,7 +51,7 @@ export function SheetFrame({ isFullHeight, isSwipeEnabled, onSwipeClose, childre
         };
         return (
             <View
-                className="w-full max-w-160 overflow-hidden rounded-3xl border border-border bg-overlay px-2 pt-4 pb-2"
+                className={`w-full overflow-hidden rounded-3xl border border-border bg-overlay px-2 pt-4 pb-2 ${isMenu ? 'max-w-md' : 'max-w-[40rem]'}`}
                 style={dialogStyle}
             >
                 {children}

@@ -42,10 +42,10 @@ function Toast({ toast }: { toast: IToast }): ReactNode {
 
     return (
         <View
-            className={`min-h-13 w-full max-w-md flex-row items-center gap-3 rounded-2xl py-1 pr-1 pl-4 shadow-lg ${fill} ${toast.onUndo ? '' : 'pointer-events-none!'}`}
+            className={`min-h-13 w-full max-w-md flex-row flex-wrap items-center justify-end gap-x-3 rounded-2xl py-1 pr-1 pl-4 shadow-lg ${fill} ${toast.onUndo ? '' : 'pointer-events-none!'}`}
         >
             <Icon icon={icon} color="background" />
-            <AppText variant="small" className="flex-1 py-2 pr-3 font-medium text-background">
+            <AppText variant="small" className="shrink grow basis-36 py-2 pr-3 font-medium text-background">
                 {toast.message}
             </AppText>
             {toast.onUndo && (
