@@ -20,7 +20,7 @@ test('a value that lost a conflict can be restored', async ({ page, clinician, o
 
     await page.getByRole('button', { name: '1 item was changed on two devices' }).click();
     await expect(page.getByTestId('conflict')).toContainText(/CurrentLater valueOther version.*Earlier value/);
-    await page.getByRole('button', { name: 'Use this instead' }).click();
+    await page.getByRole('button', { name: 'Use other version' }).click();
 
     await expect(page.getByTestId('conflict')).toBeHidden();
     await expect(otherPage.getByRole('button', { name: 'Crisis contact' })).toContainText('Earlier value');

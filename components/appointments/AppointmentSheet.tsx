@@ -3,7 +3,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 
 import { OverlapNotice } from '@/components/appointments/OverlapNotice';
@@ -15,6 +14,7 @@ import {
     FormTimeField,
 } from '@/components/ui/form/FormFields';
 import { FormSheet } from '@/components/ui/form/FormSheet';
+import { WrappingColumns } from '@/components/ui/layout/WrappingColumns';
 import { buildAppointmentUpdate, buildBooking } from '@/domain/appointments/appointmentChanges';
 import { listSeriesStarts, toLocalTime } from '@/domain/appointments/schedule';
 import { toCalendarDate } from '@/domain/dates';
@@ -87,17 +87,16 @@ export function AppointmentSheet({ patientId, original, onClose }: IAppointmentS
             onClose={onClose}
         >
             <FormDateField control={control} name="date" label={t('fields.date')} />
-            <View className="flex-row flex-wrap gap-3">
-                <FormTimeField control={control} name="time" label={t('fields.time')} className="grow basis-36" />
+            <WrappingColumns minColumnWidth={144}>
+                <FormTimeField control={control} name="time" label={t('fields.time')} />
                 <FormNumberField
                     control={control}
                     name="durationMin"
                     label={t('fields.duration')}
                     unit={t('fields.minutes')}
                     keypad="integer"
-                    className="grow basis-36"
                 />
-            </View>
+            </WrappingColumns>
             {validDraft && (
                 <OverlapNotice
                     slots={listSeriesStarts(validDraft).map((startsAt) => ({

@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { FormDateField, FormNumberField, FormTextField } from '@/components/ui/form/FormFields';
 import { FormSheet } from '@/components/ui/form/FormSheet';
+import { WrappingColumns } from '@/components/ui/layout/WrappingColumns';
 import { buildAssessmentSave } from '@/domain/assessments/assessmentChanges';
 import { findAssessmentDateIssue, findEditedScale, findScoreIssue, toTitleKey } from '@/domain/assessments/scale';
 import { listInstruments, type IInstrument } from '@/domain/instruments/instruments';
@@ -97,23 +98,33 @@ export function AssessmentSheet({
                 </View>
             )}
             <View className="gap-2">
-                <FormTextField control={control} name="title" label={t('fields.title')} hint={t('fields.titleHint')} />
+                <FormTextField
+                    control={control}
+                    name="title"
+                    label={t('fields.title')}
+                    hint={t('fields.titleHint')}
+                    enterKeyHint="next"
+                    submitBehavior="submit"
+                    onSubmitEditing={() => form.setFocus('score')}
+                />
                 <View className="flex-row flex-wrap gap-2">
                     {suggestions.map((name) => (
                         <Chip key={name} label={name} onPress={() => selectTitle(name)} />
                     ))}
                 </View>
             </View>
-            <FormNumberField
-                control={control}
-                name="score"
-                label={t('fields.score')}
-                hint={instrument?.flagItemIndexes.length ? `${rangeHint} ${t('fields.totalOnly')}` : rangeHint}
-                unit={unit}
-                keypad={range && range.min >= 0 ? 'decimal' : 'signed'}
-                isOptional
-            />
-            <FormDateField control={control} name="date" label={t('fields.date')} maxDate={today} />
+            <WrappingColumns minColumnWidth={240}>
+                <FormNumberField
+                    control={control}
+                    name="score"
+                    label={t('fields.score')}
+                    hint={instrument?.flagItemIndexes.length ? `${rangeHint} ${t('fields.totalOnly')}` : rangeHint}
+                    unit={unit}
+                    keypad={range && range.min >= 0 ? 'decimal' : 'signed'}
+                    isOptional
+                />
+                <FormDateField control={control} name="date" label={t('fields.date')} maxDate={today} />
+            </WrappingColumns>
             <FormTextField control={control} name="notes" label={t('fields.notes')} isOptional multiline />
         </FormSheet>
     );

@@ -8,6 +8,7 @@ import { withUniwind } from 'uniwind';
 
 import { BrandBand, BrandColumn } from '@/components/auth/BrandPanel';
 import { AppText } from '@/components/ui/AppText';
+import { useIsPhoneLayout } from '@/hooks/ui/useIsPhoneLayout';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 
 /** Room between the focused field and the keyboard for an error and the submit button. */
@@ -19,11 +20,21 @@ interface IAuthLayoutProps {
     title: string;
     description?: string;
     hasTagline?: boolean;
+    /** Centres the title and description, above a PIN pad. */
+    isCentered?: boolean;
     children: ReactNode;
 }
 
-export function AuthLayout({ title, description, hasTagline = false, children }: IAuthLayoutProps): ReactNode {
+export function AuthLayout({
+    title,
+    description,
+    hasTagline = false,
+    isCentered = false,
+    children,
+}: IAuthLayoutProps): ReactNode {
     const isWide = useIsWideLayout();
+    const isPhone = useIsPhoneLayout();
+    const textClassName = isCentered ? 'text-center' : undefined;
 
     return (
         <View className={`flex-1 bg-background ${isWide ? 'flex-row' : ''}`}>
@@ -44,14 +55,18 @@ export function AuthLayout({ title, description, hasTagline = false, children }:
                     {!isWide && <BrandBand hasTagline={hasTagline} />}
                     <View
                         role="main"
-                        className={`grow px-safe-offset-6 pt-7 pb-safe-offset-7 ${isWide ? 'justify-center' : ''}`}
+                        className={`grow px-safe-offset-6 pt-7 pb-safe-offset-7 ${isPhone ? '' : 'justify-center'}`}
                     >
                         <View className="w-full max-w-sm gap-5 self-center">
                             <View className="gap-1.5">
-                                <AppText variant="title" headingLevel={1}>
+                                <AppText variant="title" headingLevel={1} className={textClassName}>
                                     {title}
                                 </AppText>
-                                {description ? <AppText tone="muted">{description}</AppText> : null}
+                                {description ? (
+                                    <AppText tone="muted" className={textClassName}>
+                                        {description}
+                                    </AppText>
+                                ) : null}
                             </View>
                             {children}
                         </View>

@@ -10,6 +10,7 @@ import { ScrollView, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { BrandMark } from '@/components/ui/BrandMark';
 import { Icon } from '@/components/ui/Icon';
+import { useIsPhoneLayout } from '@/hooks/ui/useIsPhoneLayout';
 
 const FEATURES = [
     { key: 'teach', icon: BookOpenCheck },
@@ -29,8 +30,25 @@ function Wordmark(): ReactNode {
     );
 }
 
+function FeatureList(): ReactNode {
+    const { t } = useTranslation('auth');
+    return (
+        <View className="gap-6">
+            {FEATURES.map(({ key, icon }) => (
+                <View key={key} className="flex-row items-center gap-4">
+                    <View className="shape-leaf size-11 items-center justify-center bg-brand-raised">
+                        <Icon icon={icon} color="gold" />
+                    </View>
+                    <AppText className="flex-1 text-brand-muted">{t(`brand.features.${key}`)}</AppText>
+                </View>
+            ))}
+        </View>
+    );
+}
+
 export function BrandBand({ hasTagline }: { hasTagline: boolean }): ReactNode {
     const { t } = useTranslation('auth');
+    const isPhone = useIsPhoneLayout();
     return (
         <View role="banner" className="rounded-br-[40px] bg-brand px-safe-offset-6">
             <View className={`w-full max-w-sm gap-8 self-center ${hasTagline ? 'pt-10 pb-9' : 'py-4'}`}>
@@ -40,6 +58,7 @@ export function BrandBand({ hasTagline }: { hasTagline: boolean }): ReactNode {
                         {t('brand.tagline')}
                     </AppText>
                 )}
+                {hasTagline && !isPhone && <FeatureList />}
             </View>
         </View>
     );
@@ -55,14 +74,7 @@ export function BrandColumn(): ReactNode {
                     <AppText variant="display" className="mb-3 text-4xl text-brand-foreground">
                         {t('brand.tagline')}
                     </AppText>
-                    {FEATURES.map(({ key, icon }) => (
-                        <View key={key} className="flex-row items-center gap-4">
-                            <View className="shape-leaf size-11 items-center justify-center bg-brand-raised">
-                                <Icon icon={icon} color="gold" />
-                            </View>
-                            <AppText className="flex-1 text-brand-muted">{t(`brand.features.${key}`)}</AppText>
-                        </View>
-                    ))}
+                    <FeatureList />
                 </View>
             </ScrollView>
         </View>

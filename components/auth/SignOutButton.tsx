@@ -6,31 +6,32 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { ActionBar } from '@/components/ui/layout/ActionBar';
 import { Sheet } from '@/components/ui/overlay/Sheet';
-import { useSyncStatus } from '@/hooks/records/useSyncStatus';
 import { useSessionState } from '@/hooks/session/useSessionState';
 import { useSyncNow } from '@/hooks/session/useSyncNow';
 import { useUnsyncedCount } from '@/hooks/session/useUnsyncedCount';
+import { useSyncFailure } from '@/hooks/sync/useSyncFailure';
 import { useServices } from '@/hooks/useServices';
 
 function SignOutSheet({ onClose }: { onClose: () => void }): ReactNode {
     const { t } = useTranslation(['auth', 'sync']);
     const { sessionStore } = useServices();
-    const { failure } = useSyncStatus();
+    const failure = useSyncFailure();
     const { syncNow, isSyncing } = useSyncNow();
     const unsyncedCount = useUnsyncedCount();
     const hasPendingAccountChanges = useSessionState((state) => Boolean(state.session?.pendingChanges));
     const isSynced = unsyncedCount === 0 && !hasPendingAccountChanges;
 
     const footer = (
-        <>
-            {!isSynced && <Button label={t('signOut.syncFirst')} isBusy={isSyncing} onPress={syncNow} />}
+        <ActionBar>
             <Button
                 variant={isSynced ? 'primary' : 'outline'}
                 label={isSynced ? t('signOut.button') : t('signOut.withoutSync')}
                 onPress={() => void sessionStore.endSession('signed_out')}
             />
-        </>
+            {!isSynced && <Button label={t('signOut.syncFirst')} isBusy={isSyncing} onPress={syncNow} />}
+        </ActionBar>
     );
 
     return (

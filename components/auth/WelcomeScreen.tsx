@@ -23,7 +23,7 @@ export function WelcomeScreen(): ReactNode {
 
     if (displayName !== null) {
         return (
-            <AuthLayout title={t('welcome.pinTitle')} description={t('welcome.pinDescription')}>
+            <AuthLayout isCentered title={t('welcome.pinTitle')} description={t('welcome.pinDescription')}>
                 <NewPinEntry onChosen={(pin) => account.updateAccount({ displayName, pin })} />
                 <Button variant="ghost" label={t('common:actions.back')} onPress={() => setDisplayName(null)} />
             </AuthLayout>

@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import type { TIcon } from '@/components/ui/Icon';
 import type { IAction } from '@/components/ui/types';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 
 interface IEmptyStateProps {
     icon: TIcon;
@@ -26,9 +27,12 @@ export function EmptyState({
     action,
     secondaryAction,
 }: IEmptyStateProps): ReactNode {
+    const isNarrow = useLayoutSize() === 'narrow';
     return (
-        <View className="w-full max-w-md grow items-center justify-center gap-5 self-center px-6 py-10">
-            <StateIllustration icon={icon} tone={tone} />
+        <View
+            className={`w-full max-w-md grow items-center justify-center gap-5 self-center ${isNarrow ? 'p-2' : 'px-6 py-10'}`}
+        >
+            {!isNarrow && <StateIllustration icon={icon} tone={tone} />}
             <View className="w-full gap-1.5">
                 <AppText variant="heading" headingLevel={2} className="text-center">
                     {title}

@@ -11,10 +11,11 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 interface IErrorStateProps {
     title?: string;
     message?: string;
+    retryLabel?: string;
     onRetry?: () => void;
 }
 
-export function ErrorState({ title, message, onRetry }: IErrorStateProps): ReactNode {
+export function ErrorState({ title, message, retryLabel, onRetry }: IErrorStateProps): ReactNode {
     const { t } = useTranslation();
     return (
         <View role="alert" className="grow">
@@ -23,7 +24,7 @@ export function ErrorState({ title, message, onRetry }: IErrorStateProps): React
                 tone="danger"
                 title={title ?? t('feedback.errorTitle')}
                 message={message ?? t('feedback.errorMessage')}
-                action={onRetry && { label: t('actions.retry'), icon: RefreshCw, onPress: onRetry }}
+                action={onRetry && { label: retryLabel ?? t('actions.retry'), icon: RefreshCw, onPress: onRetry }}
             />
         </View>
     );

@@ -46,12 +46,14 @@ function AgendaRow({
 function TodayRow({ appointment, onEdit }: { appointment: TAppointment; onEdit: () => void }): ReactNode {
     const { formatTime } = useFormatters();
     const { startText, detailText } = useAppointmentText(appointment);
+    const patient = usePatient(appointment.patientId);
+    const menuTitle = patient ? `${formatPatientName(patient)} · ${startText}` : startText;
     return (
         <AgendaRow
             patientId={appointment.patientId}
             subtitle={`${formatTime(appointment.startsAt)} · ${detailText}`}
             status={appointment.status !== 'scheduled' && <AppointmentStatusBadge appointment={appointment} />}
-            actions={<AppointmentMenu title={startText} appointment={appointment} onEdit={onEdit} />}
+            actions={<AppointmentMenu title={menuTitle} appointment={appointment} onEdit={onEdit} />}
         />
     );
 }
@@ -68,7 +70,7 @@ function OutcomeRow({ appointment }: { appointment: TAppointment }): ReactNode {
                 hasChevron={false}
                 className="shrink grow basis-40"
             />
-            <View className="flex-row gap-2 py-3 pr-4">
+            <View className="max-w-full flex-row flex-wrap justify-end gap-2 py-3 pr-4">
                 <Button size="sm" variant="secondary" label={t('statuses.done')} onPress={() => setStatus('done')} />
                 <Button size="sm" variant="outline" label={t('statuses.missed')} onPress={() => setStatus('missed')} />
             </View>

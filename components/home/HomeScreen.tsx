@@ -20,12 +20,12 @@ import type { ICaseload } from '@/domain/home/caseload';
 import { useCaseload } from '@/hooks/home/useHome';
 import { useIsTierComplete } from '@/hooks/records/useIsTierComplete';
 import { useFormatters } from '@/hooks/ui/useFormatters';
-import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
+import { useIsPhoneLayout } from '@/hooks/ui/useIsPhoneLayout';
 import { useToday } from '@/hooks/ui/useNow';
 
-/** On a desk the counters and the agenda stand beside the patients, so that both show without scrolling. */
+/** On a tablet or desk the counters and the agenda stand beside the patients, so that both show without scrolling. */
 function CaseloadLayout({ caseload }: { caseload: ICaseload }): ReactNode {
-    const isWide = useIsWideLayout();
+    const isPhone = useIsPhoneLayout();
     const overview = (
         <>
             <Counters caseload={caseload} />
@@ -37,12 +37,12 @@ function CaseloadLayout({ caseload }: { caseload: ICaseload }): ReactNode {
     const listHeader = (
         <>
             <RiskFlagList />
-            {!isWide && overview}
+            {isPhone && overview}
         </>
     );
     return (
         <View className="flex-1 flex-row">
-            {isWide && (
+            {!isPhone && (
                 <View className="w-[42%] min-w-80">
                     <ScrollView contentContainerClassName="gap-4 pt-2 pr-2 pb-6 pl-4">{overview}</ScrollView>
                 </View>
@@ -63,9 +63,11 @@ function CaseloadPage({ title }: { title: string }): ReactNode {
 
     if (caseload.patientCount === 0) {
         return (
-            <TabPage title={title} subtitle={subtitle} width="wide">
+            <TabPage title={title} subtitle={subtitle}>
                 <NoPatientsState />
-                <StarterLibraryOffer />
+                <View className="w-full max-w-md self-center">
+                    <StarterLibraryOffer />
+                </View>
             </TabPage>
         );
     }
@@ -74,7 +76,7 @@ function CaseloadPage({ title }: { title: string }): ReactNode {
             title={title}
             subtitle={subtitle}
             layout="fill"
-            width="wide"
+
             actions={
                 <IconButton
                     variant="secondary"
@@ -95,7 +97,7 @@ export function HomeScreen(): ReactNode {
     // Counts over a partly loaded caseload would be wrong.
     if (!useIsTierComplete('summary')) {
         return (
-            <TabPage title={title} width="wide">
+            <TabPage title={title}>
                 <PatientsLoadingState />
             </TabPage>
         );

@@ -28,6 +28,7 @@ import { useOutcomeMarks } from '@/hooks/assessments/useAssessments';
 import { useNeedsTeachingAgain, usePatientSummary } from '@/hooks/home/useHome';
 import { useAppointmentText } from '@/hooks/patients/useAppointmentText';
 import { useRecord } from '@/hooks/records/useRecord';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 import { useNow } from '@/hooks/ui/useNow';
 
 function DisorderChip({ disorderId }: { disorderId: string }): ReactNode {
@@ -101,12 +102,13 @@ export const PatientCard = memo(function PatientCard({ entry, onStartPatientMode
     const router = useRouter();
     const { patient, name } = entry;
     const summary = usePatientSummary(patient.id);
+    const isNarrow = useLayoutSize() === 'narrow';
     const nextAppointment = selectUpcoming(summary.appointments, useNow()).at(0);
     return (
         <View className="px-4 pb-2">
             <Card className="gap-2.5 py-3.5" onPress={() => router.push(getPatientHref(patient.id))}>
                 <View className="flex-row items-center gap-3 pr-10">
-                    <Avatar name={name} />
+                    {!isNarrow && <Avatar name={name} />}
                     <View className="flex-1 gap-0.5">
                         <AppText variant="strong">{name}</AppText>
                         {nextAppointment && <NextAppointment appointment={nextAppointment} />}

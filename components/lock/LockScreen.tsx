@@ -17,7 +17,7 @@ export function LockScreen(): ReactNode {
 
     const content = (
         <OverlayProvider>
-            <AuthLayout title={t('idle.title')} description={t('idle.description', { name: displayName })}>
+            <AuthLayout isCentered title={t('idle.title')} description={t('idle.description', { name: displayName })}>
                 <View>
                     <PinChallenge label={t('challenge.label')} />
                     <SignOutButton variant="ghost" />

@@ -66,7 +66,7 @@ export function PinPad({ label, error, onComplete }: IPinPadProps): ReactNode {
                 autoComplete="off"
                 contextMenuHidden
             />
-            <View className="min-h-11 items-center justify-center">
+            <View className="min-h-11 items-center justify-center pb-1">
                 {isSubmitting && <Spinner />}
                 {!isSubmitting && errorMessage ? (
                     <AppText role="alert" variant="small" tone="danger" className="text-center">

@@ -14,6 +14,7 @@ import { useMediaSnapshot } from '@/hooks/media/useMediaSnapshot';
 import { useConfirm } from '@/hooks/ui/useConfirm';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useClinicianServices } from '@/hooks/useClinicianServices';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/hooks/useServices';
 import { fetchMediaList } from '@/services/api/mediaApi';
 
@@ -28,6 +29,7 @@ export function MediaStorageUsage(): ReactNode {
     const { data: serverUsage } = useQuery({
         queryKey: ['mediaList'],
         queryFn: ({ signal }) => fetchMediaList(http, signal),
+        enabled: useIsOnline(),
     });
     const removal = useMutation({ mutationFn: () => media.removeDownloads(), networkMode: 'always' });
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
+import { ActionBar } from '@/components/ui/layout/ActionBar';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import { formatPatientName } from '@/domain/patients/name';
@@ -29,10 +30,10 @@ export function DuplicatePatientSheet({ patient, onChoose }: IDuplicatePrompt): 
             description={t('duplicate.message')}
             onClose={() => onChoose('keepEditing')}
             footer={
-                <>
-                    <Button label={t('duplicate.openExisting')} onPress={() => onChoose('openExisting')} />
+                <ActionBar>
                     <Button variant="outline" label={t('duplicate.addAnyway')} onPress={() => onChoose('addAnyway')} />
-                </>
+                    <Button label={t('duplicate.openExisting')} onPress={() => onChoose('openExisting')} />
+                </ActionBar>
             }
         >
             <ListCard>

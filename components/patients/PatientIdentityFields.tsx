@@ -5,9 +5,12 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormChoiceGroup, FormDateField, FormTextField } from '@/components/ui/form/FormFields';
+import { WrappingColumns } from '@/components/ui/layout/WrappingColumns';
 import type { TFieldsInput } from '@/domain/tables';
 import { SEXES } from '@/domain/tables/patientTables';
 import { useToday } from '@/hooks/ui/useNow';
+
+const MIN_FIELD_WIDTH = 240;
 
 type TIdentityField = 'firstName' | 'lastName' | 'dob' | 'sex' | 'phone';
 
@@ -29,30 +32,34 @@ export function PatientIdentityFields<TValues extends Pick<TFieldsInput<'patient
 
     return (
         <>
-            {(['firstName', 'lastName'] as const).map((field) => (
+            <WrappingColumns minColumnWidth={MIN_FIELD_WIDTH}>
+                {(['firstName', 'lastName'] as const).map((field) => (
+                    <FormTextField
+                        key={field}
+                        control={control}
+                        {...getFieldProps(field)}
+                        autoCapitalize="words"
+                        autoComplete="off"
+                        autoCorrect={false}
+                    />
+                ))}
+            </WrappingColumns>
+            <WrappingColumns minColumnWidth={MIN_FIELD_WIDTH}>
+                <FormDateField control={control} {...getFieldProps('dob')} maxDate={today} />
                 <FormTextField
-                    key={field}
                     control={control}
-                    {...getFieldProps(field)}
-                    autoCapitalize="words"
+                    {...getFieldProps('phone')}
+                    inputMode="tel"
                     autoComplete="off"
-                    autoCorrect={false}
+                    isOptional
+                    isNullable
                 />
-            ))}
-            <FormDateField control={control} {...getFieldProps('dob')} maxDate={today} />
+            </WrappingColumns>
             <FormChoiceGroup
                 control={control}
                 {...getFieldProps('sex')}
                 variant="chips"
                 options={SEXES.map((value) => ({ value, label: t(`sexes.${value}`) }))}
-            />
-            <FormTextField
-                control={control}
-                {...getFieldProps('phone')}
-                inputMode="tel"
-                autoComplete="off"
-                isOptional
-                isNullable
             />
         </>
     );

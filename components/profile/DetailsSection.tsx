@@ -2,16 +2,18 @@
 
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { PatientDetailsFields, usePatientDetailsForm } from '@/components/patients/PatientDetailsFields';
 import { EditableSection } from '@/components/profile/EditableSection';
 import type { IPatientProps, IPatientSheetProps } from '@/components/profile/profile.types';
 import { FormSheet } from '@/components/ui/form/FormSheet';
 import { LabeledValue } from '@/components/ui/LabeledValue';
+import { WrappingColumns } from '@/components/ui/layout/WrappingColumns';
 import { buildPatientUpdate } from '@/domain/patients/patientChanges';
 import { useRecordMutation } from '@/hooks/records/useRecordMutation';
 import { useFormatters } from '@/hooks/ui/useFormatters';
+
+const MIN_VALUE_WIDTH = 128;
 
 function DetailsSheet({ original, onClose }: IPatientSheetProps): ReactNode {
     const { t } = useTranslation('patients');
@@ -32,12 +34,7 @@ function DetailsSheet({ original, onClose }: IPatientSheetProps): ReactNode {
 export function DetailsSection({ patient }: IPatientProps): ReactNode {
     const { t } = useTranslation(['patients', 'common']);
     const { formatLongDate } = useFormatters();
-    const shortValues = [
-        { label: t('fields.dob'), value: formatLongDate(patient.dob) },
-        { label: t('fields.sex'), value: t(`sexes.${patient.sex}`) },
-        { label: t('fields.phone'), value: patient.phone },
-        { label: t('fields.preferredLanguage'), value: t(`common:languages.${patient.preferredLanguage}`) },
-    ];
+    const emptyText = t('notRecorded');
     return (
         <EditableSection
             title={t('details.title')}
@@ -45,12 +42,18 @@ export function DetailsSection({ patient }: IPatientProps): ReactNode {
             record={patient}
             renderSheet={(props) => <DetailsSheet {...props} />}
         >
-            <View className="flex-row flex-wrap gap-3">
-                {shortValues.map((item) => (
-                    <LabeledValue key={item.label} {...item} emptyText={t('notRecorded')} className="grow basis-2/5" />
-                ))}
-            </View>
-            <LabeledValue label={t('fields.notes')} value={patient.notes} emptyText={t('notRecorded')} />
+            <WrappingColumns minColumnWidth={MIN_VALUE_WIDTH}>
+                <LabeledValue label={t('fields.dob')} value={formatLongDate(patient.dob)} />
+                <LabeledValue label={t('fields.sex')} value={t(`sexes.${patient.sex}`)} />
+            </WrappingColumns>
+            <WrappingColumns minColumnWidth={MIN_VALUE_WIDTH}>
+                <LabeledValue label={t('fields.phone')} value={patient.phone} emptyText={emptyText} />
+                <LabeledValue
+                    label={t('fields.preferredLanguage')}
+                    value={t(`common:languages.${patient.preferredLanguage}`)}
+                />
+            </WrappingColumns>
+            <LabeledValue label={t('fields.notes')} value={patient.notes} emptyText={emptyText} />
         </EditableSection>
     );
 }

@@ -18,14 +18,16 @@ import { EnrollmentsSection } from '@/components/programmes/EnrollmentsSection';
 import { PastRiskFlagsSection } from '@/components/questionnaires/PastRiskFlagsSection';
 import { RiskFlagList } from '@/components/questionnaires/RiskFlagList';
 import { ConflictList } from '@/components/sync/ConflictList';
+import { RefusalNotice } from '@/components/sync/RefusalNotice';
 import { UnderstandingSection } from '@/components/teach-back/UnderstandingSection';
+import { WrappingColumns } from '@/components/ui/layout/WrappingColumns';
 import { StaggeredMount } from '@/components/ui/StaggeredMount';
 
-const COLUMN_CLASSES = 'max-w-full shrink grow basis-[400px] gap-6';
+const MIN_COLUMN_WIDTH = 360;
 
 const CareSections = memo(function CareSections({ patientId }: IPatientIdProps): ReactNode {
     return (
-        <View className={COLUMN_CLASSES}>
+        <View className="gap-6">
             <StaggeredMount>
                 <DisordersSection patientId={patientId} />
                 <AssignmentsSection patientId={patientId} />
@@ -40,7 +42,7 @@ const CareSections = memo(function CareSections({ patientId }: IPatientIdProps):
 
 function RecordSections({ patient }: IPatientProps): ReactNode {
     return (
-        <View className={COLUMN_CLASSES}>
+        <View className="gap-6">
             <StaggeredMount>
                 <AppointmentsSection patientId={patient.id} />
                 <TreatmentPlanSection patientId={patient.id} />
@@ -58,12 +60,13 @@ export const PatientRecord = memo(function PatientRecord({ patient }: IPatientPr
         <>
             <RiskFlagList patientId={patient.id} />
             <ProfileHeader patient={patient} />
+            <RefusalNotice rootId={patient.id} />
             <ConflictList rootId={patient.id} />
 
-            <View className="flex-row flex-wrap gap-6">
+            <WrappingColumns minColumnWidth={MIN_COLUMN_WIDTH} className="gap-6">
                 <CareSections patientId={patient.id} />
                 <RecordSections patient={patient} />
-            </View>
+            </WrappingColumns>
         </>
     );
 });

@@ -16,18 +16,20 @@ import { Card } from '@/components/ui/Card';
 import { formatPatientName } from '@/domain/patients/name';
 import { useStartPatientMode } from '@/hooks/patientMode/useStartPatientMode';
 import { useBirthDateText } from '@/hooks/patients/useBirthDateText';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 
 export function ProfileHeader({ patient }: IPatientProps): ReactNode {
     const { t } = useTranslation('patients');
     const getBirthDateText = useBirthDateText();
     const startPatientMode = useStartPatientMode();
+    const isNarrow = useLayoutSize() === 'narrow';
     const name = formatPatientName(patient);
     const allergies = patient.allergies.trim();
     return (
         <Card className="flex-row flex-wrap items-center gap-4">
             <View className="max-w-full shrink grow-[100] basis-72 gap-3">
                 <View className="flex-row items-center gap-4">
-                    <Avatar name={name} size="lg" />
+                    {!isNarrow && <Avatar name={name} size="lg" />}
                     <View className="flex-1 gap-0.5">
                         <AppText variant={getTitleVariant(name)} headingLevel={2}>
                             {name}

@@ -10,6 +10,7 @@ import type { IPatientProps } from '@/components/profile/profile.types';
 import { PatientRecord } from '@/components/profile/PatientRecord';
 import { ProfileMenu } from '@/components/profile/ProfileMenu';
 import { Page } from '@/components/ui/layout/Page';
+import { formatPatientName } from '@/domain/patients/name';
 import { usePatient, useTrackRecentPatient } from '@/hooks/patients/usePatient';
 import { useIsTierComplete } from '@/hooks/records/useIsTierComplete';
 import { useGoBack } from '@/hooks/ui/useGoBack';
@@ -20,6 +21,7 @@ export function ProfilePage({ patient, onDeleted }: IPatientProps & { onDeleted?
     return (
         <Page
             title={t('destinations.profile')}
+            subtitle={formatPatientName(patient)}
             backHref="/"
             width="wide"
             actions={<ProfileMenu patient={patient} onDeleted={onDeleted} />}

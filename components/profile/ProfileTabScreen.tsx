@@ -13,6 +13,7 @@ import { PatientRecord } from '@/components/profile/PatientRecord';
 import { ProfileMenu } from '@/components/profile/ProfileMenu';
 import { TabPage } from '@/components/shell/TabPage';
 import { IconButton } from '@/components/ui/IconButton';
+import { formatPatientName } from '@/domain/patients/name';
 import { useRecentPatient } from '@/hooks/patients/usePatient';
 import { usePatientDirectory } from '@/hooks/patients/usePatientDirectory';
 
@@ -45,7 +46,7 @@ export function ProfileTabScreen(): ReactNode {
         <TabPage
             key={patient.id}
             title={t('shell:destinations.profile')}
-            width="wide"
+            subtitle={formatPatientName(patient)}
             actions={
                 <>
                     <IconButton

@@ -19,6 +19,7 @@ import type { IDeviceSession } from '@/domain/api/account';
 import { useDeviceSessions, useRevokeDeviceSession } from '@/hooks/settings/useDeviceSessions';
 import { useConfirm } from '@/hooks/ui/useConfirm';
 import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useIsPhoneLayout } from '@/hooks/ui/useIsPhoneLayout';
 import { useNow } from '@/hooks/ui/useNow';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -28,6 +29,7 @@ function DeviceRow({ session }: { session: IDeviceSession }): ReactNode {
     const { t } = useTranslation('settings');
     const { formatDate, formatRelativeTime } = useFormatters();
     const now = useNow();
+    const isPhone = useIsPhoneLayout();
     const confirm = useConfirm();
     const showErrorToast = useErrorToast();
     const revocation = useRevokeDeviceSession();
@@ -45,10 +47,10 @@ function DeviceRow({ session }: { session: IDeviceSession }): ReactNode {
         }
     }
 
-    const signOutButton = (
+    const signOutButton = !session.isCurrent && (
         <Button
             variant="outline"
-            className="mt-2 self-start"
+            className={isPhone ? 'mt-2 self-start' : 'mr-2'}
             size="sm"
             label={t('devices.signOut')}
             accessibilityLabel={t('devices.signOutNamed', { name })}
@@ -61,6 +63,7 @@ function DeviceRow({ session }: { session: IDeviceSession }): ReactNode {
         <ListRow
             leading={<IconTile icon={MonitorSmartphone} />}
             title={name}
+            actions={!isPhone && signOutButton}
             subtitle={t('devices.signedIn', { date: formatDate(session.createdAt) })}
         >
             {session.isCurrent ? (
@@ -70,7 +73,7 @@ function DeviceRow({ session }: { session: IDeviceSession }): ReactNode {
                     {t('devices.lastUsed', { time: formatRelativeTime(session.lastUsedAt, now) })}
                 </AppText>
             )}
-            {!session.isCurrent && signOutButton}
+            {isPhone && signOutButton}
         </ListRow>
     );
 }

@@ -3,10 +3,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { ChoiceGroup } from '@/components/ui/fields/ChoiceGroup';
 import { Section } from '@/components/ui/Section';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { LANGUAGES } from '@/domain/languages';
 import { usePreferencesStore } from '@/stores/preferencesStore';
 
@@ -19,26 +18,22 @@ export function PreferencesSection(): ReactNode {
 
     return (
         <Section title={t('preferences.title')}>
-            <Card className="gap-2">
-                <AppText variant="label">{t('preferences.appearance')}</AppText>
-                <SegmentedControl
+            <Card className="gap-4">
+                <ChoiceGroup
+                    variant="segmented"
                     label={t('preferences.appearance')}
                     options={APPEARANCE_VALUES.map((value) => ({ value, label: t(`preferences.options.${value}`) }))}
                     value={appearance}
                     onChange={setAppearance}
                 />
-                <AppText variant="label" className="mt-3">
-                    {t('preferences.language')}
-                </AppText>
-                <SegmentedControl
+                <ChoiceGroup
+                    variant="segmented"
                     label={t('preferences.language')}
                     options={LANGUAGE_VALUES.map((value) => ({ value, label: t(`preferences.options.${value}`) }))}
                     value={language}
                     onChange={setLanguage}
+                    hint={t('preferences.languageHint')}
                 />
-                <AppText variant="small" tone="muted">
-                    {t('preferences.languageHint')}
-                </AppText>
             </Card>
         </Section>
     );

@@ -36,6 +36,7 @@ export function TabPage({ actions, ...pageProps }: Omit<IPageProps, 'leading' | 
     const isWide = useIsWideLayout();
     return (
         <Page
+            width="wide"
             leading={
                 !isWide && (
                     <IconButton

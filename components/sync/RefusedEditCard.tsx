@@ -11,28 +11,12 @@ import { RecordHeading } from '@/components/sync/RecordHeading';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import type { IApiError } from '@/domain/api/errors';
 import { listRecordNames } from '@/domain/review/recordName';
-import { useIssueMessage } from '@/hooks/forms/useIssueMessage';
-import { useRecordLabels } from '@/hooks/sync/useRecordLabels';
+import { useRefusalReason } from '@/hooks/sync/useRefusalReason';
 import { useConfirm } from '@/hooks/ui/useConfirm';
 import { useClinicianServices } from '@/hooks/useClinicianServices';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import type { IQueuedEdit } from '@/services/records/types';
-
-const EXPLAINED_CODES = ['record_missing', 'reference_missing', 'payload_too_large'] as const;
-
-function useRefusalReason(error: IApiError | null): string {
-    const { t } = useTranslation(['sync', 'common']);
-    const { getFieldLabel } = useRecordLabels();
-    const getIssueMessage = useIssueMessage();
-
-    if (error?.issue) {
-        const label = getFieldLabel(error.issue.field);
-        return t('common:fields.labelWithValue', { label, value: getIssueMessage(error.issue) });
-    }
-    return t(`refused.reasons.${EXPLAINED_CODES.find((code) => code === error?.code) ?? 'other'}`);
-}
 
 export function RefusedEditCard({ edit }: { edit: IQueuedEdit }): ReactNode {
     const { t } = useTranslation(['sync', 'common']);
@@ -60,10 +44,15 @@ export function RefusedEditCard({ edit }: { edit: IQueuedEdit }): ReactNode {
     return (
         <Card testID="refused-edit">
             <RecordHeading table={edit.table} names={listRecordNames(edit, store)} icon={CloudAlert} tone="danger" />
-            <AppText>{reason}</AppText>
+            <AppText tone="danger">{reason}</AppText>
             <View className="flex-row flex-wrap gap-2">
                 {editorHref !== null && (
-                    <Button size="sm" label={t('refused.correct')} onPress={() => router.push(editorHref)} />
+                    <Button
+                        variant="secondary"
+                        size="sm"
+                        label={t('refused.correct')}
+                        onPress={() => router.push(editorHref)}
+                    />
                 )}
                 <Button
                     variant="outline"
@@ -71,7 +60,12 @@ export function RefusedEditCard({ edit }: { edit: IQueuedEdit }): ReactNode {
                     label={t('common:actions.retry')}
                     onPress={() => void syncEngine.retryEdit(edit.editId).catch(showErrorToast)}
                 />
-                <Button variant="outline" size="sm" label={t('discard.button')} onPress={() => void confirmDiscard()} />
+                <Button
+                    variant="danger-soft"
+                    size="sm"
+                    label={t('discard.button')}
+                    onPress={() => void confirmDiscard()}
+                />
             </View>
         </Card>
     );

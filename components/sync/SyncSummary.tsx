@@ -14,15 +14,18 @@ import { IconTile } from '@/components/ui/Icon';
 import { useSyncStatus } from '@/hooks/records/useSyncStatus';
 import { useSyncNow } from '@/hooks/session/useSyncNow';
 import { useUnsyncedCount } from '@/hooks/session/useUnsyncedCount';
+import { useSyncFailure } from '@/hooks/sync/useSyncFailure';
 import { useFormatters } from '@/hooks/ui/useFormatters';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 
 export function SyncSummary(): ReactNode {
     const { t } = useTranslation('sync');
     const { formatDateTime } = useFormatters();
-    const { isOnline, lastSyncedAt, failure: lastFailure } = useSyncStatus();
+    const { lastSyncedAt } = useSyncStatus();
     const { syncNow, isSyncing } = useSyncNow();
     const unsyncedCount = useUnsyncedCount();
-    const failure = isOnline ? lastFailure : 'offline';
+    const failure = useSyncFailure();
+    const isNarrow = useLayoutSize() === 'narrow';
 
     function renderIcon(): ReactNode {
         if (failure !== null) {
@@ -34,7 +37,7 @@ export function SyncSummary(): ReactNode {
     return (
         <View className="flex-row flex-wrap items-center gap-3 p-4">
             <View className="shrink grow-[100] basis-64 flex-row gap-3">
-                {renderIcon()}
+                {!isNarrow && renderIcon()}
                 <View role="status" className="flex-1 gap-0.5">
                     <AppText variant="strong">
                         {unsyncedCount === 0 ? t('summary.synced') : t('summary.unsynced', { count: unsyncedCount })}

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { Notice } from '@/components/feedback/Notice';
+import { ErrorState } from '@/components/feedback/ErrorState';
 import { Card } from '@/components/ui/Card';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { Page } from '@/components/ui/layout/Page';
@@ -20,24 +20,26 @@ export function FileStep({ state, onPickFile }: { state: TImportFileState; onPic
     const isReading = state.status === 'reading';
     return (
         <Page title={t('import.title')} backHref="/transfer">
-            {state.status === 'refused' && (
-                <Notice
-                    tone="danger"
+            {state.status === 'refused' ? (
+                <ErrorState
                     title={t('file.refused')}
                     message={t(`refusals.${state.reason}`, IMPORT_LIMITS)}
+                    retryLabel={t('file.chooseAnother')}
+                    onRetry={onPickFile}
+                />
+            ) : (
+                <EmptyState
+                    icon={FileSpreadsheet}
+                    title={t('file.title')}
+                    message={t('file.message')}
+                    action={{
+                        label: isReading ? t('file.reading') : t('file.choose'),
+                        icon: FolderOpen,
+                        isBusy: isReading,
+                        onPress: onPickFile,
+                    }}
                 />
             )}
-            <EmptyState
-                icon={FileSpreadsheet}
-                title={t('file.title')}
-                message={t('file.message')}
-                action={{
-                    label: isReading ? t('file.reading') : t('file.choose'),
-                    icon: FolderOpen,
-                    isBusy: isReading,
-                    onPress: onPickFile,
-                }}
-            />
             <Card>
                 <LabeledValue label={t('file.formatsLabel')} value={t('file.formats', IMPORT_LIMITS)} />
                 <LabeledValue label={t('file.requiredLabel')} value={t('file.required')} />

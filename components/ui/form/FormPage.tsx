@@ -26,7 +26,7 @@ export function FormPage<TInput extends FieldValues, TOutput>({
     useLeaveGuard(submission.hasUnsavedChanges);
     return (
         <Page footer={<SubmitBar submission={submission} label={submitLabel} />} {...pageProps}>
-            <View className="gap-5">{children}</View>
+            <View className="gap-4">{children}</View>
         </Page>
     );
 }
