@@ -16,6 +16,7 @@ import {
     startPatientMode,
 } from '@/e2e/support/patientMode';
 import { expectHome, signInToHome, submitSignIn } from '@/e2e/support/signIn';
+import { startTapCounter } from '@/e2e/support/tapCounter';
 
 const PIN = '2468';
 const MAX_TAP_COUNT = 15;
@@ -114,11 +115,7 @@ test('a starter quiz opens in Spanish within 15 taps, and its missed question le
     clinician,
 }) => {
     await clinician.signIn(page);
-    const tapCounter = await page.evaluateHandle(() => {
-        const counter = { tapCount: 0 };
-        document.addEventListener('pointerdown', () => (counter.tapCount += 1), { capture: true });
-        return counter;
-    });
+    const getTapCount = await startTapCounter(page);
 
     await getButton(page, /^Browse the starter library/).click();
     await getButton(page, 'Add Asthma').click();
@@ -137,7 +134,7 @@ test('a starter quiz opens in Spanish within 15 taps, and its missed question le
         await getButton(page, 'Start Patient mode').click();
         await getButton(page, /^Empezar: /).click();
         await expect(page.getByRole('heading', { name: missedQuestion.prompt })).toBeVisible();
-        expect((await tapCounter.jsonValue()).tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
+        expect(await getTapCount()).toBeLessThanOrEqual(MAX_TAP_COUNT);
     });
 
     await test.step('miss one question', async () => {

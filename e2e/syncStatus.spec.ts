@@ -60,6 +60,34 @@ test('a refused edit shows its reason, and can be retried or discarded', async (
     expect(await listRestoredLastNames()).toEqual(['Abara', 'Brandt', 'Dutta']);
 });
 
+test('the Profile of a patient with a refused edit shows the reason', async ({ page, clinician }) => {
+    await seedDeletedPatients(clinician, ['Abara']);
+    await clinician.signIn(page);
+    await openSettings(page, 'Recently deleted');
+    await page.route('**/sync', (route) => {
+        const body = route.request().postDataJSON();
+        body.edits[0].fields.dob = '2199-01-01';
+        return route.continue({ postData: body });
+    });
+    await restorePatients(page, ['Abara']);
+
+    await page.getByRole('button', { name: "1 change couldn't sync" }).click();
+    await page.getByRole('button', { name: 'Correct it' }).click();
+
+    await expect(page.getByRole('alert')).toContainText("Date of birth: This date can't be in the future.");
+});
+
+test('offline, the sign-out sheet says why it cannot sync first', async ({ page, clinician }) => {
+    await clinician.signIn(page);
+    await openSettings(page);
+    await page.context().setOffline(true);
+    await saveCrisisContact(page, 'Duty nurse');
+
+    await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+
+    await expect(page.getByRole('dialog')).toContainText("The server can't be reached.");
+});
+
 test('erasing a patient removes the record from the server', async ({ page, clinician }) => {
     await seedDeletedPatients(clinician, ['Abara']);
     await clinician.signIn(page);
