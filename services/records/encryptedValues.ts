@@ -3,8 +3,8 @@
 
 import type { ICipher, IKeyValueStorage } from '@/services/platform/types';
 
-/** At 3 bytes a character and in base64, a part stays under 1 MB. Android cannot read a value of 2 MB. */
-const MAX_PART_LENGTH = 250_000;
+/** Chromium stores a value of over 64 KB as a separate file, which is slow. Android cannot read one of 2 MB. */
+const MAX_PART_LENGTH = 64_000;
 /** Separates a value's key from the name of a part, and starts the text that lists a value's part keys. */
 const PART_MARKER = '#';
 const TRAILING_HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]$/;

@@ -134,7 +134,12 @@ export class RecordCache {
     }
 
     private toServerRecords(table: TTableName, records: TUntypedRecord[]): TUntypedRecord[] {
-        return records.map(({ id }) => this.getServerRecord({ table, id })).filter((record) => record !== undefined);
+        return records
+            .map((record) => {
+                const key = { table, id: record.id };
+                return this.overlaidRecords.has(key) ? this.overlaidRecords.get(key) : record;
+            })
+            .filter((record) => record !== undefined);
     }
 
     private markDirty(table: TTableName, rootId: string): void {

@@ -12,22 +12,37 @@ export interface IEncodedShard {
     columns: Record<string, number[]>;
 }
 
+/** Assigns each distinct value an index. Arrays and objects are distinct when their JSON is. */
+class ValueTable {
+    readonly values: unknown[] = [];
+    private readonly indexesByPrimitive = new Map<unknown, number>();
+    private readonly indexesByJson = new Map<unknown, number>();
+
+    getIndex(value: unknown): number {
+        const isPrimitive = typeof value !== 'object' || value === null;
+        const indexes = isPrimitive ? this.indexesByPrimitive : this.indexesByJson;
+        const key = isPrimitive ? value : JSON.stringify(value);
+        let index = indexes.get(key);
+        if (index === undefined) {
+            index = this.values.push(value) - 1;
+            indexes.set(key, index);
+        }
+        return index;
+    }
+}
+
 export function encodeShard(records: TUntypedRecord[]): IEncodedShard {
-    const indexesByValue = new Map<unknown, number>();
+    const valueTable = new ValueTable();
     const columns: IEncodedShard['columns'] = {};
     records.forEach((record, recordIndex) => {
         for (const field in record) {
-            const value = record[field];
-            let valueIndex = indexesByValue.get(value);
-            if (valueIndex === undefined) {
-                valueIndex = indexesByValue.size;
-                indexesByValue.set(value, valueIndex);
-            }
             const column = (columns[field] ??= new Array<number>(records.length).fill(ABSENT_INDEX));
-            column[recordIndex] = valueIndex;
+            // Adjacent records share their owner and root, and comparing a string is cheaper than hashing it.
+            const isRepeated = recordIndex > 0 && record[field] === records[recordIndex - 1][field];
+            column[recordIndex] = isRepeated ? column[recordIndex - 1] : valueTable.getIndex(record[field]);
         }
     });
-    return { values: [...indexesByValue.keys()], columns };
+    return { values: valueTable.values, columns };
 }
 
 export function decodeShard({ values, columns }: IEncodedShard): TUntypedRecord[] {

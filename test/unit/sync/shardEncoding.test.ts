@@ -14,7 +14,7 @@ function roundTripRecords(records: TUntypedRecord[]): TUntypedRecord[] {
 }
 
 test('a shard preserves the type and content of every JSON value', () => {
-    const values = [0, '0', '', false, 'false', null, 'null', -1, 1.5, [], ['a'], { nested: [1] }];
+    const values = [0, '0', '', false, 'false', null, 'null', -1, 1.5, [], '[]', ['a'], { nested: [1] }];
     const records = values.map((value, index) => buildRecord(`id-${index}`, { value }));
     assert.deepEqual(roundTripRecords(records), records);
 });
@@ -27,4 +27,9 @@ test('a field that only some records have stays absent from the others', () => {
 test('a value that repeats across records and fields is stored once', () => {
     const records = ['id-1', 'id-2'].map((id) => buildRecord(id, { patientId: 'root-1' }));
     assert.equal(JSON.stringify(encodeShard(records)).match(/root-1/g)?.length, 1);
+});
+
+test('equal arrays in different records are stored once', () => {
+    const records = ['id-1', 'id-2'].map((id) => buildRecord(id, { questions: [{ prompt: 'Which inhaler?' }] }));
+    assert.equal(JSON.stringify(encodeShard(records)).match(/Which inhaler/g)?.length, 1);
 });
