@@ -4,6 +4,7 @@ import { UNKNOWN_STAMP_CODE, type IPullResponse, type IPushResponse, type TRecor
 import type { IPushContext } from '@/domain/sync/fieldVersions';
 import type { IRowQuery } from '@/domain/sync/loadWorkingSet';
 import { mergePush, type IPushSource, type IPushWrites } from '@/domain/sync/mergePush';
+import { findPageCursors } from '@/domain/sync/pageCursors';
 import type { TParsedPullQuery, TParsedPushRequest } from '@/domain/sync/requests';
 import { formatRecordKey, isErased, listTablesOfTier } from '@/domain/sync/tableGraph';
 import type { IStampRange, ISyncedRow } from '@/domain/sync/workingSet';
@@ -16,18 +17,21 @@ export class MemorySync {
     private readonly stampRanges: IStampRange[] = [];
     private lastStamp = 0;
 
-    pullPage({ since, lastSeen, tier, limit }: TParsedPullQuery): IPullResponse {
+    pullPage(query: TParsedPullQuery): IPullResponse {
+        const { since, lastSeen, tier } = query;
         this.checkStamp(since);
         this.checkStamp(lastSeen);
         const changes: TRecordsByTable = Object.fromEntries(listTablesOfTier(tier).map((table) => [table, []]));
         const changedRows = [...this.rows.values()]
             .filter(({ table, record }) => table in changes && record.stamp > since)
             .sort((first, second) => first.record.stamp - second.record.stamp);
-        changedRows.slice(0, limit).forEach(({ table, record }) => changes[table]?.push(record));
-
-        const more = changedRows.length > limit;
-        const next = more ? changedRows[limit - 1].record.stamp : this.lastStamp;
-        return { changes, next, more, lastStamp: this.lastStamp };
+        const stamps = changedRows.map(({ record }) => record.stamp);
+        const byteCounts = changedRows.map(({ record }) => JSON.stringify(record).length);
+        const cursors = findPageCursors({ stamps, byteCounts }, query, this.lastStamp);
+        changedRows
+            .filter(({ record }) => record.stamp <= cursors.next)
+            .forEach(({ table, record }) => changes[table]?.push(record));
+        return { changes, ...cursors };
     }
 
     async pushEdits(request: TParsedPushRequest, context: IPushContext): Promise<IPushResponse> {

@@ -68,6 +68,8 @@ export interface IPullQuery {
     tier?: TStorageTier;
     /** The maximum number of records in the page. */
     limit?: number;
+    /** The maximum length of the response's `upcoming`. */
+    lookahead?: number;
 }
 
 export type TRecordsByTable = Partial<Record<TTableName, TUntypedRecord[]>>;
@@ -77,4 +79,6 @@ export interface IPullResponse {
     next: number;
     more: boolean;
     lastStamp: number;
+    /** The `since` of each following page, starting with `next`, for as long as `lastStamp` stays the same. */
+    upcoming?: number[];
 }

@@ -13,6 +13,7 @@ import { describeFieldIssue, toValueIssue } from '@/domain/validation/issues';
 export const MAX_PAGE_RECORD_COUNT = 5_000;
 /** A page ends with the record that reaches this size. */
 export const MAX_PAGE_BYTES = 3 * BYTES_PER_MEGABYTE;
+export const MAX_LOOKAHEAD_PAGE_COUNT = 20;
 
 const MAX_CLIENT_ID_LENGTH = 128;
 
@@ -45,6 +46,7 @@ export const pullQuerySchema = z.object({
     lastSeen: integerParameter.pipe(stampField).default(0),
     tier: z.enum(['summary', 'bulk']).optional(),
     limit: integerParameter.pipe(z.int().min(1).max(MAX_PAGE_RECORD_COUNT)).default(MAX_PAGE_RECORD_COUNT),
+    lookahead: integerParameter.pipe(z.int().max(MAX_LOOKAHEAD_PAGE_COUNT)).default(0),
 });
 
 export type TParsedPushRequest = z.output<typeof pushRequestSchema>;

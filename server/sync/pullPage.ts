@@ -2,56 +2,47 @@
 
 import { sql } from 'drizzle-orm';
 
-import { MAX_PAGE_BYTES, type TParsedPullQuery } from '@/domain/sync/requests';
+import { findPageCursors, type TChangeSizes } from '@/domain/sync/pageCursors';
+import type { TParsedPullQuery } from '@/domain/sync/requests';
 import { listTablesOfTier } from '@/domain/sync/tableGraph';
 import type { TTableName } from '@/domain/tables';
 import type { IDatabase, TTransaction } from '@/server/db/database';
 import { readStamps } from '@/server/sync/stamps';
 import { buildUnion, TABLE_SQL } from '@/server/sync/tableSql';
 
-type TPageExtent = {
-    /** The tables that have records in the page. */
+interface IChangeScope {
+    ownerId: string;
+    /** The tables that have changed after `since`. */
     tables: TTableName[];
-    endStamp: number;
-    more: boolean;
-};
+    since: number;
+}
 
-async function findPageExtent(
+async function readChangeSizes(
     transaction: TTransaction,
-    ownerId: string,
-    { since, limit }: TParsedPullQuery,
-    tables: TTableName[],
-): Promise<TPageExtent> {
+    { ownerId, tables, since }: IChangeScope,
+    maxRecordCount: number,
+): Promise<TChangeSizes> {
     if (tables.length === 0) {
-        return { tables, endStamp: since, more: false };
+        return { stamps: [], byteCounts: [] };
     }
     const selects = tables.map(
         (table) => sql`(
-            select ${TABLE_SQL[table].label} as label, stamp, byte_count from ${TABLE_SQL[table].name}
-            where owner_id = ${ownerId} and stamp > ${since} order by stamp limit ${limit + 1}
+            select stamp, byte_count from ${TABLE_SQL[table].name}
+            where owner_id = ${ownerId} and stamp > ${since} order by stamp limit ${maxRecordCount}
         )`,
     );
-    const { rows } = await transaction.execute<TPageExtent>(sql`
-        select coalesce(array_agg(distinct label) filter (where is_included), '{}') as "tables",
-            to_json(coalesce(max(stamp) filter (where is_included), 0)) as "endStamp",
-            coalesce(bool_or(not is_included), false) as "more"
-        from (
-            select label, stamp,
-                row_number() over by_stamp <= ${limit}
-                    and sum(byte_count) over by_stamp - byte_count < ${MAX_PAGE_BYTES} as is_included
-            from (select * from (${buildUnion(selects)}) as changed order by stamp limit ${limit + 1}) as earliest
-            window by_stamp as (order by stamp)
-        ) as candidates`);
+    const { rows } = await transaction.execute<TChangeSizes>(sql`
+        select coalesce(json_agg(stamp), '[]') as stamps, coalesce(json_agg(byte_count), '[]') as "byteCounts"
+        from (select * from (${buildUnion(selects)}) as changed order by stamp limit ${maxRecordCount}) as earliest`);
     return rows[0];
 }
 
-/** Returns the comma-separated JSON objects of each table. */
+/** Returns the comma-separated JSON objects of each table, or null for a table without any. */
 async function readRecordsJson(
     transaction: TTransaction,
-    ownerId: string,
-    since: number,
-    { tables, endStamp }: TPageExtent,
-): Promise<Map<TTableName, string>> {
+    { ownerId, tables, since }: IChangeScope,
+    endStamp: number,
+): Promise<Map<TTableName, string | null>> {
     if (tables.length === 0) {
         return new Map();
     }
@@ -64,13 +55,13 @@ async function readRecordsJson(
                 where owner_id = ${ownerId} and stamp > ${since} and stamp <= ${endStamp} order by stamp
             ) as record`;
     });
-    const { rows } = await transaction.execute<{ table: TTableName; json: string }>(buildUnion(selects));
+    const { rows } = await transaction.execute<{ table: TTableName; json: string | null }>(buildUnion(selects));
     return new Map(rows.map(({ table, json }) => [table, json]));
 }
 
 /** Returns the JSON of an IPullResponse. */
 export function pullPage(database: IDatabase, ownerId: string, query: TParsedPullQuery): Promise<string> {
-    const { since, lastSeen, tier } = query;
+    const { since, lastSeen, tier, limit, lookahead } = query;
     return database.withOwner(
         ownerId,
         async (transaction) => {
@@ -79,13 +70,15 @@ export function pullPage(database: IDatabase, ownerId: string, query: TParsedPul
                 clientStamps: [since, lastSeen],
                 shouldLock: false,
             });
-            const changedTables = listTablesOfTier(tier).filter((table) => (tableStamps[table] ?? 0) > since);
-            const extent = await findPageExtent(transaction, ownerId, query, changedTables);
-            const recordsJson = await readRecordsJson(transaction, ownerId, since, extent);
+            const tables = listTablesOfTier(tier).filter((table) => (tableStamps[table] ?? 0) > since);
+            const scope = { ownerId, tables, since };
+            // One more record than the pages hold shows whether another page follows.
+            const sizes = await readChangeSizes(transaction, scope, limit * Math.max(1, lookahead) + 1);
+            const cursors = findPageCursors(sizes, query, lastStamp);
+            const recordsJson = await readRecordsJson(transaction, scope, cursors.next);
 
             const changes = listTablesOfTier(tier).map((table) => `"${table}":[${recordsJson.get(table) ?? ''}]`);
-            const next = extent.more ? extent.endStamp : lastStamp;
-            return `{"changes":{${changes.join()}},"next":${next},"more":${extent.more},"lastStamp":${lastStamp}}`;
+            return `{"changes":{${changes.join()}},${JSON.stringify(cursors).slice(1)}`;
         },
         { isolationLevel: 'repeatable read', accessMode: 'read only' },
     );

@@ -19,16 +19,17 @@ export class Inbox {
     /** Returns whether the device has every change up to `stamp`, and every other one that it knows of. */
     isCaughtUp(stamp: number): boolean {
         const { isResyncing, lastSeenStamp } = this.core.checkpoint.value;
-        const { since, tier } = this.getNextQuery();
+        const [{ since, tier }] = this.listNextQueries();
         return tier === undefined && !isResyncing && since >= Math.max(stamp, lastSeenStamp);
     }
 
     /** A new device pulls one tier after the other. From then on, one pull covers both. */
-    getNextQuery(): IPullQuery {
-        const { cursors, pulledTiers, lastSeenStamp } = this.core.checkpoint.value;
-        const tier = TIERS.find((candidate) => !pulledTiers.includes(candidate));
-        const since = tier ? cursors[tier] : Math.min(cursors.summary, cursors.bulk);
-        return { since, tier, lastSeen: lastSeenStamp };
+    listNextQueries(): IPullQuery[] {
+        const { cursors, pulledTiers, lastSeenStamp: lastSeen } = this.core.checkpoint.value;
+        const remainingTiers = TIERS.filter((tier) => !pulledTiers.includes(tier));
+        return remainingTiers.length > 0
+            ? remainingTiers.map((tier) => ({ since: cursors[tier], tier, lastSeen }))
+            : [{ since: Math.min(cursors.summary, cursors.bulk), lastSeen }];
     }
 
     /** Shows the page's records at once. `storePages` stores them, so a shard that spans pages is written once. */

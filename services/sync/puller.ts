@@ -1,10 +1,11 @@
-// Pulls pages of changed records. The next page downloads while the previous one is indexed.
+// Pulls pages of changed records, and applies them in order.
 
 import type { IPullQuery, IPullResponse } from '@/domain/api/sync';
 import { MAX_PAGE_RECORD_COUNT } from '@/domain/sync/requests';
 import type { ISyncApi } from '@/services/api/syncApi';
 import type { ILocalStore } from '@/services/records/localStore';
 import { AdaptiveLimit } from '@/services/sync/adaptiveLimit';
+import { PagePrefetcher } from '@/services/sync/pagePrefetcher';
 import { toSyncFailure } from '@/services/sync/syncFailure';
 
 export class Puller {
@@ -15,25 +16,36 @@ export class Puller {
         private readonly api: ISyncApi,
     ) {}
 
-    /** Pulls until a tier ends or there is an edit to send. */
+    /** Pulls at least one page. It stops early when there is an edit to send or the server's records change. */
     async pullPages(signal: AbortSignal): Promise<void> {
-        const { inbox, outbox } = this.store;
-        const query = inbox.getNextQuery();
-        const { tier } = query;
-        let page = await this.fetchPage(query, signal);
+        const { inbox } = this.store;
+        const limit = this.pageLimit.value;
+        const prefetcher = new PagePrefetcher((query) => this.fetchPage(query, limit, signal));
+        prefetcher.requestPages(inbox.listNextQueries());
         try {
-            while (page.more && outbox.listSendableEdits().length === 0) {
-                const nextQuery = { tier, since: page.next, lastSeen: page.lastStamp };
-                [page] = await Promise.all([this.fetchPage(nextQuery, signal), inbox.applyPage(tier, page)]);
-            }
-            await inbox.applyPage(tier, page);
+            await this.applyPages(prefetcher);
         } finally {
+            prefetcher.stop();
             await inbox.storePages();
         }
     }
 
-    private async fetchPage(query: IPullQuery, signal: AbortSignal): Promise<IPullResponse> {
-        const limit = this.pageLimit.value;
+    private async applyPages(prefetcher: PagePrefetcher): Promise<void> {
+        const { inbox, outbox } = this.store;
+        do {
+            const [query] = inbox.listNextQueries();
+            const page = await prefetcher.takePage(query);
+            if (!page) {
+                return;
+            }
+            await inbox.applyPage(query.tier, page);
+            if (!page.more) {
+                await inbox.storePages();
+            }
+        } while (outbox.listSendableEdits().length === 0);
+    }
+
+    private async fetchPage(query: IPullQuery, limit: number, signal: AbortSignal): Promise<IPullResponse> {
         try {
             const page = await this.api.pullPage({ ...query, limit }, signal);
             this.pageLimit.recordSuccess();

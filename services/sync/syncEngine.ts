@@ -1,4 +1,4 @@
-// Decides when to sync, and runs one request at a time: pushes first, then pulls.
+// Decides when to sync, and runs one step at a time: pushes first, then pulls.
 
 import type { IChangeFeed } from '@/services/api/changeFeed';
 import { getRetryDelayMs } from '@/services/api/retryDelay';

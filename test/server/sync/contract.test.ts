@@ -148,6 +148,22 @@ test('pages are bounded in bytes, and together hold every record', async () => {
     assert.equal(Object.keys(await client.pullSnapshot()).length, 200);
 });
 
+test('`lookahead` lists the cursors of up to that many following pages', async () => {
+    const [client] = await createClients();
+    const stamps = (await client.pushEdits(buildPatientEdits(8))).map(({ record }) => record.stamp);
+    const fetchUpcoming = async (query) => (await client.request('GET', `/sync?since=0&${query}`)).body.upcoming;
+
+    assert.deepEqual(await fetchUpcoming('limit=2&lookahead=20'), [stamps[1], stamps[3], stamps[5]]);
+    assert.deepEqual(await fetchUpcoming('limit=2&lookahead=2'), [stamps[1], stamps[3]]);
+    assert.deepEqual(await fetchUpcoming('limit=8&lookahead=2'), []);
+    assert.equal(await fetchUpcoming('limit=2'), undefined);
+});
+
+test('a `lookahead` above 20 gets a 400', async () => {
+    const [client] = await createClients();
+    assert.equal((await client.request('GET', '/sync?since=0&lookahead=21')).status, 400);
+});
+
 test('`tier` restricts a page to the tables of that tier', async () => {
     const [client] = await createClients();
     const patient = await client.createRecord('patients');

@@ -21,7 +21,8 @@ interface INetwork {
 }
 
 export class SteppedSync {
-    private resume: ((options: IResumeOptions) => void) | null = null;
+    /** The latest pause resumes first, so concurrent requests reach the server in reverse order. */
+    private resumes: ((options: IResumeOptions) => void)[] = [];
     private reportPause = () => {};
 
     constructor(
@@ -32,6 +33,9 @@ export class SteppedSync {
             const response = this.sendRequest(request, send, await this.pause());
             await Promise.allSettled([response]);
             const { fault } = await this.pause();
+            if (this.resumes.length > 0) {
+                this.reportPause();
+            }
             if (fault) {
                 throw new ApiError('timeout');
             }
@@ -41,12 +45,11 @@ export class SteppedSync {
 
     /** Starts a sync if none is paused, and lets it run to its next pause or to its end. */
     async advance(options: IResumeOptions) {
-        if (!this.resume) {
+        if (this.resumes.length === 0) {
             await this.runUntilPause(() => void this.device.engine.syncNow().then(() => this.reportPause()));
         }
-        const { resume } = this;
+        const resume = this.resumes.pop();
         if (resume) {
-            this.resume = null;
             await this.runUntilPause(() => resume(options));
         }
     }
@@ -58,12 +61,12 @@ export class SteppedSync {
             await this.advance(options);
             pauseCount += 1;
             assert.ok(pauseCount < MAX_PAUSE_COUNT, 'A sync does not end.');
-        } while (this.resume);
+        } while (this.resumes.length > 0);
         return this.device.engine.getStatus().failure;
     }
 
     async abort() {
-        while (this.resume) {
+        while (this.resumes.length > 0) {
             await this.advance({ fault: 'lost' });
         }
     }
@@ -76,13 +79,13 @@ export class SteppedSync {
         // A page is applied while the next one is requested, and that takes one turn of the event loop.
         await new Promise(setImmediate);
         if (!this.device.engine.getStatus().isSyncing) {
-            this.resume = null;
+            this.resumes = [];
         }
     }
 
     private pause() {
         return new Promise<IResumeOptions>((resolve) => {
-            this.resume = resolve;
+            this.resumes.push(resolve);
             this.reportPause();
         });
     }
