@@ -1,9 +1,6 @@
 // A loaded PDF's pages as one scrolling, zoomable column in the browser.
 
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { type ReactNode, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -16,17 +13,14 @@ import {
     getPageNumberAt,
     getPageOffset,
     layOutPages,
-    MAX_ZOOM,
     MIN_ZOOM,
 } from '@/components/media/pdf/pdfLayout';
 import { PdfPage } from '@/components/media/pdf/PdfPage';
 import { PdfToolbar } from '@/components/media/pdf/PdfToolbar';
-import { IconButton } from '@/components/ui/IconButton';
 import type { TLanguage } from '@/domain/languages';
 import { isScrolledToEnd } from '@/domain/media/documentEnd';
 import type { IProgressReporter } from '@/services/media/progressReporter';
 
-const ZOOM_STEP = 1.3;
 const INITIAL_PANE_METRICS: IPaneMetrics = { offset: 0, viewportWidth: 0, viewportHeight: 0, contentHeight: 0 };
 
 interface IPdfColumnProps {
@@ -38,7 +32,6 @@ interface IPdfColumnProps {
 }
 
 export function PdfColumn({ pdf, title, language, reporter, onError }: IPdfColumnProps): ReactNode {
-    const { t } = useTranslation('media');
     const paneRef = useRef<HTMLDivElement>(null);
     const previousPageWidthRef = useRef(0);
     const [metrics, setMetrics] = useState(INITIAL_PANE_METRICS);
@@ -107,20 +100,9 @@ export function PdfColumn({ pdf, title, language, reporter, onError }: IPdfColum
                 // Near the end several short pages can be in view, and the previous one may need no scrolling.
                 onPrevious={() => scrollToPage(Math.min(pageNumber - 1, getPageNumberAt(layout, offset - 1)))}
                 onNext={() => scrollToPage(pageNumber + 1)}
-            >
-                <IconButton
-                    icon={ZoomOut}
-                    label={t('pdf.zoomOut')}
-                    isDisabled={zoom <= MIN_ZOOM}
-                    onPress={() => setChosenZoom(Math.max(zoom / ZOOM_STEP, MIN_ZOOM))}
-                />
-                <IconButton
-                    icon={ZoomIn}
-                    label={t('pdf.zoomIn')}
-                    isDisabled={zoom >= MAX_ZOOM}
-                    onPress={() => setChosenZoom(Math.min(zoom * ZOOM_STEP, MAX_ZOOM))}
-                />
-            </PdfToolbar>
+                zoom={zoom}
+                onZoom={setChosenZoom}
+            />
         </View>
     );
 }

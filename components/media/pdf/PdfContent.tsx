@@ -7,6 +7,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Pdf, { type PdfRef } from 'react-native-pdf';
 
 import { getPdfFailure, reportPdfPosition } from '@/components/media/pdf/pdfEvents';
+import { MAX_ZOOM, MIN_ZOOM } from '@/components/media/pdf/pdfLayout';
 import { PdfToolbar } from '@/components/media/pdf/PdfToolbar';
 import type { IMediaContentProps } from '@/components/media/viewer.types';
 import { Spinner } from '@/components/ui/Spinner';
@@ -14,16 +15,17 @@ import { isLastPage } from '@/domain/media/documentEnd';
 import { useThemeColors } from '@/hooks/ui/useThemeColors';
 
 const FIT_WIDTH_POLICY = 0;
-const MAX_SCALE = 4;
 /** Shorter than the long press with which iOS starts a text selection. */
 const SELECTION_BLOCK_DELAY_MS = 250;
 
 export function PdfContent({ uri, reporter, onFailure }: IMediaContentProps): ReactNode {
     const colors = useThemeColors();
     const pdfRef = useRef<PdfRef>(null);
-    // Android reloads the document when a native prop changes, so `page` keeps its first value.
-    const [initialPageNumber] = useState(reporter.getProgress().pageNumber ?? 1);
-    const [pageNumber, setPageNumber] = useState(initialPageNumber);
+    const [pageNumber, setPageNumber] = useState(reporter.getProgress().pageNumber ?? 1);
+    const [zoom, setZoom] = useState(MIN_ZOOM);
+    // When any native prop changes, Android reloads the document and iOS returns to `page`. So `page` and `scale`
+    // change together, and only when a zoom button is pressed.
+    const [requestedView, setRequestedView] = useState({ pageNumber, zoom });
     const [pageCount, setPageCount] = useState(0);
     const style = useMemo(() => ({ flex: 1, backgroundColor: colors['surface-secondary'] }), [colors]);
 
@@ -49,6 +51,11 @@ export function PdfContent({ uri, reporter, onFailure }: IMediaContentProps): Re
         }
     }
 
+    function applyZoom(newZoom: number): void {
+        setZoom(newZoom);
+        setRequestedView({ pageNumber, zoom: newZoom });
+    }
+
     return (
         <View className="flex-1">
             <GestureDetector gesture={selectionBlocker}>
@@ -56,14 +63,16 @@ export function PdfContent({ uri, reporter, onFailure }: IMediaContentProps): Re
                     <Pdf
                         ref={pdfRef}
                         source={{ uri }}
-                        page={initialPageNumber}
+                        page={requestedView.pageNumber}
+                        scale={requestedView.zoom}
                         enablePaging
                         enableTextSelection={false}
                         fitPolicy={FIT_WIDTH_POLICY}
-                        maxScale={MAX_SCALE}
+                        maxScale={MAX_ZOOM}
                         trustAllCerts={false}
                         onLoadComplete={(count) => (count > 0 ? setPageCount(count) : onFailure('pdf_damaged'))}
                         onPageChanged={handlePageChange}
+                        onScaleChanged={setZoom}
                         onError={(error) => onFailure(getPdfFailure(error))}
                         renderActivityIndicator={() => <Spinner size="large" />}
                         style={style}
@@ -77,6 +86,8 @@ export function PdfContent({ uri, reporter, onFailure }: IMediaContentProps): Re
                     pageCount={pageCount}
                     onPrevious={() => pdfRef.current?.setPage(pageNumber - 1)}
                     onNext={() => pdfRef.current?.setPage(pageNumber + 1)}
+                    zoom={zoom}
+                    onZoom={applyZoom}
                 />
             </View>
         </View>

@@ -51,6 +51,36 @@ describe('PdfViewer', () => {
         expect(nativeView.props.page).toBe(2);
     });
 
+    it('stays on the current page when it zooms in', async () => {
+        const { nativeView, sendMessage } = await openPdf();
+        await sendMessage('loadComplete|3|612.0|792.0|[]');
+        await sendMessage('pageChanged|2|3');
+
+        await fireEventAsync.press(screen.getByRole('button', { name: 'Zoom in' }));
+
+        expect(nativeView.props).toMatchObject({ page: 2, scale: 1.5 });
+    });
+
+    it('zooms out from the scale that a pinch reached', async () => {
+        const { nativeView, sendMessage } = await openPdf();
+        await sendMessage('loadComplete|3|612.0|792.0|[]');
+        await sendMessage('scaleChanged|3');
+
+        await fireEventAsync.press(screen.getByRole('button', { name: 'Zoom out' }));
+
+        expect(nativeView.props.scale).toBe(2);
+    });
+
+    it('changes no native prop on a swipe or a pinch, which would reload the document', async () => {
+        const { nativeView, sendMessage } = await openPdf();
+        await sendMessage('loadComplete|3|612.0|792.0|[]');
+
+        await sendMessage('pageChanged|2|3');
+        await sendMessage('scaleChanged|3');
+
+        expect(nativeView.props).toMatchObject({ page: 1, scale: 1 });
+    });
+
     it.each([
         ['error|Password required or incorrect password.', 'This PDF is protected by a password'],
         ['error|Load pdf failed. path=/documents/media/leaflet.pdf', "This PDF can't be opened"],
