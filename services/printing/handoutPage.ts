@@ -78,6 +78,8 @@ async function renderResource(
     const resource = localizeRecord(content.resource, language);
     const fallback = getLanguageFallback(content, language);
     const fallbackText = fallback && context.t(`activities:viewer.fallback.${fallback}.${resource.language}`);
+    const { sourceNote } = resource;
+    const sourceText = sourceNote ? context.t('activities:viewer.source', { sourceNote }) : '';
     const languages = { language, sourceLanguage: resource.language };
     const steps = content.steps.map((step) => ({
         text: localizeRecord(step, language).text,
@@ -95,7 +97,7 @@ async function renderResource(
     return html`<section class="resource ${format === 'exercise' && 'exercise'}">
         <h2 lang="${getTextLanguage(resource, 'title', languages)}">${resource.title}</h2>
         ${fallbackText && html`<p class="fallback">${fallbackText}</p>`} ${body}
-        <div class="source">${renderParagraphs(resource.sourceNote ?? '')}</div>
+        <div class="source">${renderParagraphs(sourceText)}</div>
     </section>`;
 }
 

@@ -9,7 +9,7 @@ import type { IProgressReport } from '@/domain/report/progressReport';
 import type { IFormatters } from '@/services/formatting/formatters';
 import type { IScoreText } from '@/services/formatting/scoreText';
 import { html, type SafeHtml } from '@/services/printing/html';
-import { renderPrintPage } from '@/services/printing/printPage';
+import { PRINT_COLORS, renderPrintPage } from '@/services/printing/printPage';
 import { renderTrendFigure } from '@/services/printing/trendFigure';
 
 const MAX_DISORDER_COUNT = 4;
@@ -25,7 +25,9 @@ td { padding-block: 0.1rem; }
 table { table-layout: fixed; }
 .single-line { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
 .title-cell { width: 62%; }
-.trend { align-items: center; margin-bottom: 0.4rem; }
+tr:last-child td { border-bottom: 0; }
+.trend { align-items: center; padding-block: 0.2rem; }
+.trend + .trend { border-top: 1pt solid ${PRINT_COLORS.border}; }
 .trend svg { display: block; }
 `;
 
@@ -98,7 +100,7 @@ function renderTrend(trend: ITrend, { t, formatters, scoreText }: IReportContext
         <div>
             <p class="single-line"><strong>${scale.name}</strong></p>
             <p>
-                ${scoreText.describeScore(latest, scale)}
+                ${t('report.latest')} <strong>${scoreText.describeScore(latest, scale)}</strong>
                 ${target !== null && `(${t('target', { value: formatters.formatNumber(target) })})`}
             </p>
             <p>${listComparisons(trend).map((comparison) => `${scoreText.describeComparison(comparison, scale)}. `)}</p>
