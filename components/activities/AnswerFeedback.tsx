@@ -43,7 +43,7 @@ export function AnswerFeedback({ question, sourceLanguage, answerIndex, hasPoint
         <View role="alert" className={`shape-leaf gap-2 p-4 ${tone.softFill}`}>
             <View className="flex-row flex-wrap items-center gap-2">
                 <Icon icon={isCorrect ? CircleCheck : Lightbulb} color={tone.iconColor} size={26} />
-                <AppText variant="heading" className={`grow ${tone.text}`}>
+                <AppText variant="heading" className={`shrink grow ${tone.text}`}>
                     {heading}
                 </AppText>
                 {isCorrect && hasPoints && (

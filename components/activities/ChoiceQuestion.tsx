@@ -27,7 +27,8 @@ export function ChoiceQuestion(props: IChoiceQuestionProps): ReactNode {
     useAnnouncement(prompt);
     useEffect(() => {
         if (Platform.OS === 'web') {
-            promptRef.current?.focus();
+            // Scrolling would skip the instructions above the prompt.
+            (promptRef.current as HTMLElement | null)?.focus({ preventScroll: true });
         }
     }, [prompt]);
 

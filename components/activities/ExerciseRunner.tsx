@@ -1,12 +1,12 @@
 // Runs an exercise: a checklist that completes when every step is checked.
 
 import Check from 'lucide-react-native/icons/check';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { tv } from 'tailwind-variants';
 
-import { FinishButtons } from '@/components/activities/FinishButtons';
 import { Medal } from '@/components/activities/Medal';
 import type { IRunnerProps } from '@/components/activities/runner.types';
 import { RunnerLayout } from '@/components/activities/RunnerLayout';
@@ -69,7 +69,7 @@ function StepCard({ stepNumber, text, textLanguage, isChecked, isDisabled, onPre
 }
 
 export function ExerciseRunner({ content, target, isCalmMode, onClose }: IRunnerProps): ReactNode {
-    const { t } = useTranslation('activities');
+    const { t } = useTranslation(['activities', 'common']);
     const language = useLanguage();
     const { attempt, save, toggleChecked, restartExercise } = useExerciseAttempt(content, target);
     const { description } = localizeRecord(content.resource, language);
@@ -94,14 +94,7 @@ export function ExerciseRunner({ content, target, isCalmMode, onClose }: IRunner
             </AppText>
         </View>
     );
-    const hint = (
-        <AppText tone="muted" className="text-center">
-            {t('exercise.hint')}
-        </AppText>
-    );
-    const finishButtons = save.isSaved && (
-        <FinishButtons restartLabel={t('exercise.restart')} onRestart={restartExercise} onClose={onClose} />
-    );
+    const isResultSaved = isFinished && save.isSaved;
 
     return (
         <RunnerLayout
@@ -109,7 +102,10 @@ export function ExerciseRunner({ content, target, isCalmMode, onClose }: IRunner
             scrollKey={attempt.id}
             save={save}
             feedback={isFinished && congratulation}
-            footer={isFinished ? finishButtons : hint}
+            primaryAction={isResultSaved && { label: t('common:actions.done'), onPress: onClose }}
+            secondaryAction={
+                isResultSaved && { label: t('exercise.restart'), icon: RotateCcw, onPress: restartExercise }
+            }
         >
             {description ? (
                 <AppText variant="large" language={getTextLanguage(content.resource, 'description', languages)}>
@@ -117,6 +113,7 @@ export function ExerciseRunner({ content, target, isCalmMode, onClose }: IRunner
                 </AppText>
             ) : null}
             <View className="gap-3">
+                <AppText tone="muted">{t('exercise.hint')}</AppText>
                 {content.steps.map((step, index) => (
                     <StepCard
                         key={step.id}

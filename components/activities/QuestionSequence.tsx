@@ -121,7 +121,7 @@ export function QuestionSequence({
                     />
                 )
             }
-            footer={<Button size="lg" {...(isAnswered ? continueAction : checkAction)} />}
+            primaryAction={isAnswered ? continueAction : checkAction}
         >
             {questionIndex === 0 && introduction ? (
                 <AppText tone="muted" language={introductionLanguage}>

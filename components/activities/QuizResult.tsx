@@ -16,6 +16,7 @@ import type { TLanguage } from '@/domain/languages';
 import { getTextLanguage, localizeRecord } from '@/domain/resources/content';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useLanguage } from '@/hooks/ui/useLanguage';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface IQuizResultProps {
@@ -41,6 +42,7 @@ export function QuizResult({ attempt, sourceLanguage, bestScorePct = 0, isCalmMo
     const { t } = useTranslation('activities');
     const { formatPercent } = useFormatters();
     const language = useLanguage();
+    const isNarrow = useLayoutSize() === 'narrow';
     const { questions, answers, passMarkPct } = attempt;
     const { scorePct, points, possiblePoints, correctCount, bestStreak } = scoreAnswers(questions, answers);
     const badge = getBadge(scorePct);
@@ -57,7 +59,7 @@ export function QuizResult({ attempt, sourceLanguage, bestScorePct = 0, isCalmMo
     return (
         <>
             <View className="items-center gap-1">
-                <Medal badge={badge} size={200} isAnimated={!isCalmMode} />
+                <Medal badge={badge} size={isNarrow ? 144 : 200} isAnimated={!isCalmMode} />
                 <AppText variant="display" headingLevel={2} className="text-center">
                     {t(`result.badges.${badge}`)}
                 </AppText>
@@ -79,7 +81,7 @@ export function QuizResult({ attempt, sourceLanguage, bestScorePct = 0, isCalmMo
                         </AppText>
                     </View>
                 </View>
-                <View className="flex-row flex-wrap gap-x-6 gap-y-3 border-t border-separator pt-4">
+                <View className="flex-row flex-wrap gap-3 border-t border-separator pt-4">
                     <Statistic
                         label={t('result.correctCount')}
                         value={t('result.fraction', { value: correctCount, total: questions.length })}

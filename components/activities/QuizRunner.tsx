@@ -1,9 +1,9 @@
 // Runs a quiz from its first unanswered question to its result, as often as the patient retries it.
 
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FinishButtons } from '@/components/activities/FinishButtons';
 import { QuestionSequence } from '@/components/activities/QuestionSequence';
 import { QuizResult } from '@/components/activities/QuizResult';
 import type { IRunnerProps } from '@/components/activities/runner.types';
@@ -14,7 +14,7 @@ import { useQuizAttempt } from '@/hooks/activities/useQuizAttempt';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 
 export function QuizRunner({ content, target, isCalmMode, onClose }: IRunnerProps): ReactNode {
-    const { t } = useTranslation('activities');
+    const { t } = useTranslation(['activities', 'common']);
     const language = useLanguage();
     const { resource } = content;
     const sourceLanguage = resource.language;
@@ -26,11 +26,8 @@ export function QuizRunner({ content, target, isCalmMode, onClose }: IRunnerProp
         return (
             <RunnerLayout
                 save={save}
-                footer={
-                    save.isSaved && (
-                        <FinishButtons restartLabel={t('result.retry')} onRestart={restartQuiz} onClose={onClose} />
-                    )
-                }
+                primaryAction={save.isSaved && { label: t('common:actions.done'), onPress: onClose }}
+                secondaryAction={save.isSaved && { label: t('result.retry'), icon: RotateCcw, onPress: restartQuiz }}
             >
                 <QuizResult
                     attempt={attempt}

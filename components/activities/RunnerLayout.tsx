@@ -1,4 +1,5 @@
-// The frame of an activity: a pinned header, a body that scrolls, and a pinned footer.
+// The frame of an activity: a pinned header, a body that scrolls, and pinned buttons. A narrow layout pins only the
+// primary button, since large text would otherwise leave the body no room.
 
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import { useRef, type ReactNode } from 'react';
@@ -9,22 +10,30 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { SaveFailureNotice } from '@/components/activities/SaveFailureNotice';
 import { Button } from '@/components/ui/Button';
 import { FOCUSABLE_SCROLL_PROPS } from '@/components/ui/layout/focusableScroll';
+import type { IAction } from '@/components/ui/types';
 import type { ISaveState } from '@/hooks/activities/saveState';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 import { useScrollOverflow } from '@/hooks/ui/useScrollOverflow';
 
 interface IRunnerLayoutProps {
     header?: ReactNode;
     /** Follows the children, and is scrolled into view when it appears. */
     feedback?: ReactNode;
-    footer: ReactNode;
+    primaryAction: (IAction & { isDisabled?: boolean }) | false;
+    secondaryAction?: IAction | false;
     /** The body returns to its top when this changes. */
     scrollKey?: string | number;
-    save?: ISaveState;
+    save: ISaveState;
     children: ReactNode;
 }
 
+interface IRunnerBodyProps extends Pick<IRunnerLayoutProps, 'feedback' | 'children'> {
+    /** Follows the feedback. */
+    trailing: ReactNode;
+}
+
 /** Offers "More below" while it overflows, since large text pushes some answer options out of view. */
-function RunnerBody({ feedback, children }: Pick<IRunnerLayoutProps, 'feedback' | 'children'>): ReactNode {
+function RunnerBody({ feedback, trailing, children }: IRunnerBodyProps): ReactNode {
     const { t } = useTranslation('activities');
     const scrollRef = useRef<ScrollView>(null);
     const isMotionReduced = useReducedMotion();
@@ -46,15 +55,18 @@ function RunnerBody({ feedback, children }: Pick<IRunnerLayoutProps, 'feedback' 
                 {feedback ? (
                     <View onLayout={({ nativeEvent }) => scrollToOffset(nativeEvent.layout.y)}>{feedback}</View>
                 ) : null}
+                {trailing}
             </ScrollView>
+            {/* An overlay, so that its appearance does not resize the scroll view during a scroll. */}
             {hasContentBelow && (
-                <View className="absolute right-4 bottom-2 rounded-[13px] border border-accent">
+                <View className="absolute inset-x-0 bottom-0 border-t border-border bg-surface-secondary">
                     <Button
-                        variant="secondary"
+                        variant="ghost"
                         size="sm"
                         icon={ChevronsDown}
                         label={t('moreBelow')}
                         onPress={() => scrollToOffset(getNextPageOffset())}
+                        className="py-0 web:-outline-offset-2"
                     />
                 </View>
             )}
@@ -62,17 +74,27 @@ function RunnerBody({ feedback, children }: Pick<IRunnerLayoutProps, 'feedback' 
     );
 }
 
-export function RunnerLayout({ header, feedback, footer, scrollKey, save, children }: IRunnerLayoutProps): ReactNode {
+export function RunnerLayout(props: IRunnerLayoutProps): ReactNode {
+    const { header, feedback, primaryAction, secondaryAction, scrollKey, save, children } = props;
+    const isNarrow = useLayoutSize() === 'narrow';
+    const secondaryButton = secondaryAction && <Button size="lg" variant="secondary" {...secondaryAction} />;
+    const hasFooter = Boolean(primaryAction) || save.isFailed;
     return (
         <View className="flex-1">
-            {header ? <View className="gap-2 px-4 pb-3">{header}</View> : null}
-            <RunnerBody key={scrollKey} feedback={feedback}>
+            {header && !isNarrow ? <View className="gap-2 px-4 pb-3">{header}</View> : null}
+            <RunnerBody key={scrollKey} feedback={feedback} trailing={isNarrow && secondaryButton}>
+                {header && isNarrow ? <View className="gap-2">{header}</View> : null}
                 {children}
             </RunnerBody>
-            <View className="gap-2 border-t border-border px-4 py-3">
-                {save && <SaveFailureNotice save={save} />}
-                {footer}
-            </View>
+            {hasFooter && (
+                <View className="gap-2 border-t border-border px-4 py-3">
+                    <SaveFailureNotice save={save} />
+                    <View className="flex-row flex-wrap gap-2">
+                        {!isNarrow && secondaryButton && <View className="max-w-full grow">{secondaryButton}</View>}
+                        {primaryAction && <Button size="lg" className="grow-[2]" {...primaryAction} />}
+                    </View>
+                </View>
+            )}
         </View>
     );
 }

@@ -8,12 +8,14 @@ import { EmptyNote } from '@/components/feedback/EmptyNote';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { LabeledValue } from '@/components/ui/LabeledValue';
+import { getLanguageProps } from '@/components/ui/languageProps';
 import { Section } from '@/components/ui/Section';
 import type { TDisorderText } from '@/domain/api/starter';
+import type { TLanguage } from '@/domain/languages';
 
 export const DESCRIPTION_FIELDS = ['causes', 'symptoms', 'treatment'] as const;
 
-export function DisorderAbout({ disorder }: { disorder: TDisorderText }): ReactNode {
+export function DisorderAbout({ disorder, language }: { disorder: TDisorderText; language: TLanguage }): ReactNode {
     const { t } = useTranslation('disorders');
     const hasTags = disorder.symptomTags.length > 0;
     const hasDescription = DESCRIPTION_FIELDS.some((field) => disorder[field] !== '');
@@ -22,7 +24,7 @@ export function DisorderAbout({ disorder }: { disorder: TDisorderText }): ReactN
             {hasTags || hasDescription ? (
                 <Card className="gap-4">
                     {hasTags && (
-                        <View className="flex-row flex-wrap gap-2">
+                        <View className="flex-row flex-wrap gap-2" {...getLanguageProps(language)}>
                             {disorder.symptomTags.map((tag, index) => (
                                 <Chip key={index} label={tag} />
                             ))}
@@ -33,6 +35,7 @@ export function DisorderAbout({ disorder }: { disorder: TDisorderText }): ReactN
                             key={field}
                             label={t(`fields.${field}`)}
                             value={disorder[field]}
+                            valueLanguage={language}
                             emptyText={t('detail.notWritten')}
                         />
                     ))}

@@ -31,12 +31,12 @@ import { RESOURCE_TYPES } from '@/domain/tables/libraryTables';
 import { useDisorder } from '@/hooks/disorders/useDisorder';
 import { useAssignedPatientCount, useDisorderResources } from '@/hooks/disorders/useLibrary';
 import { useAssignDisorder } from '@/hooks/patients/useAssignDisorder';
-import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
+import { useIsPhoneLayout } from '@/hooks/ui/useIsPhoneLayout';
 
 function AssignButton({ disorderId }: { disorderId: string }): ReactNode {
     const { t } = useTranslation('disorders');
     const [isOpen, setIsOpen] = useState(false);
-    const isWide = useIsWideLayout();
+    const isPhone = useIsPhoneLayout();
     const assignDisorder = useAssignDisorder();
     return (
         <>
@@ -44,7 +44,7 @@ function AssignButton({ disorderId }: { disorderId: string }): ReactNode {
                 icon={UserPlus}
                 label={t('detail.assign')}
                 onPress={() => setIsOpen(true)}
-                className={isWide ? 'self-start' : undefined}
+                className={isPhone ? undefined : 'self-start'}
             />
             {isOpen && (
                 <PatientPickerSheet
@@ -90,11 +90,12 @@ function ResourcesSection({ disorderId }: { disorderId: string }): ReactNode {
 export function DisorderDetail({ disorder }: { disorder: TRecord<'disorders'> }): ReactNode {
     const { t } = useTranslation(['disorders', 'common']);
     const router = useRouter();
-    const { id, name, category, code, starterSlug } = disorder;
+    const { id, name, category, code, language, starterSlug } = disorder;
     const patientCount = useAssignedPatientCount(id);
     return (
         <Page
             title={name}
+            titleLanguage={language}
             subtitle={category}
             backHref="/disorders"
             actions={
@@ -120,7 +121,7 @@ export function DisorderDetail({ disorder }: { disorder: TRecord<'disorders'> })
             <ConflictList rootId={id} />
             <ResourcesSection disorderId={id} />
             <DisorderProgrammes disorderId={id} />
-            <DisorderAbout disorder={disorder} />
+            <DisorderAbout disorder={disorder} language={language} />
             {code !== null && <ReferencePanel code={code} />}
         </Page>
     );

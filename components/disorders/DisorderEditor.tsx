@@ -13,6 +13,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/ui/Button';
 import { FormTagField, FormTextField } from '@/components/ui/form/FormFields';
 import { FormPage } from '@/components/ui/form/FormPage';
+import { WrappingColumns } from '@/components/ui/layout/WrappingColumns';
 import {
     buildDisorderSave,
     disorderFormSchema,
@@ -123,15 +124,17 @@ function DisorderEditor({ original }: { original: TRecord<'disorders'> | null })
             form={form}
             onSubmit={saveDisorder}
         >
-            <FormTextField control={control} name="name" label={t('fields.name')} autoFocus={!original} />
-            <FormTextField
-                control={control}
-                name="translatedName"
-                label={t(`fields.translatedName.${getTranslationLanguage(language)}`)}
-                hint={t('editor.translatedNameHint')}
-                isNullable
-                isOptional
-            />
+            <WrappingColumns minColumnWidth={280} className="gap-y-5">
+                <FormTextField control={control} name="name" label={t('fields.name')} autoFocus={!original} />
+                <FormTextField
+                    control={control}
+                    name="translatedName"
+                    label={t(`fields.translatedName.${getTranslationLanguage(language)}`)}
+                    hint={t('editor.translatedNameHint')}
+                    isNullable
+                    isOptional
+                />
+            </WrappingColumns>
             <View className="gap-2">
                 <FormTextField
                     control={control}
@@ -149,6 +152,7 @@ function DisorderEditor({ original }: { original: TRecord<'disorders'> | null })
                     hint={t('editor.codeHint')}
                     autoCapitalize="characters"
                     autoCorrect={false}
+                    inputClassName="w-48"
                     isNullable
                     isOptional
                 />

@@ -32,6 +32,11 @@ interface ILibraryListProps {
     children: ReactNode;
 }
 
+/** Tags are typed in either case, and headings that mix the two look unsorted. */
+function capitalizeFirstLetter(text: string): string {
+    return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 const DisorderRow = memo(function DisorderRow({
     disorder,
     resourceCount,
@@ -42,6 +47,7 @@ const DisorderRow = memo(function DisorderRow({
     return (
         <ListRow
             title={disorder.name}
+            titleLanguage={disorder.language}
             subtitle={[disorder.code, t('resourceCount', { count: resourceCount })].filter(Boolean).join(' · ')}
             trailing={<SyncStateIcon rootId={disorder.id} />}
             isSelected={isSelected}
@@ -65,7 +71,7 @@ export function LibraryList({
         if (row.kind === 'heading') {
             return (
                 <AppText variant="label" tone="muted" headingLevel={2} className="px-4 pt-5 pb-2">
-                    {row.label || t('grouping.untagged')}
+                    {capitalizeFirstLetter(row.label) || t('grouping.untagged')}
                 </AppText>
             );
         }

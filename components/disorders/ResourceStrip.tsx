@@ -16,6 +16,7 @@ import type { TResourceType } from '@/domain/resources/format';
 import type { TRecord } from '@/domain/tables';
 import { RESOURCE_TYPES } from '@/domain/tables/libraryTables';
 import { useResourceCounts, useSortedDisorders } from '@/hooks/disorders/useLibrary';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 
 const TYPE_ICONS = {
     activity: RESOURCE_FORMAT_ICONS.exercise,
@@ -26,6 +27,7 @@ const TYPE_ICONS = {
 const getTileStyles = tv({
     slots: { tile: 'min-w-[27%] grow gap-1 rounded-2xl border px-2.5 py-3 active:opacity-80', text: '' },
     variants: {
+        isNarrow: { true: { tile: 'w-full flex-row items-center justify-between px-4 py-1' } },
         isSelected: {
             true: { tile: 'border-accent bg-accent', text: 'text-accent-foreground' },
             false: { tile: 'border-border bg-surface hover:bg-default' },
@@ -80,13 +82,14 @@ function DisorderScopeButton({ disorder, onSelectDisorder }: IDisorderScopeProps
 
 export function ResourceStrip({ type: selectedType, onSelectType, ...scopeProps }: IResourceStripProps): ReactNode {
     const { t } = useTranslation('disorders');
+    const isNarrow = useLayoutSize() === 'narrow';
     const counts = useResourceCounts(scopeProps.disorder?.id ?? null);
     return (
         <View className="-mb-2">
             <View className="flex-row flex-wrap gap-2">
                 {RESOURCE_TYPES.map((type) => {
                     const isSelected = type === selectedType;
-                    const styles = getTileStyles({ isSelected });
+                    const styles = getTileStyles({ isSelected, isNarrow });
                     return (
                         <Pressable
                             key={type}

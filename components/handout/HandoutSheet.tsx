@@ -8,6 +8,7 @@ import { EmptyNote } from '@/components/feedback/EmptyNote';
 import { Button } from '@/components/ui/Button';
 import { ListCard } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/fields/Checkbox';
+import { ActionBar } from '@/components/ui/layout/ActionBar';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import { getFullHandout, isHandoutEmpty, type IHandout, type IHandoutResource } from '@/domain/handout/handout';
 import { localizeRecord } from '@/domain/resources/content';
@@ -63,13 +64,17 @@ function HandoutChooser({ fullHandout, onClose }: { fullHandout: IHandout; onClo
             description={t(`handout.printsIn.${patient.preferredLanguage}`)}
             onClose={onClose}
             footer={
-                <Button
-                    icon={Printer}
-                    label={t('handout.print')}
-                    isBusy={isPrinting}
-                    isDisabled={isHandoutEmpty(chosenHandout)}
-                    onPress={() => printHandout(chosenHandout)}
-                />
+                !isHandoutEmpty(fullHandout) && (
+                    <ActionBar>
+                        <Button
+                            icon={Printer}
+                            label={t('handout.print')}
+                            isBusy={isPrinting}
+                            isDisabled={isHandoutEmpty(chosenHandout)}
+                            onPress={() => printHandout(chosenHandout)}
+                        />
+                    </ActionBar>
+                )
             }
         >
             {isHandoutEmpty(fullHandout) ? (

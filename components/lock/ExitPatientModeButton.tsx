@@ -36,6 +36,7 @@ export function ExitPatientModeButton({ onExit }: IExitPatientModeButtonProps): 
                 label={t('exit.button')}
                 accessibilityLabel={t('exit.title')}
                 onPress={() => setIsSheetOpen(true)}
+                className="web:outline-gold"
             />
             {isSheetOpen && (
                 <Sheet

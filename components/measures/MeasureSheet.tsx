@@ -2,11 +2,11 @@
 
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 
 import { FormChoiceGroup, FormNumberField, FormTextField } from '@/components/ui/form/FormFields';
 import { FormSheet } from '@/components/ui/form/FormSheet';
+import { WrappingColumns } from '@/components/ui/layout/WrappingColumns';
 import { buildMeasureSave } from '@/domain/assessments/measures';
 import { findScale } from '@/domain/assessments/scale';
 import type { TRecord } from '@/domain/tables';
@@ -58,7 +58,7 @@ export function MeasureSheet({
         >
             <FormTextField control={control} name="name" label={t('measures.name')} />
             <FormTextField control={control} name="unit" label={t('measures.unit')} autoCapitalize="none" isOptional />
-            <View className="flex-row flex-wrap gap-3">
+            <WrappingColumns minColumnWidth={128}>
                 {(['minValue', 'maxValue'] as const).map((name) => (
                     <FormNumberField
                         key={name}
@@ -66,10 +66,9 @@ export function MeasureSheet({
                         name={name}
                         label={t(`measures.${name}`)}
                         keypad="signed"
-                        className="grow basis-32"
                     />
                 ))}
-            </View>
+            </WrappingColumns>
             <FormChoiceGroup
                 control={control}
                 name="betterDirection"

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { LoadingState } from '@/components/feedback/LoadingState';
+import { ScrollableState } from '@/components/feedback/ScrollableState';
 import { ArticleContent } from '@/components/media/article/ArticleContent';
 import type { IViewerProps } from '@/components/media/viewer.types';
 import { renderArticle } from '@/domain/articles/renderArticle';
@@ -30,11 +31,17 @@ function ArticleSession({ resource, language, ...progressOptions }: IViewerProps
     });
 
     if (html === undefined) {
-        return isError ? <ErrorState onRetry={refetch} /> : <LoadingState />;
+        return <ScrollableState>{isError ? <ErrorState onRetry={refetch} /> : <LoadingState />}</ScrollableState>;
     }
     if (html === '') {
         return (
-            <EmptyState icon={FileQuestionMark} title={t('article.emptyTitle')} message={t('article.emptyMessage')} />
+            <ScrollableState>
+                <EmptyState
+                    icon={FileQuestionMark}
+                    title={t('article.emptyTitle')}
+                    message={t('article.emptyMessage')}
+                />
+            </ScrollableState>
         );
     }
     return <ArticleContent html={html} title={title} language={language} reporter={reporter} />;

@@ -20,6 +20,7 @@ import type { TMediaFileKind } from '@/domain/media/mediaFile';
 import { parseMediaId } from '@/domain/media/mediaUrl';
 import { useDiscardFile } from '@/hooks/media/useDiscardFile';
 import { type IMediaValue, useMediaPicker } from '@/hooks/media/useMediaPicker';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 
 interface IMediaFieldProps {
     kind: TMediaFileKind;
@@ -50,6 +51,7 @@ function AccessDeniedNotice({ kind }: { kind: TMediaFileKind }): ReactNode {
 
 export function MediaField({ kind, value, onChange, error, isOptional }: IMediaFieldProps): ReactNode {
     const { t } = useTranslation('media');
+    const isNarrow = useLayoutSize() === 'narrow';
     const discardFile = useDiscardFile();
     const fileUrl = value.mediaUrl !== null && parseMediaId(value.mediaUrl) !== null ? value.mediaUrl : null;
     const hasUrlField = kind === 'video' && fileUrl === null;
@@ -81,8 +83,8 @@ export function MediaField({ kind, value, onChange, error, isOptional }: IMediaF
                 {fileUrl !== null && (
                     <Card className="gap-2 p-3">
                         <View className="flex-row items-center gap-3">
-                            <ResourceFormatIcon format={kind} />
-                            <AppText variant="strong" numberOfLines={2} className="flex-1">
+                            {!isNarrow && <ResourceFormatIcon format={kind} />}
+                            <AppText variant="strong" className="flex-1">
                                 {value.mediaFileName ?? t(`field.${kind}.label`)}
                             </AppText>
                             <IconButton icon={X} label={t('field.removeFile')} onPress={() => setUrl(null)} />
@@ -96,6 +98,7 @@ export function MediaField({ kind, value, onChange, error, isOptional }: IMediaF
                     variant="secondary"
                     isBusy={isCopying}
                     onPress={pickFile}
+                    className="self-start"
                 />
             </FieldFrame>
             {issue === 'denied' && <AccessDeniedNotice kind={kind} />}

@@ -5,11 +5,12 @@ import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { type ComponentType, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ErrorState } from '@/components/feedback/ErrorState';
 import { LoadingState } from '@/components/feedback/LoadingState';
+import { ScrollableState } from '@/components/feedback/ScrollableState';
 import type { IMediaContentProps, IViewerProps, TMediaFailure } from '@/components/media/viewer.types';
 import { AppText } from '@/components/ui/AppText';
 import type { TIcon } from '@/components/ui/Icon';
@@ -47,9 +48,9 @@ function MediaErrorState({ reason, onRetry }: { reason: TMediaErrorReason; onRet
     const text = { title: t(`problems.${reason}.title`), message: t(`problems.${reason}.message`) };
     const icon = WAITING_ICONS[reason];
     return (
-        <ScrollView contentContainerClassName="grow">
+        <ScrollableState>
             {icon ? <EmptyState icon={icon} {...text} /> : <ErrorState onRetry={onRetry} {...text} />}
-        </ScrollView>
+        </ScrollableState>
     );
 }
 

@@ -7,15 +7,18 @@ import { View } from 'react-native';
 import { ExitPatientModeButton } from '@/components/lock/ExitPatientModeButton';
 import { PreferencesButton } from '@/components/patient-mode/PreferencesButton';
 import { ProgressSprig } from '@/components/patient-mode/ProgressSprig';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, getTitleVariant } from '@/components/ui/AppText';
 import { buildVisitEnd } from '@/domain/teachBack/visits';
 import { usePatientSession } from '@/hooks/patientMode/usePatientSession';
 import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 
 export function GreetingPanel({ openCount, completedCount }: { openCount: number; completedCount: number }): ReactNode {
     const { t } = useTranslation('patientMode');
     const { visitId, firstName } = usePatientSession();
     const visitEnd = useRecordMutation(buildVisitEnd);
+    const isNarrow = useLayoutSize() === 'narrow';
+    const hasLongName = getTitleVariant(firstName ?? '') === 'heading';
     return (
         <View className="rounded-br-[48px] bg-brand px-safe">
             <View className="w-full max-w-3xl gap-4 self-center px-4 pt-3">
@@ -25,14 +28,20 @@ export function GreetingPanel({ openCount, completedCount }: { openCount: number
                 </View>
                 <View className="flex-row items-end gap-2 pr-2">
                     <View className="flex-1 gap-1 py-6">
-                        <AppText variant="display" headingLevel={1} numberOfLines={3} className="text-brand-foreground">
+                        <AppText
+                            variant={hasLongName ? 'title' : 'display'}
+                            headingLevel={1}
+                            className="text-brand-foreground"
+                        >
                             {firstName ? t('greeting', { name: firstName }) : t('greetingWithoutName')}
                         </AppText>
                         <AppText variant="large" className="text-brand-muted">
                             {openCount > 0 ? t('remaining', { count: openCount }) : t('nothingRemaining')}
                         </AppText>
                     </View>
-                    <ProgressSprig completedFraction={completedCount / Math.max(1, openCount + completedCount)} />
+                    {!isNarrow && (
+                        <ProgressSprig completedFraction={completedCount / Math.max(1, openCount + completedCount)} />
+                    )}
                 </View>
             </View>
         </View>

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/fields/ChoiceGroup';
 import { Switch } from '@/components/ui/fields/Switch';
+import { ActionBar } from '@/components/ui/layout/ActionBar';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import { LANGUAGES } from '@/domain/languages';
 import { buildPreferencesUpdate, type TPatientPreferences } from '@/domain/patientMode/preferences';
@@ -36,12 +37,21 @@ export function PreferencesButton(): ReactNode {
                 icon={Languages}
                 label={t('preferences.button')}
                 onPress={() => setIsOpen(true)}
+                className="web:outline-gold"
             />
             {isOpen && (
                 <Sheet
                     title={t('preferences.title')}
                     onClose={() => setIsOpen(false)}
-                    footer={<Button label={t('common:actions.done')} onPress={() => setIsOpen(false)} />}
+                    footer={
+                        <ActionBar>
+                            <Button
+                                label={t('common:actions.done')}
+                                onPress={() => setIsOpen(false)}
+                                className="min-w-36"
+                            />
+                        </ActionBar>
+                    }
                 >
                     <ChoiceGroup
                         variant="segmented"

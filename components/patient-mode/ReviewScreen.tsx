@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { QuestionSequence } from '@/components/activities/QuestionSequence';
 import { RunnerLayout } from '@/components/activities/RunnerLayout';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/layout/Page';
 import { LanguageFallbackBadge } from '@/components/viewer/LanguageFallbackBadge';
 import { scoreAnswers } from '@/domain/activities/scoring';
@@ -53,10 +52,7 @@ function ReviewRunner(): ReactNode {
     if (isFinished) {
         const isAllCorrect = scoreAnswers(questions, answers).correctCount === questions.length;
         return (
-            <RunnerLayout
-                save={save}
-                footer={save.isSaved && <Button size="lg" label={t('backToList')} onPress={goBack} />}
-            >
+            <RunnerLayout save={save} primaryAction={save.isSaved && { label: t('backToList'), onPress: goBack }}>
                 <EmptyState
                     icon={CircleCheck}
                     title={t('review.finishedTitle')}
@@ -84,7 +80,7 @@ function ReviewRunner(): ReactNode {
 export function ReviewScreen(): ReactNode {
     const { t } = useTranslation('patientMode');
     return (
-        <Page title={t('review.title')} backHref="/patient-mode" layout="fill">
+        <Page title={t('review.title')} backHref="/patient-mode" layout="fill" isCompact>
             <ReviewRunner />
         </Page>
     );

@@ -83,7 +83,7 @@ export function TaskListScreen(): ReactNode {
             <ScrollView key={openCount} bounces={false} className="bg-background" contentContainerClassName="pb-safe">
                 <GreetingPanel openCount={openCount} completedCount={completedTasks.length} />
                 <View className="px-safe">
-                    <View className="w-full max-w-3xl gap-4 self-center px-4 pt-3 pb-10">
+                    <View className="w-full max-w-3xl gap-4 self-center px-4 pt-4 pb-10">
                         <OpenFlagCrisisMessage />
                         {openCount === 0 ? (
                             <NoOpenTasks hasCompletedTasks={completedTasks.length > 0} />

@@ -78,6 +78,8 @@ function TaskPage({ assignmentId }: { assignmentId: string }): ReactNode {
             backHref="/patient-mode"
             actions={<ResourceInfoButton resource={resource} language={language} />}
             layout="fill"
+            width={task.format === 'pdf' ? 'document' : 'readable'}
+            isCompact
         >
             <StartedTask task={task} onClose={goBack} />
         </Page>

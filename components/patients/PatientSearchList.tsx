@@ -16,12 +16,15 @@ interface IPatientSearchListProps {
     renderEntry: (entry: IDirectoryEntry) => ReactElement;
     /** Renders a line between the search field and the list, from the entries that match the search. */
     renderToolbar?: (entries: IDirectoryEntry[]) => ReactNode;
+    /** Scrolls with the rows. */
+    header?: ReactElement;
 }
 
 const MatchList = memo(function MatchList({
     entries,
     renderEntry,
-}: Pick<IPatientSearchListProps, 'renderEntry'> & { entries: IDirectoryEntry[] }): ReactNode {
+    header,
+}: Pick<IPatientSearchListProps, 'renderEntry' | 'header'> & { entries: IDirectoryEntry[] }): ReactNode {
     const rowListProps = useRowListProps();
     const { t } = useTranslation('patients');
     if (entries.length === 0) {
@@ -37,6 +40,7 @@ const MatchList = memo(function MatchList({
             data={entries}
             keyExtractor={({ patient }) => patient.id}
             renderItem={({ item }) => renderEntry(item)}
+            ListHeaderComponent={header}
             ItemSeparatorComponent={Separator}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{ disabled: true }}
@@ -44,7 +48,7 @@ const MatchList = memo(function MatchList({
     );
 });
 
-export function PatientSearchList({ renderEntry, renderToolbar }: IPatientSearchListProps): ReactNode {
+export function PatientSearchList({ renderEntry, renderToolbar, header }: IPatientSearchListProps): ReactNode {
     const { t } = useTranslation('patients');
     const [query, setQuery] = useState('');
     const entries = usePatientDirectory(query);
@@ -54,7 +58,7 @@ export function PatientSearchList({ renderEntry, renderToolbar }: IPatientSearch
                 <SearchField label={t('search')} value={query} onChange={setQuery} />
                 {renderToolbar?.(entries)}
             </View>
-            <MatchList entries={entries} renderEntry={renderEntry} />
+            <MatchList entries={entries} renderEntry={renderEntry} header={header} />
         </View>
     );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ResourceChecklist } from '@/components/assignments/ResourceChecklist';
 import { EmptyLibrarySheet } from '@/components/profile/EmptyLibrarySheet';
 import { Button } from '@/components/ui/Button';
+import { ActionBar } from '@/components/ui/layout/ActionBar';
 import { Sheet } from '@/components/ui/overlay/Sheet';
 import { listAssignableResources } from '@/domain/assignments/assignableResources';
 import { useRecordQuery } from '@/hooks/records/useRecordQuery';
@@ -40,7 +41,14 @@ export function AddResourcesSheet({ disorderId, onAdd, onClose }: IAddResourcesS
             layout="fill"
             onClose={onClose}
             footer={
-                <Button label={t('common:actions.add')} isDisabled={selectedIds.length === 0} onPress={addSelection} />
+                <ActionBar>
+                    <Button
+                        label={t('common:actions.add')}
+                        isDisabled={selectedIds.length === 0}
+                        onPress={addSelection}
+                        className="min-w-36"
+                    />
+                </ActionBar>
             }
         >
             <ResourceChecklist entries={entries} selectedIds={selectedIds} onChange={setSelectedIds} />

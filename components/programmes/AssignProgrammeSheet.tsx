@@ -22,6 +22,7 @@ import { useBirthDateText } from '@/hooks/patients/useBirthDateText';
 import { usePatientDirectory } from '@/hooks/patients/usePatientDirectory';
 import { useEnrollPatients } from '@/hooks/programmes/useEnrollPatients';
 import { useLiveItems } from '@/hooks/programmes/useProgrammes';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 import { useToday } from '@/hooks/ui/useNow';
 
 export function AssignProgrammeSheet({
@@ -32,6 +33,7 @@ export function AssignProgrammeSheet({
     onClose: () => void;
 }): ReactNode {
     const { t } = useTranslation('programmes');
+    const isNarrow = useLayoutSize() === 'narrow';
     const getBirthDateText = useBirthDateText();
     const enrollPatients = useEnrollPatients();
     const hasPatients = usePatientDirectory().length > 0;
@@ -64,10 +66,15 @@ export function AssignProgrammeSheet({
             </Sheet>
         );
     }
+    const dateField = (
+        <View className="px-4 pb-2">
+            <FormDateField control={form.control} name="startDate" label={t('assign.startDate')} />
+        </View>
+    );
     return (
         <FormSheet
             title={t('assign.title')}
-            description={programme.name}
+            description={isNarrow ? undefined : programme.name}
             layout="fill"
             submitLabel={
                 selectedIds.size > 0 ? t('assign.submitCount', { count: selectedIds.size }) : t('assign.submit')
@@ -76,11 +83,15 @@ export function AssignProgrammeSheet({
             onSubmit={(values) => enrollPatients({ ...values, programmeId: programme.id })}
             onClose={onClose}
         >
-            <View className="gap-2 px-4 pb-2">
-                <FormDateField control={form.control} name="startDate" label={t('assign.startDate')} />
-                {fieldState.error?.message ? <FieldError message={fieldState.error.message} /> : null}
-            </View>
+            {!isNarrow && dateField}
+            {fieldState.error && (
+                <View className="px-4 pb-2">
+                    <FieldError message={fieldState.error.message} />
+                </View>
+            )}
             <PatientSearchList
+                // In large text, a pinned date field would leave the list no room.
+                header={isNarrow ? dateField : undefined}
                 renderToolbar={(entries) =>
                     entries.length > 1 && (
                         <Checkbox

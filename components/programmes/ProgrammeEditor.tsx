@@ -70,6 +70,7 @@ function ProgrammeEditor({ original, disorderId }: { original?: TProgramme; diso
                     icon={Plus}
                     label={t('editor.addResources')}
                     onPress={() => setIsAdding(true)}
+                    className="self-start"
                 />
             </Section>
             {isAdding && (

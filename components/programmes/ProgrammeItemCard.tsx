@@ -12,10 +12,12 @@ import type { TProgrammeDraft, TProgrammeValues } from '@/components/programmes/
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { FormNumberField, FormSwitch } from '@/components/ui/form/FormFields';
+import { WrappingColumns } from '@/components/ui/layout/WrappingColumns';
 import { ActionMenu } from '@/components/ui/overlay/ActionMenu';
 import { ResourceFormatIcon } from '@/components/ui/ResourceFormat';
 import { getResourceFormat } from '@/domain/resources/format';
 import { useRecord } from '@/hooks/records/useRecord';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 
 interface IProgrammeItemCardProps {
     control: UseFormReturn<TProgrammeDraft, unknown, TProgrammeValues>['control'];
@@ -28,11 +30,12 @@ export function ProgrammeItemCard({ control, itemArray, index }: IProgrammeItemC
     const { fields, move, remove } = itemArray;
     const resource = useRecord('resources', fields[index].resourceId);
     const isRepeating = useWatch({ control, name: `items.${index}.isRepeating` });
+    const isNarrow = useLayoutSize() === 'narrow';
     const title = resource?.title ?? '';
     return (
         <Card role="group" aria-label={title}>
             <View className="-mr-2 flex-row items-center gap-3">
-                {resource && <ResourceFormatIcon format={getResourceFormat(resource)} />}
+                {resource && !isNarrow && <ResourceFormatIcon format={getResourceFormat(resource)} />}
                 <AppText variant="strong" className="flex-1">
                     {title}
                 </AppText>
@@ -58,15 +61,17 @@ export function ProgrammeItemCard({ control, itemArray, index }: IProgrammeItemC
                     ]}
                 />
             </View>
-            <FormNumberField
-                control={control}
-                name={`items.${index}.dueAfterDays`}
-                label={t('editor.dueAfterDays')}
-                keypad="integer"
-            />
-            <FormSwitch control={control} name={`items.${index}.isRepeating`} label={t('editor.isRepeating')} />
+            <WrappingColumns minColumnWidth={240} className="items-end gap-y-2">
+                <FormNumberField
+                    control={control}
+                    name={`items.${index}.dueAfterDays`}
+                    label={t('editor.dueAfterDays')}
+                    keypad="integer"
+                />
+                <FormSwitch control={control} name={`items.${index}.isRepeating`} label={t('editor.isRepeating')} />
+            </WrappingColumns>
             {isRepeating && (
-                <View className="flex-row flex-wrap gap-3">
+                <WrappingColumns minColumnWidth={128}>
                     {(['repeatEveryDays', 'occurrenceCount'] as const).map((name) => (
                         <FormNumberField
                             key={name}
@@ -74,10 +79,9 @@ export function ProgrammeItemCard({ control, itemArray, index }: IProgrammeItemC
                             name={`items.${index}.${name}`}
                             label={t(`editor.${name}`)}
                             keypad="integer"
-                            className="grow basis-32"
                         />
                     ))}
-                </View>
+                </WrappingColumns>
             )}
         </Card>
     );

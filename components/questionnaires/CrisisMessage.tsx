@@ -11,16 +11,18 @@ import { CLINIC_SETTINGS_ID } from '@/domain/tables/accountTables';
 import { useOpenRiskFlags } from '@/hooks/assessments/useAssessments';
 import { useRecord } from '@/hooks/records/useRecord';
 import { usePatientModeLock } from '@/hooks/session/usePatientModeLock';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export function CrisisMessage(): ReactNode {
     const { t } = useTranslation('questionnaires');
     const crisisContact = useRecord('clinicSettings', CLINIC_SETTINGS_ID)?.crisisContact;
+    const isNarrow = useLayoutSize() === 'narrow';
     useAnnouncement(t('crisis.title'));
     return (
         <View role="status" className="gap-2 rounded-2xl bg-accent-soft p-4">
             <View className="flex-row items-center gap-3">
-                <Icon icon={HeartHandshake} color="accent" size={26} />
+                {!isNarrow && <Icon icon={HeartHandshake} color="accent" size={26} />}
                 <AppText variant="heading" className="flex-1 text-accent-soft-foreground">
                     {t('crisis.title')}
                 </AppText>

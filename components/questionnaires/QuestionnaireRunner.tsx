@@ -3,7 +3,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ChoiceQuestion } from '@/components/activities/ChoiceQuestion';
 import type { IRunnerProps } from '@/components/activities/runner.types';
@@ -35,9 +34,7 @@ function InstrumentRunner({ instrument, target, onClose }: IRunnerProps & { inst
         return (
             <RunnerLayout
                 save={save}
-                footer={
-                    <Button size="lg" label={t('common:actions.done')} isDisabled={!save.isSaved} onPress={onClose} />
-                }
+                primaryAction={{ label: t('common:actions.done'), isDisabled: !save.isSaved, onPress: onClose }}
             >
                 {hasRaisedFlag && <CrisisMessage />}
                 <EmptyState
@@ -67,20 +64,8 @@ function InstrumentRunner({ instrument, target, onClose }: IRunnerProps & { inst
                 </>
             }
             feedback={hasRaisedFlag && <CrisisMessage />}
-            footer={
-                <View className="flex-row flex-wrap gap-2">
-                    {questionIndex > 0 && (
-                        <Button size="lg" variant="outline" label={t('previous')} onPress={attempt.goToPrevious} />
-                    )}
-                    <Button
-                        size="lg"
-                        label={nextLabel}
-                        isDisabled={answer === null}
-                        className="grow"
-                        onPress={attempt.goToNext}
-                    />
-                </View>
-            }
+            primaryAction={{ label: nextLabel, isDisabled: answer === null, onPress: attempt.goToNext }}
+            secondaryAction={questionIndex > 0 && { label: t('previous'), onPress: attempt.goToPrevious }}
         >
             {isScored && <AppText tone="muted">{text.instructions}</AppText>}
             <ChoiceQuestion prompt={prompt} options={options} selectedIndex={answer} onSelect={attempt.selectAnswer} />

@@ -25,8 +25,9 @@ export const ResourceRow = memo(function ResourceRow({ resource }: { resource: T
     const deleteResource = useDeleteResource();
     const uploadUrls = useWaitingUploadUrls().filter((mediaUrl) => listMediaUrls(resource).includes(mediaUrl));
     const format = getResourceFormat(resource);
+    // A questionnaire's items come from its instrument, which has every language.
     const languages = LANGUAGES.filter(
-        (language) => language === resource.language || language in resource.translations,
+        (language) => format === 'questionnaire' || language === resource.language || language in resource.translations,
     );
     const details = [
         t(`common:resourceFormats.${format}`),

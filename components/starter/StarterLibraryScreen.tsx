@@ -21,12 +21,15 @@ import { groupDisorders } from '@/domain/disorders/disorderGroups';
 import { deriveStarterDisorderId } from '@/domain/starter/starterResources';
 import { useAddStarterTopics } from '@/hooks/starter/useAddStarterTopics';
 import { useAddedStarterSlugs, useStarterSummaries } from '@/hooks/starter/useStarterLibrary';
+import { useIsPhoneLayout } from '@/hooks/ui/useIsPhoneLayout';
 import { useLanguage } from '@/hooks/ui/useLanguage';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 
 function TopicRow({ topic }: { topic: IStarterTopicSummary }): ReactNode {
     const { t } = useTranslation(['starter', 'disorders', 'common']);
     const router = useRouter();
     const addTopics = useAddStarterTopics();
+    const isNarrow = useLayoutSize() === 'narrow';
     const { slug, code, resourceCount } = topic;
     const { name } = topic.disorder[useLanguage()];
     const isAdded = useAddedStarterSlugs().includes(slug);
@@ -52,12 +55,15 @@ function TopicRow({ topic }: { topic: IStarterTopicSummary }): ReactNode {
         />
     );
     return (
-        <ListRow
-            title={name}
-            subtitle={`${code} · ${t('disorders:resourceCount', { count: resourceCount })}`}
-            actions={<View className="pr-1 pl-2">{action}</View>}
-            onPress={() => router.push(`/library/${slug}`)}
-        />
+        <View>
+            <ListRow
+                title={name}
+                subtitle={`${code} · ${t('disorders:resourceCount', { count: resourceCount })}`}
+                actions={!isNarrow && <View className="pr-1 pl-2">{action}</View>}
+                onPress={() => router.push(`/library/${slug}`)}
+            />
+            {isNarrow && <View className="items-start px-4 pb-3">{action}</View>}
+        </View>
     );
 }
 
@@ -71,9 +77,10 @@ function AddAllButton({ topics }: { topics: IStarterTopicSummary[] }): ReactNode
     }
     return (
         <Button
-            variant="ghost"
+            variant="secondary"
             size="sm"
             label={t('addAll')}
+            className="min-h-12"
             isBusy={addTopics.isPending}
             onPress={() => addTopics.mutate(remainingSlugs)}
         />
@@ -86,26 +93,39 @@ function TopicGroups({ topics }: { topics: IStarterTopicSummary[] }): ReactNode 
     const [query, setQuery] = useState('');
     const localizedTopics = topics.map((topic) => ({ ...topic, ...topic.disorder[language] }));
     const groups = groupDisorders(localizedTopics, 'category', query);
+    const middleIndex = Math.ceil(groups.length / 2);
+    const columns = useIsPhoneLayout() ? [groups] : [groups.slice(0, middleIndex), groups.slice(middleIndex)];
     return (
         <>
             <View className="gap-4">
                 <AppText tone="muted">{t('introduction', { topicCount: topics.length })}</AppText>
                 <ModelWrittenNotice />
-                <SearchField label={t('search')} value={query} onChange={setQuery} />
+                <View className="flex-row flex-wrap gap-2">
+                    <View className="grow basis-48">
+                        <SearchField label={t('search')} value={query} onChange={setQuery} />
+                    </View>
+                    <AddAllButton topics={topics} />
+                </View>
             </View>
             {groups.length === 0 && <EmptyNote message={t('common:fields.noMatches')} />}
-            {groups.map(({ label, disorders }) => (
-                <View key={label} className="gap-2">
-                    <AppText variant="label" tone="muted" headingLevel={2}>
-                        {label}
-                    </AppText>
-                    <ListCard>
-                        {disorders.map((topic) => (
-                            <TopicRow key={topic.slug} topic={topic} />
+            <View className="flex-row gap-6">
+                {columns.map((columnGroups, columnIndex) => (
+                    <View key={columnIndex} className="flex-1 gap-6">
+                        {columnGroups.map(({ label, disorders }) => (
+                            <View key={label} className="gap-2">
+                                <AppText variant="label" tone="muted" headingLevel={2}>
+                                    {label}
+                                </AppText>
+                                <ListCard>
+                                    {disorders.map((topic) => (
+                                        <TopicRow key={topic.slug} topic={topic} />
+                                    ))}
+                                </ListCard>
+                            </View>
                         ))}
-                    </ListCard>
-                </View>
-            ))}
+                    </View>
+                ))}
+            </View>
         </>
     );
 }
@@ -114,11 +134,7 @@ export function StarterLibraryScreen(): ReactNode {
     const { t } = useTranslation('shell');
     const { data: topics, error, refetch } = useStarterSummaries();
     return (
-        <Page
-            title={t('destinations.library')}
-            backHref="/disorders"
-            actions={topics && <AddAllButton topics={topics} />}
-        >
+        <Page title={t('destinations.library')} backHref="/disorders">
             {topics ? <TopicGroups topics={topics} /> : <StarterRequestState error={error} onRetry={refetch} />}
         </Page>
     );

@@ -22,6 +22,7 @@ import { deriveStarterDisorderId, toArticleResource } from '@/domain/starter/sta
 import { useAddStarterTopics } from '@/hooks/starter/useAddStarterTopics';
 import { useAddedStarterSlugs, useStarterTopic } from '@/hooks/starter/useStarterLibrary';
 import { useLanguage } from '@/hooks/ui/useLanguage';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 import { hasStatus } from '@/services/api/apiError';
 
 const TOPIC_PARTS = ['overview', 'article', 'quiz', 'exercise'] as const;
@@ -75,13 +76,14 @@ function AddTopicButton({ slug }: { slug: string }): ReactNode {
 function TopicPreview({ topic }: { topic: IStarterTopic }): ReactNode {
     const { t } = useTranslation(['starter', 'common', 'activities']);
     const [language, setLanguage] = useState(useLanguage());
+    const isNarrow = useLayoutSize() === 'narrow';
     const [part, setPart] = useState<TTopicPart>('overview');
     const partOptions = TOPIC_PARTS.map((value) => ({
         value,
         label: value === 'overview' ? t('overview') : t(`common:resourceFormats.${value}`),
     }));
     const footer = (
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <View className={isNarrow ? 'gap-2' : 'flex-row flex-wrap items-center justify-between gap-2'}>
             <SegmentedControl
                 label={t('activities:preview.language')}
                 options={LANGUAGES.map((value) => ({ value, label: t(`common:languages.${value}`) }))}

@@ -9,9 +9,11 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card, ListCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { getLanguageProps } from '@/components/ui/languageProps';
 import { Section } from '@/components/ui/Section';
 import type { IStarterTopic } from '@/domain/api/starter';
 import type { TLanguage } from '@/domain/languages';
+import { useLanguage } from '@/hooks/ui/useLanguage';
 import { mergeClassNames } from '@/styles/classNames';
 
 export interface ITopicPartProps {
@@ -21,6 +23,7 @@ export interface ITopicPartProps {
 
 function QuizOption({ text, isCorrect }: { text: string; isCorrect: boolean }): ReactNode {
     const { t } = useTranslation(['starter', 'activities']);
+    const interfaceLanguage = useLanguage();
     return (
         <View
             className={mergeClassNames(
@@ -32,7 +35,7 @@ function QuizOption({ text, isCorrect }: { text: string; isCorrect: boolean }): 
             <View className="flex-1">
                 <AppText>{text}</AppText>
                 {isCorrect && (
-                    <AppText variant="caption" className="text-success-soft-foreground">
+                    <AppText variant="caption" language={interfaceLanguage} className="text-success-soft-foreground">
                         {t('activities:quiz.correctOption')}
                     </AppText>
                 )}
@@ -43,44 +46,48 @@ function QuizOption({ text, isCorrect }: { text: string; isCorrect: boolean }): 
 
 export function TopicQuiz({ topic: { quiz }, language }: ITopicPartProps): ReactNode {
     return (
-        <Section title={quiz[language].title} description={quiz[language].description}>
-            {quiz.questions.map((question, questionIndex) => (
-                <Card key={questionIndex}>
-                    <AppText variant="strong" headingLevel={3}>
-                        {questionIndex + 1}. {question[language].prompt}
-                    </AppText>
-                    <View>
-                        {question[language].options.map((option, optionIndex) => (
-                            <QuizOption
-                                key={optionIndex}
-                                text={option}
-                                isCorrect={optionIndex === question.correctIndex}
-                            />
-                        ))}
-                    </View>
-                    <AppText variant="small" tone="muted">
-                        {question[language].reason}
-                    </AppText>
-                </Card>
-            ))}
-        </Section>
+        <View {...getLanguageProps(language)}>
+            <Section title={quiz[language].title} description={quiz[language].description}>
+                {quiz.questions.map((question, questionIndex) => (
+                    <Card key={questionIndex}>
+                        <AppText variant="strong" headingLevel={3}>
+                            {questionIndex + 1}. {question[language].prompt}
+                        </AppText>
+                        <View>
+                            {question[language].options.map((option, optionIndex) => (
+                                <QuizOption
+                                    key={optionIndex}
+                                    text={option}
+                                    isCorrect={optionIndex === question.correctIndex}
+                                />
+                            ))}
+                        </View>
+                        <AppText variant="small" tone="muted">
+                            {question[language].reason}
+                        </AppText>
+                    </Card>
+                ))}
+            </Section>
+        </View>
     );
 }
 
 export function TopicExercise({ topic, language }: ITopicPartProps): ReactNode {
     const { title, description, steps } = topic.exercise[language];
     return (
-        <Section title={title} description={description}>
-            <ListCard>
-                {steps.map((step, index) => (
-                    <View key={index} className="flex-row gap-3 p-4">
-                        <AppText variant="strong" tone="accent">
-                            {index + 1}.
-                        </AppText>
-                        <AppText className="flex-1">{step}</AppText>
-                    </View>
-                ))}
-            </ListCard>
-        </Section>
+        <View {...getLanguageProps(language)}>
+            <Section title={title} description={description}>
+                <ListCard>
+                    {steps.map((step, index) => (
+                        <View key={index} className="flex-row gap-3 p-4">
+                            <AppText variant="strong" tone="accent">
+                                {index + 1}.
+                            </AppText>
+                            <AppText className="flex-1">{step}</AppText>
+                        </View>
+                    ))}
+                </ListCard>
+            </Section>
+        </View>
     );
 }

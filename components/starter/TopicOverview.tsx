@@ -10,6 +10,7 @@ import type { ITopicPartProps } from '@/components/starter/TopicActivities';
 import { TopicVideoRow } from '@/components/starter/TopicVideoRow';
 import { ListCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { getLanguageProps } from '@/components/ui/languageProps';
 import { ListRow } from '@/components/ui/ListRow';
 import { ResourceFormatIcon } from '@/components/ui/ResourceFormat';
 import { Section } from '@/components/ui/Section';
@@ -43,6 +44,7 @@ function TopicProgramme({ topic, language }: ITopicPartProps): ReactNode {
                         <ListRow
                             key={index}
                             title={resource.text[language].title}
+                            titleLanguage={language}
                             subtitle={details.filter(Boolean).join(' · ')}
                             leading={<ResourceFormatIcon format={format} />}
                         />
@@ -59,14 +61,14 @@ export function TopicOverview({ topic, language }: ITopicPartProps): ReactNode {
         <>
             {topic.videos.length > 0 && (
                 <Section title={t('videos')}>
-                    <ListCard>
+                    <ListCard {...getLanguageProps(language)}>
                         {topic.videos.map((video) => (
                             <TopicVideoRow key={video.slug} video={video} language={language} />
                         ))}
                     </ListCard>
                 </Section>
             )}
-            <DisorderAbout disorder={topic.disorder[language]} />
+            <DisorderAbout disorder={topic.disorder[language]} language={language} />
             <TopicProgramme topic={topic} language={language} />
             <Section title={t('sources.title')} description={t('sources.description')}>
                 <ListCard>

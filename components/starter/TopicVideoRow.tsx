@@ -2,6 +2,7 @@
 
 import { useState, type ReactNode } from 'react';
 
+import { ScrollableState } from '@/components/feedback/ScrollableState';
 import { UnsavedResourceViewer } from '@/components/resources/UnsavedResourceViewer';
 import { StarterRequestState } from '@/components/starter/StarterRequestState';
 import { ListRow } from '@/components/ui/ListRow';
@@ -19,7 +20,11 @@ interface ITopicVideoProps {
 function TopicVideoPlayer({ video, language }: ITopicVideoProps): ReactNode {
     const { data: resource, error, refetch } = useStarterVideo(video);
     if (!resource) {
-        return <StarterRequestState error={error} onRetry={refetch} />;
+        return (
+            <ScrollableState>
+                <StarterRequestState error={error} onRetry={refetch} />
+            </ScrollableState>
+        );
     }
     return <UnsavedResourceViewer language={language} fields={{ ...resource.fields, ...resource.text[language] }} />;
 }

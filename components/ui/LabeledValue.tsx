@@ -4,11 +4,13 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import type { TLanguage } from '@/domain/languages';
 import { mergeClassNames } from '@/styles/classNames';
 
 interface ILabeledValueProps {
     label: string;
     value: string | null;
+    valueLanguage?: TLanguage;
     /** Shown muted when `value` is null or empty. */
     emptyText?: string;
     className?: string;
@@ -17,6 +19,7 @@ interface ILabeledValueProps {
 export const LabeledValue = memo(function LabeledValue({
     label,
     value,
+    valueLanguage,
     emptyText,
     className,
 }: ILabeledValueProps): ReactNode {
@@ -25,7 +28,13 @@ export const LabeledValue = memo(function LabeledValue({
             <AppText variant="label" tone="muted">
                 {label}
             </AppText>
-            {value ? <AppText selectable>{value}</AppText> : <AppText tone="muted">{emptyText}</AppText>}
+            {value ? (
+                <AppText language={valueLanguage} selectable>
+                    {value}
+                </AppText>
+            ) : (
+                <AppText tone="muted">{emptyText}</AppText>
+            )}
         </View>
     );
 });

@@ -7,9 +7,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/ui/Badge';
 import { IconTile, type TIcon } from '@/components/ui/Icon';
 import type { TResourceFormat } from '@/domain/resources/format';
 
@@ -24,9 +22,4 @@ export const RESOURCE_FORMAT_ICONS: Record<TResourceFormat, TIcon> = {
 
 export function ResourceFormatIcon({ format, size }: { format: TResourceFormat; size?: 'md' | 'lg' }): ReactNode {
     return <IconTile icon={RESOURCE_FORMAT_ICONS[format]} size={size} />;
-}
-
-export function ResourceFormatLabel({ format }: { format: TResourceFormat }): ReactNode {
-    const { t } = useTranslation();
-    return <Badge icon={RESOURCE_FORMAT_ICONS[format]} label={t(`resourceFormats.${format}`)} />;
 }

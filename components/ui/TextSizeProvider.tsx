@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { ScopedVariables } from 'uniwind';
 
 import type { TFields } from '@/domain/tables';
+import { LayoutSizeContext, useWindowLayoutSize } from '@/hooks/ui/useLayoutSize';
 import { TextScaleContext } from '@/hooks/ui/useTextScale';
 
 export type TTextSize = TFields<'patients'>['textSize'];
@@ -25,10 +26,13 @@ function createFontSizeVariables(scale: number): Record<string, string | number>
 
 export function TextSizeProvider({ textSize, children }: { textSize: TTextSize; children: ReactNode }): ReactNode {
     const scale = TEXT_SCALES[textSize];
+    const layoutSize = useWindowLayoutSize(scale);
     const variables = useMemo(() => createFontSizeVariables(scale), [scale]);
     return (
         <TextScaleContext value={scale}>
-            <ScopedVariables variables={variables}>{children}</ScopedVariables>
+            <LayoutSizeContext value={layoutSize}>
+                <ScopedVariables variables={variables}>{children}</ScopedVariables>
+            </LayoutSizeContext>
         </TextScaleContext>
     );
 }

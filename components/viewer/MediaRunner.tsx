@@ -22,6 +22,8 @@ import { useRecord } from '@/hooks/records/useRecord';
 import { useRecordMutation } from '@/hooks/records/useRecordMutation';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 
+/** The footer is pinned, so its text grows less than the content. */
+const MAX_FOOTER_FONT_SCALE = 1.4;
 const VIEWERS = { video: VideoViewer, pdf: PdfViewer, article: ArticleViewer };
 
 export function MediaRunner({
@@ -65,7 +67,12 @@ export function MediaRunner({
                     {isCompleted && (
                         <View role="alert" className="min-h-12 flex-row items-center gap-2">
                             <Icon icon={CircleCheck} color="success" size={24} />
-                            <AppText variant="strong" tone="success" className="flex-1">
+                            <AppText
+                                variant="strong"
+                                tone="success"
+                                maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}
+                                className="flex-1"
+                            >
                                 {t('viewer.finished')}
                             </AppText>
                             <Button label={t('common:actions.done')} onPress={onClose} className="min-w-28" />
@@ -73,7 +80,7 @@ export function MediaRunner({
                     )}
                     {hasHint && (
                         <View className="min-h-12 justify-center">
-                            <AppText tone="muted" className="text-center">
+                            <AppText tone="muted" maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE} className="text-center">
                                 {t('viewer.documentHint')}
                             </AppText>
                         </View>

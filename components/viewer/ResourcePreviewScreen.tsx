@@ -26,6 +26,7 @@ import { useResourceContent } from '@/hooks/disorders/useResourceContent';
 import { useIsTierComplete } from '@/hooks/records/useIsTierComplete';
 import { useGoBack } from '@/hooks/ui/useGoBack';
 import { useLanguage } from '@/hooks/ui/useLanguage';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 
 /** Changes with every edit of the resource or its items, so that the preview then starts again. */
 function getContentVersion({ resource, questions, steps }: IResourceContent): string {
@@ -34,17 +35,12 @@ function getContentVersion({ resource, questions, steps }: IResourceContent): st
 
 function MissedQuestionsButton({ resourceId }: { resourceId: string }): ReactNode {
     const { t } = useTranslation('teachBack');
+    const isNarrow = useLayoutSize() === 'narrow';
     const [isOpen, setIsOpen] = useState(false);
+    const action = { icon: ChartBar, label: t('missed.title'), onPress: (): void => setIsOpen(true) };
     return (
         <>
-            <Button
-                variant="ghost"
-                size="sm"
-                icon={ChartBar}
-                label={t('missed.title')}
-                onPress={() => setIsOpen(true)}
-                className="-mr-2"
-            />
+            {isNarrow ? <IconButton color="accent" {...action} /> : <Button variant="ghost" size="sm" {...action} />}
             {isOpen && (
                 <Sheet title={t('missed.title')} description={t('missed.description')} onClose={() => setIsOpen(false)}>
                     <MissedQuestions resourceId={resourceId} />
@@ -59,6 +55,7 @@ function ResourcePreview({ content }: { content: IResourceContent }): ReactNode 
     const router = useRouter();
     const [language, setLanguage] = useState(useLanguage());
     const resource = localizeRecord(content.resource, language);
+    const format = getResourceFormat(resource);
     const backHref = `/disorders/${resource.disorderId}` as const;
     const goBack = useGoBack(backHref);
     const languageOptions = LANGUAGES.map((value) => ({ value, label: t(`common:languages.${value}`) }));
@@ -82,19 +79,23 @@ function ResourcePreview({ content }: { content: IResourceContent }): ReactNode 
             backHref={backHref}
             actions={actions}
             layout="fill"
+            width={format === 'pdf' ? 'document' : 'readable'}
+            isCompact
         >
-            <View className="flex-row flex-wrap items-center justify-between gap-2 px-4 pb-3">
-                <SegmentedControl
-                    label={t('preview.language')}
-                    options={languageOptions}
-                    value={language}
-                    onChange={setLanguage}
-                />
-                {getResourceFormat(resource) === 'quiz' && <MissedQuestionsButton resourceId={resource.id} />}
+            <View className="mx-4 mb-3 flex-row flex-wrap gap-2 border-b border-border pb-3">
+                <View className="max-w-full grow flex-row flex-wrap items-center gap-2">
+                    <SegmentedControl
+                        label={t('preview.language')}
+                        options={languageOptions}
+                        value={language}
+                        onChange={setLanguage}
+                    />
+                    {format === 'quiz' && <MissedQuestionsButton resourceId={resource.id} />}
+                </View>
+                {resource.starterSlug !== null && (
+                    <Badge tone="warning" label={t('starter:modelWritten.title')} className="self-center" />
+                )}
             </View>
-            {resource.starterSlug !== null && (
-                <Badge tone="warning" label={t('starter:modelWritten.title')} className="mx-4 mb-3" />
-            )}
             <LanguageProvider language={language}>
                 <ResourceViewer
                     key={getContentVersion(content)}

@@ -10,6 +10,7 @@ import { ExerciseRunner } from '@/components/activities/ExerciseRunner';
 import { QuizRunner } from '@/components/activities/QuizRunner';
 import type { IRunnerProps } from '@/components/activities/runner.types';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { ScrollableState } from '@/components/feedback/ScrollableState';
 import { QuestionnaireRunner } from '@/components/questionnaires/QuestionnaireRunner';
 import { Badge } from '@/components/ui/Badge';
 import { LanguageFallbackBadge } from '@/components/viewer/LanguageFallbackBadge';
@@ -36,7 +37,13 @@ export function ResourceViewer(props: IRunnerProps): ReactNode {
     const { content } = props;
     if (!content.isComplete) {
         return (
-            <EmptyState icon={Hourglass} title={t('viewer.incompleteTitle')} message={t('viewer.incompleteMessage')} />
+            <ScrollableState>
+                <EmptyState
+                    icon={Hourglass}
+                    title={t('viewer.incompleteTitle')}
+                    message={t('viewer.incompleteMessage')}
+                />
+            </ScrollableState>
         );
     }
     return (

@@ -21,14 +21,14 @@ function subscribeToDimensions(listener: () => void): () => void {
     return () => subscription.remove();
 }
 
-function getLayoutSize(): TLayoutSize {
-    const scaledWidth = Dimensions.get('window').width / Math.max(1, getFontScale());
+function getLayoutSize(textScale: number): TLayoutSize {
+    const scaledWidth = Dimensions.get('window').width / Math.max(1, getFontScale() * textScale);
     return BREAKPOINTS.find(({ minWidth }) => scaledWidth >= minWidth)?.size ?? 'narrow';
 }
 
 /** The value for `LayoutSizeContext`. It changes only when the window crosses a breakpoint, not on every resize. */
-export function useWindowLayoutSize(): TLayoutSize {
-    return useSyncExternalStore(subscribeToDimensions, getLayoutSize);
+export function useWindowLayoutSize(textScale = 1): TLayoutSize {
+    return useSyncExternalStore(subscribeToDimensions, () => getLayoutSize(textScale));
 }
 
 export function useLayoutSize(): TLayoutSize {

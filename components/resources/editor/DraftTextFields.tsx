@@ -1,4 +1,4 @@
-// The editor's text fields. Each has a second input under it while the draft has a translation.
+// The editor's text fields. Each has a second input while the draft has a translation.
 
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactNode } from 'react';
@@ -10,6 +10,7 @@ import { useEditorContext } from '@/components/resources/editor/editorContext';
 import type { ITextFieldProps } from '@/components/ui/fields/TextField';
 import { FormTextField } from '@/components/ui/form/FormFields';
 import { hasText, type IResourceDraft, type TDraftText } from '@/domain/resources/draft/resourceDraft';
+import { useIsPhoneLayout } from '@/hooks/ui/useIsPhoneLayout';
 
 type TInputProps = Omit<ITextFieldProps, 'label' | 'value' | 'onChange'>;
 
@@ -30,38 +31,49 @@ interface IDraftFieldProps extends Pick<
     name: FieldPathByValue<IResourceDraft, TDraftText>;
 }
 
-function TranslationInput({ name, label, ...inputProps }: IDraftFieldProps & TInputProps): ReactNode {
-    const { t } = useTranslation('resources');
-    const { control, translationLanguage } = useEditorContext();
-    if (translationLanguage === null) {
-        return null;
-    }
-    return (
-        <FormTextField
-            control={control}
-            name={`${name}.translation`}
-            label={t(`translation.label.${translationLanguage}`, { label })}
-            placeholder={t(`translation.placeholder.${translationLanguage}`)}
-            icon={Languages}
-            isLabelHidden
-            {...inputProps}
-        />
-    );
+interface IInputPairProps extends IDraftFieldProps {
+    originalProps: TInputProps;
+    translationProps: TInputProps;
 }
 
-export function DraftParagraphField({ name, ...fieldProps }: IDraftFieldProps): ReactNode {
-    const { control } = useEditorContext();
+/** The translation is under the original on a phone, and beside it on a larger screen. */
+function InputPair({ name, originalProps, translationProps, ...fieldProps }: IInputPairProps): ReactNode {
+    const { t } = useTranslation('resources');
+    const { control, translationLanguage } = useEditorContext();
+    const isStacked = useIsPhoneLayout();
+    const fieldClassName = isStacked ? undefined : 'flex-1';
     return (
-        <View className="gap-1.5">
-            <FormTextField control={control} name={`${name}.original`} {...PARAGRAPH_INPUT_PROPS} {...fieldProps} />
-            <TranslationInput name={name} label={fieldProps.label} {...PARAGRAPH_INPUT_PROPS} />
+        <View className={isStacked ? 'gap-1.5' : 'flex-row gap-3'}>
+            <FormTextField
+                control={control}
+                name={`${name}.original`}
+                className={fieldClassName}
+                {...originalProps}
+                {...fieldProps}
+            />
+            {translationLanguage !== null && (
+                <FormTextField
+                    control={control}
+                    name={`${name}.translation`}
+                    label={t(`translation.label.${translationLanguage}`, { label: fieldProps.label })}
+                    placeholder={t(`translation.placeholder.${translationLanguage}`)}
+                    icon={Languages}
+                    isLabelHidden={isStacked || fieldProps.isLabelHidden}
+                    className={fieldClassName}
+                    {...translationProps}
+                />
+            )}
         </View>
     );
 }
 
+export function DraftParagraphField(props: IDraftFieldProps): ReactNode {
+    return <InputPair originalProps={PARAGRAPH_INPUT_PROPS} translationProps={PARAGRAPH_INPUT_PROPS} {...props} />;
+}
+
 /** Enter moves from the original to its translation, and then calls `onNext`. */
 export function DraftLineField({ name, onNext, ...fieldProps }: IDraftFieldProps & { onNext: () => void }): ReactNode {
-    const { control, getValues, setFocus, translationLanguage } = useEditorContext();
+    const { getValues, setFocus, translationLanguage } = useEditorContext();
 
     function submitOriginal(): void {
         if (translationLanguage !== null && hasText([getValues(name)], ['original'])) {
@@ -72,15 +84,11 @@ export function DraftLineField({ name, onNext, ...fieldProps }: IDraftFieldProps
     }
 
     return (
-        <View className="gap-1.5">
-            <FormTextField
-                control={control}
-                name={`${name}.original`}
-                onSubmitEditing={submitOriginal}
-                {...LINE_INPUT_PROPS}
-                {...fieldProps}
-            />
-            <TranslationInput name={name} label={fieldProps.label} onSubmitEditing={onNext} {...LINE_INPUT_PROPS} />
-        </View>
+        <InputPair
+            name={name}
+            originalProps={{ ...LINE_INPUT_PROPS, onSubmitEditing: submitOriginal }}
+            translationProps={{ ...LINE_INPUT_PROPS, onSubmitEditing: onNext }}
+            {...fieldProps}
+        />
     );
 }

@@ -129,6 +129,7 @@ export function FormatFields({ format, figures }: IFormatFieldsProps): ReactNode
                         label={t('fields.passMarkPct')}
                         hint={t(`passMarkHint.${format}`)}
                         unit="%"
+                        className="max-w-sm"
                     />
                 </>
             );

@@ -143,7 +143,15 @@ export function ItemList({ name }: { name: TItemListName }): ReactNode {
                 ))}
             </StaggeredMount>
             <ItemListError name={name} />
-            {canAddItem && <Button variant="secondary" icon={Plus} label={t(`${name}.add`)} onPress={addItem} />}
+            {canAddItem && (
+                <Button
+                    variant="secondary"
+                    icon={Plus}
+                    label={t(`${name}.add`)}
+                    onPress={addItem}
+                    className="self-start"
+                />
+            )}
         </Section>
     );
 }

@@ -13,7 +13,7 @@ import { LanguageFields } from '@/components/resources/editor/LanguageFields';
 import { FormChoiceGroup } from '@/components/ui/form/FormFields';
 import { FormPage } from '@/components/ui/form/FormPage';
 import { LabeledValue } from '@/components/ui/LabeledValue';
-import { RESOURCE_FORMAT_ICONS, ResourceFormatLabel } from '@/components/ui/ResourceFormat';
+import { RESOURCE_FORMAT_ICONS } from '@/components/ui/ResourceFormat';
 import { findInstrument } from '@/domain/instruments/instruments';
 import { getTranslationLanguage } from '@/domain/languages';
 import { buildResourceSave, type IResourceSaveInput } from '@/domain/resources/draft/draftSave';
@@ -85,8 +85,7 @@ export function ResourceEditor({ disorderId, original }: Omit<IResourceSaveInput
     return (
         <FormPage
             title={t(original ? 'editTitle' : 'newTitle')}
-            subtitle={disorder?.name}
-            actions={original && <ResourceFormatLabel format={format} />}
+            subtitle={[original && t(`common:resourceFormats.${format}`), disorder?.name].filter(Boolean).join(' · ')}
             backHref={backHref}
             form={form}
             onSubmit={saveDraft}

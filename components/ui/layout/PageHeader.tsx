@@ -12,6 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { DetailPaneContext } from '@/components/ui/layout/SplitLayout';
 import type { TLanguage } from '@/domain/languages';
 import { useGoBack } from '@/hooks/ui/useGoBack';
+import { useIsPhoneLayout } from '@/hooks/ui/useIsPhoneLayout';
 
 export interface IPageHeaderProps {
     title: string;
@@ -24,6 +25,8 @@ export interface IPageHeaderProps {
     /** Replaces the Back button. Null removes it. */
     leading?: ReactNode;
     actions?: ReactNode;
+    /** Uses a small title on a phone, to leave the height to a viewer. */
+    isCompact?: boolean;
 }
 
 export function PageHeader({
@@ -34,9 +37,11 @@ export function PageHeader({
     backHref,
     leading,
     actions,
+    isCompact = false,
 }: IPageHeaderProps): ReactNode {
     const { t } = useTranslation();
     const goBack = useGoBack(backHref);
+    const isPhone = useIsPhoneLayout();
     const isDetailPane = useContext(DetailPaneContext);
     const backButton = !isDetailPane && <IconButton icon={ArrowLeft} label={t('actions.back')} onPress={goBack} />;
     const leadingControl = leading === undefined ? backButton : leading;
@@ -50,7 +55,7 @@ export function PageHeader({
             {leadingControl ? <View className="-ml-2.5">{leadingControl}</View> : null}
             <View className="flex-1">
                 <AppText
-                    variant={getTitleVariant(title)}
+                    variant={isCompact && isPhone ? 'strong' : getTitleVariant(title)}
                     headingLevel={isDetailPane ? 2 : 1}
                     language={titleLanguage}
                     numberOfLines={4}
@@ -59,7 +64,7 @@ export function PageHeader({
                     {title}
                 </AppText>
                 {subtitle ? (
-                    <AppText variant="small" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+                    <AppText variant="small" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
                         {subtitle}
                     </AppText>
                 ) : null}
