@@ -10,7 +10,7 @@ import { Spinner } from '@/components/ui/Spinner';
 export function LoadingState({ message }: { message?: string }): ReactNode {
     const { t } = useTranslation();
     return (
-        <View role="status" className="grow items-center justify-center gap-3 p-8">
+        <View role="status" className="grow items-center justify-center gap-3 px-8 py-16">
             <Spinner size="large" />
             <AppText variant="small" tone="muted" className="text-center">
                 {message ?? t('feedback.loading')}

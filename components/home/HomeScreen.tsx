@@ -16,6 +16,7 @@ import { RiskFlagList } from '@/components/questionnaires/RiskFlagList';
 import { TabPage } from '@/components/shell/TabPage';
 import { VisitCardList } from '@/components/teach-back/VisitCardList';
 import { IconButton } from '@/components/ui/IconButton';
+import { AppUpdateNotice } from '@/components/updates/AppUpdateNotice';
 import type { ICaseload } from '@/domain/home/caseload';
 import { useCaseload } from '@/hooks/home/useHome';
 import { useIsTierComplete } from '@/hooks/records/useIsTierComplete';
@@ -28,6 +29,7 @@ function CaseloadLayout({ caseload }: { caseload: ICaseload }): ReactNode {
     const isPhone = useIsPhoneLayout();
     const overview = (
         <>
+            <AppUpdateNotice />
             <Counters caseload={caseload} />
             <VisitCardList />
             <StarterLibraryOffer />
@@ -64,6 +66,7 @@ function CaseloadPage({ title }: { title: string }): ReactNode {
     if (caseload.patientCount === 0) {
         return (
             <TabPage title={title} subtitle={subtitle}>
+                <AppUpdateNotice />
                 <NoPatientsState />
                 <View className="w-full max-w-md self-center">
                     <StarterLibraryOffer />
@@ -98,6 +101,7 @@ export function HomeScreen(): ReactNode {
     if (!useIsTierComplete('summary')) {
         return (
             <TabPage title={title}>
+                <AppUpdateNotice />
                 <PatientsLoadingState />
             </TabPage>
         );

@@ -13,10 +13,14 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { scaleWidthWithText } from '@/components/ui/layout/scaleWidthWithText';
 import { formatPatientName } from '@/domain/patients/name';
 import { useStartPatientMode } from '@/hooks/patientMode/useStartPatientMode';
 import { useBirthDateText } from '@/hooks/patients/useBirthDateText';
 import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
+
+/** With less room beside it, the button wraps under the text. */
+const MIN_TEXT_WIDTH = 288;
 
 export function ProfileHeader({ patient }: IPatientProps): ReactNode {
     const { t } = useTranslation('patients');
@@ -27,7 +31,10 @@ export function ProfileHeader({ patient }: IPatientProps): ReactNode {
     const allergies = patient.allergies.trim();
     return (
         <Card className="flex-row flex-wrap items-center gap-4">
-            <View className="max-w-full shrink grow-[100] basis-72 gap-3">
+            <View
+                className="max-w-full shrink grow-[100] gap-3"
+                style={{ flexBasis: scaleWidthWithText(MIN_TEXT_WIDTH) }}
+            >
                 <View className="flex-row items-center gap-4">
                     {!isNarrow && <Avatar name={name} size="lg" />}
                     <View className="flex-1 gap-0.5">

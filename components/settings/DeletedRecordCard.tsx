@@ -7,12 +7,16 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { scaleWidthWithText } from '@/components/ui/layout/scaleWidthWithText';
 import { buildErasePatient, buildRestoreRecord, type TDeletedRecord } from '@/domain/settings/deletedRecords';
 import { useRecordMutation } from '@/hooks/records/useRecordMutation';
 import { useConfirm } from '@/hooks/ui/useConfirm';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useToast } from '@/hooks/ui/useToast';
 import { useErrorToast } from '@/hooks/useErrorToast';
+
+/** With less room beside it, the row of buttons wraps under the text. */
+const MIN_TEXT_WIDTH = 256;
 
 export const DeletedRecordCard = memo(function DeletedRecordCard({ item }: { item: TDeletedRecord }): ReactNode {
     const { t } = useTranslation('settings');
@@ -42,7 +46,7 @@ export const DeletedRecordCard = memo(function DeletedRecordCard({ item }: { ite
 
     return (
         <Card className="mx-4 mb-3 flex-row flex-wrap items-center">
-            <View className="shrink grow basis-64 gap-0.5">
+            <View className="max-w-full shrink grow gap-0.5" style={{ flexBasis: scaleWidthWithText(MIN_TEXT_WIDTH) }}>
                 <AppText variant="strong">{name}</AppText>
                 <AppText variant="small" tone="muted">
                     {item.table === 'patients'

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DrawerMenu } from '@/components/shell/DrawerMenu';
+import { scaleWidthWithText } from '@/components/ui/layout/scaleWidthWithText';
 import { OverlayProvider } from '@/components/ui/overlay/OverlayProvider';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 import { useThemeColors } from '@/hooks/ui/useThemeColors';
@@ -25,7 +26,7 @@ export function ClinicianDrawer(): ReactNode {
                     headerShown: false,
                     drawerType: isWide ? 'permanent' : 'front',
                     drawerStyle: {
-                        width: isWide ? PERMANENT_DRAWER_WIDTH : SLIDING_DRAWER_WIDTH,
+                        width: isWide ? scaleWidthWithText(PERMANENT_DRAWER_WIDTH) : SLIDING_DRAWER_WIDTH,
                         backgroundColor: colors.brand,
                         borderRightWidth: 0,
                     },

@@ -9,7 +9,6 @@ import { ConsumedInset } from '@/components/shell/ConsumedInset';
 import { Scene } from '@/components/shell/Scene';
 import { SyncNotice } from '@/components/sync/SyncNotice';
 import { InertView } from '@/components/ui/InertView';
-import { AppUpdateNotice } from '@/components/updates/AppUpdateNotice';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 
 const SCREEN_OPTIONS = {
@@ -24,7 +23,6 @@ export function ClinicianStack(): ReactNode {
     const isCoveredByDrawer = useDrawerStatus() === 'open' && !isWide;
     return (
         <InertView role="main" isInert={isCoveredByDrawer} className="flex-1 bg-background pt-safe">
-            <AppUpdateNotice />
             <SyncNotice />
             <ConsumedInset edge="top">
                 <Stack screenOptions={SCREEN_OPTIONS} screenLayout={({ children }) => <Scene>{children}</Scene>}>

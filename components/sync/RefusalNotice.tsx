@@ -10,7 +10,7 @@ import { useRefusalReason } from '@/hooks/sync/useRefusalReason';
 
 function ReasonNotice({ error }: { error: IApiError }): ReactNode {
     const { t } = useTranslation('sync');
-    return <Notice tone="danger" title={t('refused.title')} message={useRefusalReason(error)} />;
+    return <Notice tone="danger" title={t('refused.noticeTitle')} message={useRefusalReason(error)} />;
 }
 
 export function RefusalNotice({ rootId }: { rootId: string }): ReactNode {

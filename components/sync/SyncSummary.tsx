@@ -11,12 +11,16 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconTile } from '@/components/ui/Icon';
+import { scaleWidthWithText } from '@/components/ui/layout/scaleWidthWithText';
 import { useSyncStatus } from '@/hooks/records/useSyncStatus';
 import { useSyncNow } from '@/hooks/session/useSyncNow';
 import { useUnsyncedCount } from '@/hooks/session/useUnsyncedCount';
 import { useSyncFailure } from '@/hooks/sync/useSyncFailure';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
+
+/** With less room beside it, the button wraps under the text. */
+const MIN_TEXT_WIDTH = 256;
 
 export function SyncSummary(): ReactNode {
     const { t } = useTranslation('sync');
@@ -36,7 +40,10 @@ export function SyncSummary(): ReactNode {
 
     return (
         <View className="flex-row flex-wrap items-center gap-3 p-4">
-            <View className="shrink grow-[100] basis-64 flex-row gap-3">
+            <View
+                className="max-w-full shrink grow-[100] flex-row gap-3"
+                style={{ flexBasis: scaleWidthWithText(MIN_TEXT_WIDTH) }}
+            >
                 {!isNarrow && renderIcon()}
                 <View role="status" className="flex-1 gap-0.5">
                     <AppText variant="strong">

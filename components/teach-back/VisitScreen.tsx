@@ -56,12 +56,12 @@ function VisitPage({ summary, isLoaded }: { summary: IVisitSummary; isLoaded: bo
                 label={t('common:actions.done')}
                 isBusy={dismissal.isPending}
                 onPress={() => dismissal.mutate(visit.id, { onSuccess: goBack, onError })}
-                className="grow"
+                className="min-w-28 grow"
             />
         </View>
     );
     return (
-        <Page title={t('visit.title')} footer={<ActionBar>{footerButtons}</ActionBar>}>
+        <Page title={t('visit.title')} subtitle={name} footer={<ActionBar>{footerButtons}</ActionBar>}>
             <RiskFlagList patientId={patient.id} />
             <ListCard>
                 <ListRow

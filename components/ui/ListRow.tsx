@@ -81,7 +81,7 @@ export function ListRow({
                     role="button"
                     aria-current={isSelected}
                     onPress={() => onPress()}
-                    className={`${CONTENT_CLASSES} hover:bg-foreground/5 active:bg-foreground/10 web:-outline-offset-2`}
+                    className={`${CONTENT_CLASSES} hover:bg-foreground/5 active:bg-foreground/10 web:-outline-offset-2 web:focus-visible:rounded-2xl`}
                 >
                     {content}
                 </Pressable>

@@ -1,6 +1,5 @@
 // Offers a downloaded version of the browser app. Accepting it reloads the page, so it is offered on Home only.
 
-import { usePathname } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,8 +10,8 @@ import { useAppUpdateStore } from '@/stores/appUpdateStore';
 export function AppUpdateNotice(): ReactNode {
     const { t } = useTranslation('updates');
     const applyUpdate = useAppUpdateStore((state) => state.applyUpdate);
-    const isOnHome = usePathname() === '/';
-    if (!applyUpdate || !isOnHome) {
+
+    if (!applyUpdate) {
         return null;
     }
     return (
@@ -21,7 +20,6 @@ export function AppUpdateNotice(): ReactNode {
             title={t('title')}
             message={t('message')}
             action={{ label: t('apply'), onPress: applyUpdate }}
-            className="mx-4 mt-2"
         />
     );
 }

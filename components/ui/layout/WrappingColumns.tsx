@@ -3,7 +3,7 @@
 import { Children, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getFontScale } from '@/native/fontScale';
+import { scaleWidthWithText } from '@/components/ui/layout/scaleWidthWithText';
 import { mergeClassNames } from '@/styles/classNames';
 
 interface IWrappingColumnsProps {
@@ -14,7 +14,7 @@ interface IWrappingColumnsProps {
 }
 
 export function WrappingColumns({ minColumnWidth, className, children }: IWrappingColumnsProps): ReactNode {
-    const columnStyle = { flexBasis: minColumnWidth * Math.max(1, getFontScale()) };
+    const columnStyle = { flexBasis: scaleWidthWithText(minColumnWidth) };
     return (
         <View className={mergeClassNames('flex-row flex-wrap gap-x-3 gap-y-4', className)}>
             {Children.map(children, (child) => (

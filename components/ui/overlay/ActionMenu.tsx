@@ -8,6 +8,7 @@ import { IconTile, type TIcon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/overlay/Sheet';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 
 export interface IMenuAction {
     label: string;
@@ -25,6 +26,9 @@ interface IActionMenuProps {
 }
 
 function ActionSheet({ title, actions, onClose }: IActionMenuProps & { onClose: () => void }): ReactNode {
+    // A narrow layout omits the icons that otherwise set the rows apart.
+    const rowClassName = useLayoutSize() === 'narrow' ? 'border-t border-separator' : undefined;
+
     function runAction(action: IMenuAction): void {
         onClose();
         action.onPress();
@@ -42,6 +46,7 @@ function ActionSheet({ title, actions, onClose }: IActionMenuProps & { onClose: 
                         tone={action.isDestructive ? 'danger' : 'default'}
                         leading={<IconTile icon={action.icon} tone={action.isDestructive ? 'danger' : 'accent'} />}
                         hasChevron={false}
+                        className={rowClassName}
                         onPress={() => runAction(action)}
                     />
                 ))}
