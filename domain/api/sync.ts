@@ -1,6 +1,7 @@
 // The bodies of `GET /sync` and `POST /sync`. A client may leave out every optional property.
 
 import type { IApiError } from '@/domain/api/errors';
+import type { TFieldDigests } from '@/domain/sync/fieldDigests';
 import type { TTableName, TUntypedFields, TUntypedRecord } from '@/domain/tables';
 import type { TStorageTier } from '@/domain/tables/defineTable';
 
@@ -35,6 +36,8 @@ export interface IEdit {
     /** Without it, the session counts as the device. */
     origin?: IEditOrigin;
     receipt?: IEditReceipt;
+    /** For each of `fields`, a digest of the value that its author saw. After a restore, `base` does not identify it. */
+    baseDigests?: TFieldDigests;
 }
 
 export interface IPushRequest {

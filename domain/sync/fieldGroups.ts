@@ -8,8 +8,8 @@ export function listFieldGroups(table: TTableName, fieldNames: string[]): string
     return [...new Set(fieldNames.map((field) => fieldGroups.find((group) => group.includes(field)) ?? [field]))];
 }
 
-export function pickFields(source: TUntypedFields, fieldNames: string[]): TUntypedFields {
-    const fields: TUntypedFields = {};
+export function pickFields<TValue>(source: Record<string, TValue>, fieldNames: string[]): Record<string, TValue> {
+    const fields: Record<string, TValue> = {};
     for (const field of fieldNames) {
         fields[field] = source[field];
     }

@@ -1,6 +1,7 @@
 // What the server remembers about the edit that wrote a value, and how two such edits are ordered.
 
 import type { IEdit } from '@/domain/api/sync';
+import type { TFieldDigests } from '@/domain/sync/fieldDigests';
 
 export interface IEditVersion {
     editId: string;
@@ -13,6 +14,8 @@ export interface IEditVersion {
     base: number | null;
     /** For an edit that was replayed after a restore, the stamp that it had before. */
     previousStamp?: number;
+    /** For an edit that was made before a restore and sent after it, the values that its author saw. */
+    baseDigests?: TFieldDigests;
 }
 
 export interface IFieldVersion extends IEditVersion {
@@ -70,6 +73,7 @@ export function createVersion(edit: IEdit, stamp: number, sentAt: string, contex
         stamp,
         base: edit.base,
         previousStamp: edit.receipt?.stamp ?? undefined,
+        baseDigests: edit.baseDigests,
     };
 }
 
@@ -92,8 +96,7 @@ export function removeFieldVersions(versions: IFieldVersion[], fieldNames: strin
 export function setFieldVersions(
     versions: IFieldVersion[],
     fieldNames: string[],
-    { editId, deviceId, position, timeMs, stamp, base, previousStamp }: IEditVersion,
+    { hasSequence: _hasSequence, ...version }: IIncomingVersion,
 ): IFieldVersion[] {
-    const version = { fields: fieldNames, editId, deviceId, position, timeMs, stamp, base, previousStamp };
-    return [...removeFieldVersions(versions, fieldNames), version];
+    return [...removeFieldVersions(versions, fieldNames), { fields: fieldNames, ...version }];
 }

@@ -3,6 +3,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { partitionAssignmentFields } from '@/domain/sync/assignmentMerge';
+import { matchesDigests } from '@/domain/sync/fieldDigests';
 import { listFieldGroups, pickFields } from '@/domain/sync/fieldGroups';
 import {
     compareVersions,
@@ -31,6 +32,15 @@ function isConflictFree(table: TTableName, group: string[]): boolean {
     return table === 'conflicts' || group.every((field) => getTable(table).conflictFreeFields.includes(field));
 }
 
+/** After a restore the stamps do not tell what an author saw, so the digests decide where the edit has them. */
+function isKnowinglyReplaced(loser: ILosingValue, winner: IEditVersion, order: TVersionOrder): boolean {
+    const isOwnValue = order !== 'concurrent' && winner.deviceId === loser.version.deviceId;
+    if (isOwnValue || order === 'older') {
+        return true;
+    }
+    return winner.baseDigests ? matchesDigests(loser.fields, winner.baseDigests) : order === 'newer';
+}
+
 export function mergeEdit(row: ISyncedRow, fields: TUntypedFields, incoming: IIncomingVersion): IMergeResult {
     const { table, record, versions } = row;
 
@@ -47,24 +57,22 @@ export function mergeEdit(row: ISyncedRow, fields: TUntypedFields, incoming: IIn
     const result: IMergeResult = { winningFields: forcedFields, losingValues: [] };
 
     for (const group of listFieldGroups(table, Object.keys(contestedFields))) {
-        const incomingFields = pickFields(editedRecord, group);
+        const incomingValue = { version: incoming, fields: pickFields(editedRecord, group) };
         const current = findFieldVersion(versions, group[0]);
-        const order = getOrder(group[0]);
-        if (!current || order === 'newer') {
-            Object.assign(result.winningFields, incomingFields);
-        } else if (order === 'concurrent') {
-            const currentFields = pickFields(record, group);
-            const isLater = isLaterVersion(incoming, current);
-            if (isLater) {
-                Object.assign(result.winningFields, incomingFields);
-            }
-            if (!isConflictFree(table, group) && !isEqual(incomingFields, currentFields)) {
-                result.losingValues.push(
-                    isLater
-                        ? { version: current, fields: currentFields }
-                        : { version: incoming, fields: incomingFields },
-                );
-            }
+        if (!current) {
+            Object.assign(result.winningFields, incomingValue.fields);
+            continue;
+        }
+        const currentValue = { version: current, fields: pickFields(record, group) };
+        const order = compareVersions(incoming, current);
+        const isWinning = order === 'newer' || (order === 'concurrent' && isLaterVersion(incoming, current));
+        const [winner, loser] = isWinning ? [incomingValue, currentValue] : [currentValue, incomingValue];
+        if (isWinning) {
+            Object.assign(result.winningFields, winner.fields);
+        }
+        const isLost = !isKnowinglyReplaced(loser, winner.version, order) && !isEqual(loser.fields, winner.fields);
+        if (isLost && !isConflictFree(table, group)) {
+            result.losingValues.push(loser);
         }
     }
     return result;

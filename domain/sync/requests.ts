@@ -6,6 +6,7 @@ import type { IEdit } from '@/domain/api/sync';
 import { BYTES_PER_MEGABYTE, MAX_PUSH_EDIT_COUNT } from '@/domain/limits';
 import { EditError } from '@/domain/sync/editError';
 import { parseFields, parseReportingInput } from '@/domain/sync/editValidation';
+import { combineFields, pickFields } from '@/domain/sync/fieldGroups';
 import { TABLE_NAMES } from '@/domain/tables';
 import { createTextField, idField } from '@/domain/validation/fields';
 import { describeFieldIssue, toValueIssue } from '@/domain/validation/issues';
@@ -33,6 +34,7 @@ const editSchema = z.object({
     ifAbsent: z.boolean().optional(),
     origin: z.object({ deviceId: clientIdField, sequence: z.int() }).optional(),
     receipt: z.object({ timeMs: z.int().min(0), stamp: stampField.nullable() }).optional(),
+    baseDigests: z.record(z.string(), idField).optional(),
 });
 
 export const pushRequestSchema = z.object({
@@ -60,5 +62,10 @@ export function parseEdit(input: unknown): IEdit {
         const field = issue.path.join('.') || 'edit';
         throw new EditError('invalid_edit', describeFieldIssue({ field, ...toValueIssue(issue) }));
     }
-    return { ...result.data, fields: parseFields(result.data.table, result.data.fields) };
+    const { table, baseDigests } = result.data;
+    const fields = parseFields(table, result.data.fields);
+    return combineFields<IEdit>(result.data, {
+        fields,
+        baseDigests: baseDigests && pickFields(baseDigests, Object.keys(fields)),
+    });
 }

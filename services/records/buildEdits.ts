@@ -5,6 +5,7 @@ import { toCalendarDate } from '@/domain/dates';
 import type { IChange, IChangeContext } from '@/domain/records';
 import { getChangedFields } from '@/domain/sync/changedFields';
 import { createFieldError, createReferenceError, EditError } from '@/domain/sync/editError';
+import { digestFields } from '@/domain/sync/fieldDigests';
 import { RecordMap } from '@/domain/sync/recordMap';
 import { isErased, type IRecordKey } from '@/domain/sync/tableGraph';
 import { getTable, TABLE_NAMES, type TUntypedFields } from '@/domain/tables';
@@ -72,6 +73,7 @@ export function buildEdits(changes: IChange[], context: IEditContext): IQueuedEd
             updatedAt,
             base: original?.stamp ?? null,
             fields,
+            baseDigests: original ? digestFields(original, Object.keys(fields)) : undefined,
             ifAbsent,
             origin: { deviceId: origin.deviceId, sequence: origin.sequence + edits.length },
             isCreate: !original,

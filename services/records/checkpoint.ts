@@ -26,6 +26,8 @@ export interface ICheckpoint {
     isResyncing: boolean;
     /** The sent log must be queued again before anything else is sent. */
     isReplayPending: boolean;
+    /** Edits with a lower sequence number were made before the latest restore. Absent when there has been none. */
+    restoreSequence?: number;
 }
 
 export class CheckpointStore {

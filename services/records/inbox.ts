@@ -67,7 +67,11 @@ export class Inbox {
         const { core } = this;
         return core.runExclusive(() => {
             core.beginResync();
-            core.checkpoint.update({ lastSeenStamp: 0, isReplayPending: true });
+            core.checkpoint.update({
+                lastSeenStamp: 0,
+                isReplayPending: true,
+                restoreSequence: core.getNextSequence(),
+            });
             return core.checkpoint.flush();
         });
     }

@@ -1,8 +1,8 @@
 // Sends queued edits in batches that are bounded in count and in bytes.
 
-import type { IEdit } from '@/domain/api/sync';
+import type { IEdit, IPushResponse } from '@/domain/api/sync';
 import { MAX_PUSH_BYTES, MAX_PUSH_EDIT_COUNT } from '@/domain/limits';
-import { type ApiError, hasStatus } from '@/services/api/apiError';
+import { ApiError } from '@/services/api/apiError';
 import type { ISyncApi } from '@/services/api/syncApi';
 import type { IClock } from '@/services/platform/types';
 import type { ILocalStore } from '@/services/records/localStore';
@@ -14,18 +14,17 @@ import { toSyncFailure } from '@/services/sync/syncFailure';
 const MAX_BATCH_LENGTH = MAX_PUSH_BYTES / 4;
 const BODY_REFUSAL_STATUSES = [400, 413, 422];
 
-function isBodyRefusal(error: unknown): error is ApiError {
-    return BODY_REFUSAL_STATUSES.some((status) => hasStatus(error, status));
+function toSentEdit(queuedEdit: IQueuedEdit, restoreSequence: number): IEdit {
+    const { editId, table, id, updatedAt, base, fields, ifAbsent, origin, receipt } = queuedEdit;
+    const baseDigests = origin.sequence < restoreSequence ? queuedEdit.baseDigests : undefined;
+    return { editId, table, id, updatedAt, base, fields, ifAbsent, origin, receipt, baseDigests };
 }
 
-function selectBatch(queuedEdits: IQueuedEdit[], maxEditCount: number): IEdit[] {
+function selectBatch(queuedEdits: IQueuedEdit[], restoreSequence: number): IEdit[] {
     const edits: IEdit[] = [];
     let batchLength = 0;
-    for (const { editId, table, id, updatedAt, base, fields, ifAbsent, origin, receipt } of queuedEdits.slice(
-        0,
-        maxEditCount,
-    )) {
-        const edit = { editId, table, id, updatedAt, base, fields, ifAbsent, origin, receipt };
+    for (const queuedEdit of queuedEdits) {
+        const edit = toSentEdit(queuedEdit, restoreSequence);
         batchLength += JSON.stringify(edit).length;
         if (edits.length > 0 && batchLength > MAX_BATCH_LENGTH) {
             break;
@@ -47,20 +46,19 @@ export class Pusher {
     /** Sends one batch. Returns false when there is nothing to send. */
     async pushBatch(signal: AbortSignal): Promise<boolean> {
         const { outbox, inbox } = this.store;
-        const edits = selectBatch(outbox.listSendableEdits(), this.batchLimit.value);
+        const { restoreSequence = 0 } = inbox.getCheckpoint();
+        const edits = selectBatch(outbox.listSendableEdits().slice(0, this.batchLimit.value), restoreSequence);
         if (edits.length === 0) {
             return false;
         }
         try {
-            const sentAt = this.clock.getNow().toISOString();
-            const lastSeen = inbox.getCheckpoint().lastSeenStamp;
-            await outbox.applyResponse(await this.api.pushEdits({ sentAt, edits, lastSeen }, signal));
+            await outbox.applyResponse(await this.sendEdits(edits, signal));
             this.batchLimit.recordSuccess();
         } catch (error) {
             if (['timeout', 'server'].includes(toSyncFailure(error))) {
                 this.batchLimit.recordFailure(edits.length);
             }
-            if (!isBodyRefusal(error)) {
+            if (!(error instanceof ApiError && (await this.isBodyRefusal(error, signal)))) {
                 throw error;
             }
             // A refused batch is halved until the edit at fault is alone.
@@ -72,5 +70,20 @@ export class Pusher {
             }
         }
         return true;
+    }
+
+    private sendEdits(edits: IEdit[], signal: AbortSignal): Promise<IPushResponse> {
+        const sentAt = this.clock.getNow().toISOString();
+        const lastSeen = this.store.inbox.getCheckpoint().lastSeenStamp;
+        return this.api.pushEdits({ sentAt, edits, lastSeen }, signal);
+    }
+
+    private async isBodyRefusal({ status }: ApiError, signal: AbortSignal): Promise<boolean> {
+        if (status === 403) {
+            // A firewall objects either to a text in the body or to every request. In the second case this rejects.
+            await this.sendEdits([], signal);
+            return true;
+        }
+        return status !== null && BODY_REFUSAL_STATUSES.includes(status);
     }
 }

@@ -13,8 +13,8 @@ import { createContractClient, setUpSyncServer } from '@/test/support/syncServer
 
 const { getServer, openDevices } = setUpSyncServer();
 
-function dumpDatabase() {
-    return execFileSync('pg_dump', [getServer().testDatabase.url], { maxBuffer: Infinity });
+function dumpDatabase(server = getServer()) {
+    return execFileSync('pg_dump', [server.testDatabase.url], { maxBuffer: Infinity });
 }
 
 /** Restores `dump` into a new database, starts a server on it, and points `devices` at that server. */
@@ -94,6 +94,69 @@ test('each device converges with a restored server after one replay', async (con
         assert.deepEqual(device.getSnapshot(), snapshot);
         assert.deepEqual([device.store.getQueuedEditCount(), device.restoreCount], [0, 1]);
     }
+});
+
+test('a value that only a newer dump holds is kept when an edit made after an older restore replaces it', async (context) => {
+    const [lostDevice, device] = await openDevices();
+    const id = await lostDevice.createRecord('patients', { allergies: 'None' });
+    await syncInOrder(lostDevice, device);
+    const olderDump = dumpDatabase();
+    await lostDevice.updateRecord('patients', id, { allergies: 'Penicillin' });
+    await lostDevice.sync();
+    const newerDump = dumpDatabase();
+    await restoreDatabase(context, olderDump, [device]);
+    for (const fields of [{ notes: 'Gives the record a stamp above those of both dumps' }, { allergies: 'Latex' }]) {
+        await device.updateRecord('patients', id, fields);
+        await device.sync();
+    }
+
+    await restoreDatabase(context, newerDump, [device]);
+    await device.sync();
+
+    assert.equal(device.getRecord('patients', id).allergies, 'Latex');
+    assert.deepEqual(
+        device.store.listRecords('conflicts').map(({ fields }) => fields),
+        [{ allergies: 'Penicillin' }],
+    );
+});
+
+for (const replayOrder of ['in order', 'in reverse order']) {
+    test(`a value that was seen and replaced is no conflict when the devices replay ${replayOrder}`, async (context) => {
+        const [first, second] = await openDevices();
+        const id = await first.createRecord('patients');
+        await syncInOrder(first, second);
+        const dump = dumpDatabase();
+        for (const fields of [{ notes: 'Draft' }, { allergies: 'Gives the record another stamp' }]) {
+            await first.updateRecord('patients', id, fields);
+            await syncInOrder(first, second);
+        }
+        await second.updateRecord('patients', id, { notes: 'Corrected' });
+        await second.sync();
+
+        await restoreDatabase(context, dump, [first, second]);
+        await syncInOrder(...(replayOrder === 'in order' ? [first, second, first] : [second, first]));
+
+        assert.equal(first.getRecord('patients', id).notes, 'Corrected');
+        assert.deepEqual(first.store.listRecords('conflicts'), []);
+    });
+}
+
+test('edits made in turn between two restores cause no conflict', async (context) => {
+    const [first, second] = await openDevices();
+    const id = await first.createRecord('patients');
+    await syncInOrder(first, second);
+    const dump = dumpDatabase();
+    await first.updateRecord('patients', id, { notes: 'Draft' });
+    await first.sync();
+    await restoreDatabase(context, dump, [first, second]);
+    await syncInOrder(first, second);
+    await second.updateRecord('patients', id, { notes: 'Corrected' });
+
+    await restoreDatabase(context, dump, [first, second]);
+    await syncInOrder(second, first);
+
+    assert.equal(first.getRecord('patients', id).notes, 'Corrected');
+    assert.deepEqual(first.store.listRecords('conflicts'), []);
 });
 
 test('any device that has received an erasure replays it after a restore', async (context) => {

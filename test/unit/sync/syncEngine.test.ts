@@ -84,6 +84,33 @@ for (const [switchName, expectedFailure] of [
     });
 }
 
+test("a firewall's 403 for one text refuses that edit, and the others sync", async (context) => {
+    const { device } = await openDevicePair(context);
+    const ids = [];
+    for (const notes of ['First', '<script>', 'Third']) {
+        ids.push(await device.createRecord('patients', { notes }));
+    }
+    device.interceptor = (request, send) =>
+        JSON.stringify(request).includes('<script>') ? Promise.reject(new ApiError('refused', 403)) : send();
+
+    await device.sync();
+
+    assert.deepEqual(
+        ids.map((id) => device.store.getSyncState('patients', id).state),
+        ['synced', 'error', 'synced'],
+    );
+});
+
+test("a firewall's 403 for every request leaves the edits pending", async (context) => {
+    const { device } = await openDevicePair(context);
+    const id = await device.createRecord('patients');
+    device.interceptor = () => Promise.reject(new ApiError('refused', 403));
+
+    await device.engine.syncNow();
+
+    assert.equal(device.store.getSyncState('patients', id).state, 'pending');
+});
+
 test("a captive portal's 200 response counts as offline", async (context) => {
     const { device } = await openDevicePair(context);
     await device.createRecord('patients');

@@ -41,7 +41,8 @@ export class Simulation {
     private readonly formRecords = [];
     private readonly history = new SaveHistory();
     private session: TTestSession;
-    private restoreBackup: () => Promise<void>;
+    /** One function for each backup, which restores it. */
+    private readonly backups: (() => Promise<void>)[] = [];
     private isProxyFiltering = true;
     private elapsedDayCount = 0;
     private saveCount = 0;
@@ -177,16 +178,16 @@ export class Simulation {
     async backUpServer() {
         const restoreRows = await backUpAccount(this.server.context.database, this.session.ownerId);
         const appliedEditIds = [...this.history.appliedEditIds];
-        this.restoreBackup = async () => {
+        this.backups.push(async () => {
             await restoreRows();
             this.history.appliedEditIds = new Set(appliedEditIds);
-        };
+        });
     }
 
-    restoreServer() {
+    restoreServer({ choice }) {
         this.time.nowMs += SAVE_INTERVAL_MS;
         this.history.lastDisruptionTimeMs = this.time.nowMs;
-        return this.restoreBackup();
+        return useCases.pickItem(this.backups, choice)();
     }
 
     async deliverPush(request, send) {

@@ -46,7 +46,7 @@ const COMMON_STEPS = [
 
 /** A sign-out removes the sent log that a restore relies on, so no run has both. */
 const SIGN_OUT_STEPS = [defineStep(2, 'signOutAndIn')];
-const RESTORE_STEPS = [defineStep(1, 'backUpServer'), defineStep(3, 'restoreServer')];
+const RESTORE_STEPS = [defineStep(2, 'backUpServer'), defineStep(3, 'restoreServer', { choice })];
 
 function generateSteps(extraSteps: typeof COMMON_STEPS) {
     return fc.array(fc.oneof(...COMMON_STEPS, ...extraSteps), { maxLength: 100, size: 'max' });
