@@ -1,7 +1,7 @@
 // HeroUI's button with the app's variants, an optional icon and a busy state.
 
 import { Button as HeroButton, buttonClassNames } from 'heroui-native/button';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -39,7 +39,7 @@ interface IButtonProps {
     testID?: string;
 }
 
-export function Button({
+export const Button = memo(function Button({
     label,
     onPress,
     variant = 'primary',
@@ -91,4 +91,4 @@ export function Button({
             {content}
         </HeroButton>
     );
-}
+});

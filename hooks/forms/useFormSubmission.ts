@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 export interface IFormSubmissionOptions<TInput extends FieldValues, TOutput> {
     form: UseFormReturn<TInput, unknown, TOutput>;
@@ -47,12 +48,12 @@ export function useFormSubmission<TInput extends FieldValues, TOutput>(
         }
     }
 
-    function submitForm(): void {
+    const submitForm = useLatestCallback((): void => {
         if (!isSubmitting) {
             setFailureMessage(undefined);
             void form.handleSubmit(saveValues)();
         }
-    }
+    });
 
     return { submit: submitForm, isSubmitting, hasUnsavedChanges: isDirty && !isSubmitting, errorMessage };
 }

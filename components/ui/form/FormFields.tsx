@@ -1,6 +1,6 @@
 // The fields of `components/ui/fields`, bound to a react-hook-form `control` by `name`.
 
-import type { ReactNode } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 import { useController, type Control, type FieldError, type FieldPath, type FieldValues } from 'react-hook-form';
 
 import { ChoiceGroup, type IChoiceGroupProps } from '@/components/ui/fields/ChoiceGroup';
@@ -23,6 +23,15 @@ type TBoundProps<TValues extends FieldValues, TProps> = Omit<
     name: FieldPath<TValues>;
 };
 
+// A submission renders every `useController` that reads its error twice, even when that error has not changed.
+const MemoizedTextField = memo(TextField);
+const MemoizedNumberField = memo(NumberField);
+const MemoizedDateField = memo(DateField);
+const MemoizedTimeField = memo(TimeField);
+const MemoizedTagField = memo(TagField);
+const MemoizedChoiceGroup = memo(ChoiceGroup<TOptionValue>);
+const MemoizedSelectField = memo(SelectField<TOptionValue>);
+
 /** With `isNullable`, an emptied field holds null in place of an empty string. */
 export function FormTextField<TValues extends FieldValues>({
     control,
@@ -34,11 +43,15 @@ export function FormTextField<TValues extends FieldValues>({
         field: { value, onChange, onBlur, ref },
         fieldState,
     } = useController({ control, name });
+    const handleChange = useCallback(
+        (text: string) => onChange(isNullable && text.trim() === '' ? null : text),
+        [isNullable, onChange],
+    );
     return (
-        <TextField
+        <MemoizedTextField
             ref={ref}
             value={value ?? ''}
-            onChange={(text) => onChange(isNullable && text.trim() === '' ? null : text)}
+            onChange={handleChange}
             onBlur={onBlur}
             error={fieldState.error?.message}
             {...props}
@@ -56,7 +69,13 @@ export function FormNumberField<TValues extends FieldValues>({
         fieldState,
     } = useController({ control, name });
     return (
-        <NumberField ref={ref} value={value ?? null} onChange={onChange} error={fieldState.error?.message} {...props} />
+        <MemoizedNumberField
+            ref={ref}
+            value={value ?? null}
+            onChange={onChange}
+            error={fieldState.error?.message}
+            {...props}
+        />
     );
 }
 
@@ -70,7 +89,13 @@ export function FormDateField<TValues extends FieldValues>({
         fieldState,
     } = useController({ control, name });
     return (
-        <DateField ref={ref} value={value ?? null} onChange={onChange} error={fieldState.error?.message} {...props} />
+        <MemoizedDateField
+            ref={ref}
+            value={value ?? null}
+            onChange={onChange}
+            error={fieldState.error?.message}
+            {...props}
+        />
     );
 }
 
@@ -81,7 +106,12 @@ export function FormTimeField<TValues extends FieldValues>({
 }: TBoundProps<TValues, ITimeFieldProps>): ReactNode {
     const { field, fieldState } = useController({ control, name });
     return (
-        <TimeField value={field.value ?? null} onChange={field.onChange} error={fieldState.error?.message} {...props} />
+        <MemoizedTimeField
+            value={field.value ?? null}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+            {...props}
+        />
     );
 }
 
@@ -96,7 +126,9 @@ export function FormTagField<TValues extends FieldValues>({
     } = useController({ control, name });
     // The error is an array, indexed by tag, when single tags are invalid.
     const firstError = [fieldState.error].flat().find((error: FieldError | undefined) => error?.message);
-    return <TagField ref={ref} value={value ?? []} onChange={onChange} error={firstError?.message} {...props} />;
+    return (
+        <MemoizedTagField ref={ref} value={value ?? []} onChange={onChange} error={firstError?.message} {...props} />
+    );
 }
 
 export function FormChoiceGroup<TValues extends FieldValues>({
@@ -106,7 +138,7 @@ export function FormChoiceGroup<TValues extends FieldValues>({
 }: TBoundProps<TValues, IChoiceGroupProps<TOptionValue>>): ReactNode {
     const { field, fieldState } = useController({ control, name });
     return (
-        <ChoiceGroup<TOptionValue>
+        <MemoizedChoiceGroup
             value={field.value}
             onChange={field.onChange}
             error={fieldState.error?.message}
@@ -122,7 +154,7 @@ export function FormSelectField<TValues extends FieldValues>({
 }: TBoundProps<TValues, ISelectFieldProps<TOptionValue>>): ReactNode {
     const { field, fieldState } = useController({ control, name });
     return (
-        <SelectField<TOptionValue>
+        <MemoizedSelectField
             value={field.value}
             onChange={field.onChange}
             error={fieldState.error?.message}

@@ -27,7 +27,7 @@ export function FormSheet<TInput extends FieldValues, TOutput>({
     return (
         <Sheet
             onClose={() => guardDiscard(onClose)}
-            isSwipeEnabled={!submission.hasUnsavedChanges}
+            isSwipeEnabled={!submission.hasUnsavedChanges && !submission.isSubmitting}
             footer={<SubmitBar submission={submission} label={submitLabel} />}
             {...sheetProps}
         />
