@@ -1,6 +1,6 @@
 // Measures the room for a lazily loaded plot, and presents it to screen readers as one described image.
 
-import { Suspense, useState, type ReactNode } from 'react';
+import { startTransition, Suspense, useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -18,14 +18,15 @@ export function ChartFrame({ descriptionParts, legend, renderPlot }: IChartFrame
     const [width, setWidth] = useState(0);
 
     function handleLayout(event: LayoutChangeEvent): void {
-        setWidth(Math.floor(event.nativeEvent.layout.width));
+        // Outside a transition, React would commit the Suspense fallback and then keep it for at least 300 ms.
+        startTransition(() => setWidth(Math.floor(event.nativeEvent.layout.width)));
     }
 
     return (
         <View accessible role="img" aria-label={descriptionParts.join('. ')} onLayout={handleLayout}>
             <InertView isInert className="gap-3">
                 <View className="min-h-[200px] justify-center">
-                    <Suspense fallback={<Spinner />}>{width > 0 && renderPlot(width)}</Suspense>
+                    <Suspense fallback={<Spinner />}>{width > 0 ? renderPlot(width) : <Spinner />}</Suspense>
                 </View>
                 {legend.length > 0 && (
                     <View className="flex-row flex-wrap justify-center gap-x-4 gap-y-1">
