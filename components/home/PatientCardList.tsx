@@ -12,6 +12,7 @@ import { FilterChips } from '@/components/ui/FilterChips';
 import { HOME_FILTERS, type ICaseload, type THomeFilter } from '@/domain/home/caseload';
 import { useStartPatientMode } from '@/hooks/patientMode/useStartPatientMode';
 import { useIsTierComplete } from '@/hooks/records/useIsTierComplete';
+import { useRowListProps } from '@/hooks/ui/useRowListProps';
 
 interface IPatientCardListProps {
     caseload: ICaseload;
@@ -26,6 +27,7 @@ export function PatientCardList({ caseload, header }: IPatientCardListProps): Re
     const entries = caseload.entriesByFilter[listedFilter];
     const isHistoryLoaded = useIsTierComplete('bulk');
     const startPatientMode = useStartPatientMode();
+    const rowListProps = useRowListProps();
 
     const listHeader = (
         <View className="gap-5 px-4 pt-2 pb-3">
@@ -53,6 +55,7 @@ export function PatientCardList({ caseload, header }: IPatientCardListProps): Re
     );
     return (
         <FlashList
+            {...rowListProps}
             data={entries}
             keyExtractor={({ patient }) => patient.id}
             renderItem={({ item }) => <PatientCard entry={item} onStartPatientMode={startPatientMode} />}

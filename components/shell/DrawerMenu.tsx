@@ -2,7 +2,7 @@
 
 import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
 import { usePathname, useRouter } from 'expo-router';
-import { memo, useRef, type ReactNode } from 'react';
+import { memo, useDeferredValue, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -26,6 +26,10 @@ interface IDrawerButtonProps {
     destination: TDestination;
     isActive: boolean;
     onSelect: (destination: TDestination) => void;
+}
+
+interface IDestinationListProps extends Pick<IDrawerButtonProps, 'onSelect'> {
+    activeHref: string;
 }
 
 function isTabPath(pathname: string): boolean {
@@ -52,6 +56,35 @@ const DrawerButton = memo(function DrawerButton({ destination, isActive, onSelec
     );
 });
 
+const DestinationList = memo(function DestinationList({ activeHref, onSelect }: IDestinationListProps): ReactNode {
+    const { t } = useTranslation();
+    return (
+        <ScrollView contentContainerClassName="px-3 pb-4">
+            <View className="flex-row items-center gap-2.5 px-3 pt-6 pb-2">
+                <BrandMark size={28} color="brand-foreground" />
+                <AppText variant="title" className="shrink text-brand-foreground">
+                    {t('appName')}
+                </AppText>
+            </View>
+            {DESTINATION_GROUPS.map((destinations, index) => (
+                <View
+                    key={destinations[0].key}
+                    className={mergeClassNames('gap-1 py-3', index > 0 && 'border-t border-brand-raised')}
+                >
+                    {destinations.map((destination) => (
+                        <DrawerButton
+                            key={destination.key}
+                            destination={destination}
+                            isActive={destination.href === activeHref}
+                            onSelect={onSelect}
+                        />
+                    ))}
+                </View>
+            ))}
+        </ScrollView>
+    );
+});
+
 /** Mounted while the drawer covers the page, which makes it behave like any other modal layer. */
 function OpenDrawerBehavior(options: Omit<IModalBehaviorOptions, 'isCovered'>): ReactNode {
     useModalBehavior({ ...options, isCovered: false });
@@ -59,12 +92,15 @@ function OpenDrawerBehavior(options: Omit<IModalBehaviorOptions, 'isCovered'>): 
 }
 
 export function DrawerMenu({ navigation }: Pick<DrawerContentComponentProps, 'navigation'>): ReactNode {
-    const { t } = useTranslation(['shell', 'common']);
+    const { t } = useTranslation('shell');
     const router = useRouter();
     const pathname = usePathname();
     const menuRef = useRef<View>(null);
     const isWide = useIsWideLayout();
     const isOpen = useDrawerStatus() === 'open';
+    // The page renders first: a closed drawer mounts its list after it, and the highlight follows a navigation.
+    const isListMounted = useDeferredValue(true, isWide);
+    const activeHref = useDeferredValue(getActiveHref(pathname));
 
     const openDestination = useLatestCallback(({ href }: TDestination): void => {
         navigation.closeDrawer();
@@ -88,29 +124,7 @@ export function DrawerMenu({ navigation }: Pick<DrawerContentComponentProps, 'na
                 tabIndex={-1}
                 className="flex-1 web:outline-none"
             >
-                <ScrollView contentContainerClassName="px-3 pb-4">
-                    <View className="flex-row items-center gap-2.5 px-3 pt-6 pb-2">
-                        <BrandMark size={28} color="brand-foreground" />
-                        <AppText variant="title" className="shrink text-brand-foreground">
-                            {t('common:appName')}
-                        </AppText>
-                    </View>
-                    {DESTINATION_GROUPS.map((destinations, index) => (
-                        <View
-                            key={destinations[0].key}
-                            className={mergeClassNames('gap-1 py-3', index > 0 && 'border-t border-brand-raised')}
-                        >
-                            {destinations.map((destination) => (
-                                <DrawerButton
-                                    key={destination.key}
-                                    destination={destination}
-                                    isActive={destination.href === getActiveHref(pathname)}
-                                    onSelect={openDestination}
-                                />
-                            ))}
-                        </View>
-                    ))}
-                </ScrollView>
+                {isListMounted && <DestinationList activeHref={activeHref} onSelect={openDestination} />}
             </View>
             {isOpen && !isWide && <OpenDrawerBehavior dialogRef={menuRef} onDismiss={() => navigation.closeDrawer()} />}
         </InertView>

@@ -1,4 +1,4 @@
-// FlashList settings that shorten the first paint of a list of short rows.
+// FlashList settings that shorten the first paint of a list.
 
 import type { FlashListProps } from '@shopify/flash-list';
 import { useDeferredValue } from 'react';

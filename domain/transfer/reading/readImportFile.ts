@@ -6,7 +6,6 @@ import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from '@/domain/transfer/limits
 import { buildImportTable } from '@/domain/transfer/reading/buildImportTable';
 import { readDelimited } from '@/domain/transfer/reading/readDelimited';
 import { readFhir } from '@/domain/transfer/reading/readFhir';
-import { readWorkbook } from '@/domain/transfer/reading/readWorkbook';
 import { createYielder } from '@/domain/transfer/timeSlicing';
 import type { IImportFile, IImportTable, IRawTable } from '@/domain/transfer/types';
 
@@ -57,6 +56,8 @@ async function readRawTables(
     today: string,
 ): Promise<{ format: IImportFile['format']; rawTables: IRawTable[] }> {
     if (hasSignature(bytes, ZIP_SIGNATURE)) {
+        // Imported on first use, since its libraries would slow every start of the app.
+        const { readWorkbook } = await import('@/domain/transfer/reading/readWorkbook');
         return { format: 'xlsx', rawTables: await readWorkbook(bytes) };
     }
     if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) {
