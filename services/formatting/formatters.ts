@@ -7,6 +7,7 @@ import { addDays, toCalendarDate } from '@/domain/dates';
 
 const BYTE_UNITS = ['B', 'KB', 'MB', 'GB'];
 const BYTES_PER_KILOBYTE = 1024;
+const MONTHS_PER_YEAR = 12;
 const MONTHS_IN_INFANT_AGE = 24;
 
 /** A calendar date (`YYYY-MM-DD`), an ISO instant or a Date. */
@@ -84,7 +85,7 @@ export function createFormatters(locale: string, t: TFunction): IFormatters {
     function formatAge(birthDate: string, today: string): string {
         const monthCount = dayjs(today).diff(birthDate, 'months');
         if (monthCount >= MONTHS_IN_INFANT_AGE) {
-            return t('time.years', { count: dayjs(today).diff(birthDate, 'years') });
+            return t('time.years', { count: Math.floor(monthCount / MONTHS_PER_YEAR) });
         }
         if (monthCount > 0) {
             return t('time.months', { count: monthCount });

@@ -2,14 +2,14 @@
 
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useRef, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { TextField, type ITextFieldProps } from '@/components/ui/fields/TextField';
 import { IconButton } from '@/components/ui/IconButton';
 
-export function SearchField(
+export const SearchField = memo(function SearchField(
     props: Pick<ITextFieldProps, 'label' | 'value' | 'onChange' | 'autoFocus' | 'className'>,
 ): ReactNode {
     const { t } = useTranslation();
@@ -38,4 +38,4 @@ export function SearchField(
             {...props}
         />
     );
-}
+});
