@@ -2,8 +2,12 @@
 
 import type { Page } from '@playwright/test';
 
+import { addStarterTopic } from '@/dev/seed/starterTopics';
+import { deriveStarterId } from '@/domain/starter/starterResources';
 import { expect, test } from '@/e2e/support/fixtures';
 import { listLayoutFaults } from '@/e2e/support/layoutFaults';
+import { getButton, getVisibleText } from '@/e2e/support/locators';
+import { answerQuestions, seedAssignedQuiz, startPatientMode, THREE_OF_FOUR_CORRECT } from '@/e2e/support/patientMode';
 import { checkEveryRoute } from '@/e2e/support/routeTraversal';
 
 const DOUBLED_FONT_SIZE_PX = 32;
@@ -27,4 +31,31 @@ test('body text follows the font size setting', async ({ page }) => {
 
 test('no screen overflows the viewport or clips its text', async ({ page, server }) => {
     await checkEveryRoute(page, server, expectNoLayoutFaults);
+});
+
+test('a quiz result shows its score without scrolling', async ({ page, clinician }) => {
+    await clinician.seedRecords(seedAssignedQuiz);
+    await clinician.signIn(page);
+    await startPatientMode(page);
+    await getButton(page, 'Start: Anxiety basics').click();
+
+    await answerQuestions(page, THREE_OF_FOUR_CORRECT);
+
+    await expect(getVisibleText(page, '75%')).toBeInViewport({ ratio: 1 });
+});
+
+test("a programme's patient list stays in view beside a validation error", async ({ page, clinician }) => {
+    await clinician.seedRecords((seed) => {
+        seed.addPatient();
+        seed.addPatient({ firstName: 'Zoe', lastName: 'Young' });
+        addStarterTopic(seed, 'depression');
+    });
+    await clinician.signIn(page);
+    await page.goto(`/programmes/${deriveStarterId('depression', 'programme')}`);
+    await getButton(page, 'Assign to patients').click();
+
+    await getButton(page, 'Assign').click();
+
+    await expect(page.getByText('Tick at least one patient below.')).toBeVisible();
+    await expect(page.getByRole('checkbox', { name: /Maya Okafor/ })).toBeInViewport();
 });

@@ -94,7 +94,8 @@ export function ExerciseRunner({ content, target, isCalmMode, onClose }: IRunner
             </AppText>
         </View>
     );
-    const isResultSaved = isFinished && save.isSaved;
+    const doneAction = { label: t('common:actions.done'), isDisabled: !save.isSaved, onPress: onClose };
+    const restartAction = { label: t('exercise.restart'), icon: RotateCcw, onPress: restartExercise };
 
     return (
         <RunnerLayout
@@ -102,10 +103,8 @@ export function ExerciseRunner({ content, target, isCalmMode, onClose }: IRunner
             scrollKey={attempt.id}
             save={save}
             feedback={isFinished && congratulation}
-            primaryAction={isResultSaved && { label: t('common:actions.done'), onPress: onClose }}
-            secondaryAction={
-                isResultSaved && { label: t('exercise.restart'), icon: RotateCcw, onPress: restartExercise }
-            }
+            primaryAction={isFinished && doneAction}
+            secondaryAction={isFinished && save.isSaved && restartAction}
         >
             {description ? (
                 <AppText variant="large" language={getTextLanguage(content.resource, 'description', languages)}>

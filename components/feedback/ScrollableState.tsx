@@ -7,7 +7,7 @@ import { FOCUSABLE_SCROLL_PROPS } from '@/components/ui/layout/focusableScroll';
 
 export function ScrollableState({ children }: { children: ReactNode }): ReactNode {
     return (
-        <ScrollView contentContainerClassName="grow" {...FOCUSABLE_SCROLL_PROPS}>
+        <ScrollView contentContainerClassName="grow px-2" {...FOCUSABLE_SCROLL_PROPS}>
             {children}
         </ScrollView>
     );

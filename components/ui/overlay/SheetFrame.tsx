@@ -2,9 +2,9 @@
 
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsPhoneLayout } from '@/hooks/ui/useIsPhoneLayout';
 
@@ -41,7 +41,8 @@ export function SheetFrame({
     const [isDialog] = useState(!useIsPhoneLayout());
     const insets = useSafeAreaInsets();
     const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-    const availableHeight = useSafeAreaFrame().height - insets.top - keyboardHeight - VERTICAL_MARGIN;
+    // In a browser, `useSafeAreaFrame` keeps its first value after a resize or rotation.
+    const availableHeight = useWindowDimensions().height - insets.top - keyboardHeight - VERTICAL_MARGIN;
     const heightProperty = isFullHeight ? 'height' : 'maxHeight';
 
     if (isDialog) {

@@ -1,0 +1,44 @@
+// Viewers and sheets on a small screen: zooming, resizing and the focus ring.
+
+import { expect, test } from '@/e2e/support/fixtures';
+import { getButton } from '@/e2e/support/locators';
+import { buildPdfFields, seedAssignedResources, uploadFile } from '@/e2e/support/media';
+import { seedAssignedQuiz, startPatientMode } from '@/e2e/support/patientMode';
+import { openSheet } from '@/e2e/support/screens';
+import { createTestPdf } from '@/test/support/mediaFiles';
+
+const GOLD = 'rgb(240, 183, 78)';
+
+test('"Zoom in" enlarges a PDF page by half', async ({ page, clinician }) => {
+    const pdf = buildPdfFields('Inhaler leaflet', await uploadFile(clinician, createTestPdf()));
+    const { resources } = await clinician.seedRecords((seed) => seedAssignedResources(seed, [pdf]));
+    await clinician.signIn(page);
+    await page.goto(`/resources/${resources[0].id}`);
+    await expect(page.getByText('Leaflet page 1')).toBeAttached();
+    const getPageWidth = async () => (await page.locator('.pdf-page').boundingBox())!.width;
+    const initialWidth = await getPageWidth();
+
+    await getButton(page, 'Zoom in').click();
+
+    await expect.poll(async () => (await getPageWidth()) / initialWidth).toBeCloseTo(1.5, 1);
+});
+
+test("a sheet's Save button stays in view after the window shrinks", async ({ page, clinician }) => {
+    await clinician.signIn(page);
+    await page.goto('/measures');
+    await openSheet(page, 'Add measure');
+
+    await page.setViewportSize({ width: 390, height: 420 });
+
+    await expect(getButton(page, 'Save')).toBeInViewport({ ratio: 1 });
+});
+
+test("the focus ring is gold on Patient mode's teal greeting", async ({ page, clinician }) => {
+    await clinician.seedRecords(seedAssignedQuiz);
+    await clinician.signIn(page);
+    await startPatientMode(page);
+
+    await getButton(page, 'Language and text').press('Tab');
+
+    await expect(getButton(page, 'Exit Patient mode')).toHaveCSS('outline-color', GOLD);
+});
