@@ -31,7 +31,7 @@ export function RadioList<TValue extends TOptionValue>({
                     value={option.value === value}
                     onChange={() => onChange(option.value)}
                     trailing={option.icon && <Icon icon={option.icon} />}
-                    className="px-4 py-3 hover:bg-foreground/5 web:-outline-offset-2"
+                    className="px-4 py-3 hover:bg-foreground/5 web:-outline-offset-2 web:focus-visible:rounded-2xl"
                 />
             ))}
         </ListCard>

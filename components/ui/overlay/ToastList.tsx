@@ -10,10 +10,13 @@ import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { scaleWidthWithText } from '@/components/ui/layout/scaleWidthWithText';
 import { useOverlayStore } from '@/hooks/ui/useOverlayStore';
 import type { IToast } from '@/stores/overlayStore';
 
 const TOAST_DURATION_MS = 5_000;
+/** With less room beside it, Undo wraps under the message. */
+const MIN_MESSAGE_WIDTH = 120;
 
 const TOAST_STYLES = {
     success: { icon: CircleCheck, fill: 'bg-foreground' },
@@ -45,7 +48,11 @@ function Toast({ toast }: { toast: IToast }): ReactNode {
             className={`min-h-13 w-full max-w-md flex-row flex-wrap items-center justify-end gap-x-3 rounded-2xl py-1 pr-1 pl-4 shadow-lg ${fill} ${toast.onUndo ? '' : 'pointer-events-none!'}`}
         >
             <Icon icon={icon} color="background" />
-            <AppText variant="small" className="shrink grow basis-36 py-2 pr-3 font-medium text-background">
+            <AppText
+                variant="small"
+                style={{ flexBasis: scaleWidthWithText(MIN_MESSAGE_WIDTH) }}
+                className="max-w-full shrink grow py-2 pr-3 font-medium text-background"
+            >
                 {toast.message}
             </AppText>
             {toast.onUndo && (
