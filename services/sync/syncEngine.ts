@@ -32,6 +32,7 @@ class SyncEngine implements ISyncEngine {
     private status: ISyncStatus;
     private queuedEdits: readonly IQueuedEdit[] = [];
     private subscriptions: TUnsubscribe[] | null = null;
+    private unsubscribeFromFeed: TUnsubscribe | null = null;
     private abortController = new AbortController();
     private currentRun: Promise<void> | null = null;
     private isRunRequested = false;
@@ -65,11 +66,10 @@ class SyncEngine implements ISyncEngine {
         if (this.subscriptions) {
             return;
         }
-        const { network, changeFeed } = this.options;
+        const { network } = this.options;
         this.abortController = new AbortController();
         this.subscriptions = [
             network.subscribe((isOnline) => this.handleNetworkState(isOnline)),
-            changeFeed.subscribe((lastStamp) => this.handleServerChange(lastStamp)),
             this.store.outbox.subscribeToSaves(() => this.handleSave()),
         ];
         this.handleNetworkState(network.isOnline());
@@ -78,6 +78,7 @@ class SyncEngine implements ISyncEngine {
     async stop(): Promise<void> {
         this.subscriptions?.forEach((unsubscribe) => unsubscribe());
         this.subscriptions = null;
+        this.disconnectFeed();
         clearTimeout(this.retryTimer);
         this.abortController.abort();
         await this.currentRun;
@@ -129,8 +130,16 @@ class SyncEngine implements ISyncEngine {
     private handleNetworkState(isOnline: boolean): void {
         this.updateStatus({ isOnline });
         if (isOnline) {
+            this.unsubscribeFromFeed ??= this.options.changeFeed.subscribe((stamp) => this.handleServerChange(stamp));
             void this.syncNow();
+        } else {
+            this.disconnectFeed();
         }
+    }
+
+    private disconnectFeed(): void {
+        this.unsubscribeFromFeed?.();
+        this.unsubscribeFromFeed = null;
     }
 
     /** A save does not shorten the back-off from a server that is failing or overloaded. */

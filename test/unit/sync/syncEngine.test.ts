@@ -43,6 +43,23 @@ test('a save made offline is sent on reconnection', async (context) => {
     assert.equal(device.engine.getStatus().pendingEdits.length, 0);
 });
 
+test('the change feed is connected only while the device is online', async (context) => {
+    const { device } = await openDevicePair(context);
+    const events = [];
+    device.options.changeFeed = {
+        subscribe() {
+            events.push('connect');
+            return () => events.push('disconnect');
+        },
+    };
+    await device.restart();
+    device.engine.start();
+
+    [true, false, true].forEach((isOnline) => device.networkListeners.emit(isOnline));
+
+    assert.deepEqual(events, ['connect', 'disconnect', 'connect']);
+});
+
 for (const error of [new ApiError('timeout'), new ApiError('refused', 429), new ApiError('refused', 503)]) {
     test(`after a ${error.status ?? error.kind} edits stay pending, and retries back off`, async (context) => {
         const { device } = await openDevicePair(context);
