@@ -5,7 +5,7 @@ import { createMediaFileStore } from '@/native/mediaFileStore';
 import { requestPersistentStorage } from '@/native/persistentStorage';
 import { removePickedFiles } from '@/native/pickedFile';
 import { createChangeFeed as createSocketChangeFeed } from '@/services/api/changeFeed';
-import { createMediaService } from '@/services/media/mediaService';
+import { createMediaService, loadMediaIndex } from '@/services/media/mediaService';
 import type { IClinicianServices } from '@/services/session/clinicianServices';
 import { createQueryCacheStorage } from '@/services/session/queryCacheStorage';
 import { createRecordServices } from '@/services/session/recordServices';
@@ -31,8 +31,11 @@ export async function createClinicianServices(
     // Not awaited, since a browser may ask the user first.
     void requestPersistentStorage();
 
+    // An open record store goes on to read its bulk tier. Any later read would make Home wait behind that one.
+    const files = createMediaFileStore(context);
+    const mediaIndex = await loadMediaIndex({ context, files });
     const records = await createRecordServices(context, { createChangeFeed });
-    const media = createMediaService({ context, records: records.store, files: createMediaFileStore(context) });
+    const media = createMediaService({ context, records: records.store, files, index: mediaIndex });
     const queryCacheStorage = createQueryCacheStorage(context);
 
     return {

@@ -18,7 +18,6 @@ interface IDownload {
 }
 
 export interface IMediaCache {
-    loadIndex(): Promise<void>;
     getFile(mediaUrl: string): IStoredFile | undefined;
     listFilesExcept(mediaUrls: string[]): IStoredFile[];
     importFile(source: IMediaSource, file: IPickedDocument): Promise<void>;
@@ -41,8 +40,12 @@ function parseFileId({ name }: IStoredFile): string {
     return name.split('.')[0];
 }
 
-export function createMediaCache(files: IMediaFileStore, onChange: () => void): IMediaCache {
-    const filesById = new Map<string, IStoredFile>();
+export function createMediaCache(
+    files: IMediaFileStore,
+    initialFiles: IStoredFile[],
+    onChange: () => void,
+): IMediaCache {
+    const filesById = new Map(initialFiles.map((file) => [parseFileId(file), file]));
     const downloadsByUrl = new Map<string, IDownload>();
 
     function addToIndex(file: IStoredFile): void {
@@ -81,9 +84,6 @@ export function createMediaCache(files: IMediaFileStore, onChange: () => void): 
     }
 
     return {
-        async loadIndex() {
-            (await files.loadFiles()).forEach(addToIndex);
-        },
         getFile,
         listFilesExcept(mediaUrls) {
             const excludedIds = new Set(mediaUrls.map(getFileId));
@@ -113,6 +113,9 @@ export function createMediaCache(files: IMediaFileStore, onChange: () => void): 
             await Promise.allSettled(transfers.map(({ result }) => result));
         },
         async removeFiles(storedFiles) {
+            if (storedFiles.length === 0) {
+                return;
+            }
             await files.removeFiles(storedFiles.map(({ name }) => name));
             storedFiles.forEach((file) => filesById.delete(parseFileId(file)));
             onChange();

@@ -7,16 +7,22 @@ import { createMediaCache } from '@/services/media/mediaCache';
 import { getUnavailableReason, MediaUnavailableError } from '@/services/media/mediaUnavailableError';
 import type { IMediaFileStore, IMediaService, IStoredFile, IUpload } from '@/services/media/types';
 import { createUploader } from '@/services/media/uploader';
-import { createUploadQueue } from '@/services/media/uploadQueue';
+import { createUploadQueue, loadUploads } from '@/services/media/uploadQueue';
 import type { TUnsubscribe } from '@/services/platform/types';
 import { Listeners } from '@/services/records/listeners';
 import type { IRecordStore, ISyncState } from '@/services/records/types';
 import type { IClinicianContext } from '@/services/session/types';
 
+interface IMediaIndex {
+    storedFiles: IStoredFile[];
+    uploads: IUpload[];
+}
+
 interface IMediaServiceOptions {
     context: Pick<IClinicianContext, 'http' | 'network' | 'appState' | 'storage' | 'createId'>;
     records: IRecordStore;
     files: IMediaFileStore;
+    index: IMediaIndex;
 }
 
 function getUploadSyncState(uploads: IUpload[]): ISyncState {
@@ -30,10 +36,18 @@ function sumFileSizes(storedFiles: IStoredFile[]): number {
     return sumNumbers(storedFiles.map(({ sizeBytes }) => sizeBytes));
 }
 
-export function createMediaService({ context, records, files }: IMediaServiceOptions): IMediaService {
+export async function loadMediaIndex({
+    context,
+    files,
+}: Pick<IMediaServiceOptions, 'context' | 'files'>): Promise<IMediaIndex> {
+    const [storedFiles, uploads] = await Promise.all([files.loadFiles(), loadUploads(context.storage)]);
+    return { storedFiles, uploads };
+}
+
+export function createMediaService({ context, records, files, index }: IMediaServiceOptions): IMediaService {
     const listeners = new Listeners();
-    const cache = createMediaCache(files, () => listeners.emit());
-    const queue = createUploadQueue(context.storage, () => {
+    const cache = createMediaCache(files, index.storedFiles, () => listeners.emit());
+    const queue = createUploadQueue(context.storage, index.uploads, () => {
         publishSyncStates();
         listeners.emit();
     });
@@ -65,9 +79,8 @@ export function createMediaService({ context, records, files }: IMediaServiceOpt
     }
 
     /** An upload is queued before its file is written, so a crash between the two leaves an upload with no file. */
-    async function loadState(): Promise<void> {
-        await Promise.all([cache.loadIndex(), queue.loadUploads()]);
-        await queue.removeUploads(listQueuedUrls().filter((mediaUrl) => !cache.getFile(mediaUrl)));
+    function removeUploadsWithoutFile(): Promise<void> {
+        return queue.removeUploads(listQueuedUrls().filter((mediaUrl) => !cache.getFile(mediaUrl)));
     }
 
     /** Runs only at start, when no open form can hold a file that no record refers to yet. */
@@ -127,7 +140,8 @@ export function createMediaService({ context, records, files }: IMediaServiceOpt
 
     return {
         async start() {
-            await loadState();
+            await removeUploadsWithoutFile();
+            publishSyncStates();
             if (records.isTierComplete('summary')) {
                 await removeUnreferencedFiles();
             }
@@ -149,7 +163,7 @@ export function createMediaService({ context, records, files }: IMediaServiceOpt
             await Promise.all([uploader.stop(), cache.cancelAllDownloads()]);
         },
         async removeLocalData(scope) {
-            await loadState();
+            await removeUploadsWithoutFile();
             if (scope === 'all') {
                 await queue.removeUploads(listQueuedUrls());
             }

@@ -8,7 +8,6 @@ import type { IKeyValueStorage } from '@/services/platform/types';
 const STORAGE_SCOPE = 'media/upload:';
 
 export interface IUploadQueue {
-    loadUploads(): Promise<void>;
     getUpload: (mediaUrl: string) => IUpload | null;
     listUploads(): IUpload[];
     /** Adds or replaces an upload: `waiting`, or `refused` when `refusalCode` is given. */
@@ -22,17 +21,22 @@ function createUpload(mediaUrl: string, refusalCode: TUploadErrorCode | null): I
     return { mediaUrl, status: refusalCode ? 'refused' : 'waiting', progressPct: 0, errorCode: refusalCode };
 }
 
-export function createUploadQueue(clinicianStorage: IKeyValueStorage<Uint8Array>, onChange: () => void): IUploadQueue {
+export async function loadUploads(clinicianStorage: IKeyValueStorage<Uint8Array>): Promise<IUpload[]> {
+    const entries = await createScopedStorage(clinicianStorage, STORAGE_SCOPE).getByPrefix('');
+    return entries.map(([mediaUrl, value]) =>
+        createUpload(mediaUrl, value.length > 0 ? (new TextDecoder().decode(value) as TUploadErrorCode) : null),
+    );
+}
+
+export function createUploadQueue(
+    clinicianStorage: IKeyValueStorage<Uint8Array>,
+    initialUploads: IUpload[],
+    onChange: () => void,
+): IUploadQueue {
     const storage = createScopedStorage(clinicianStorage, STORAGE_SCOPE);
-    const uploadsByUrl = new Map<string, IUpload>();
+    const uploadsByUrl = new Map(initialUploads.map((upload) => [upload.mediaUrl, upload]));
 
     return {
-        async loadUploads() {
-            for (const [mediaUrl, value] of await storage.getByPrefix('')) {
-                const refusalCode = value.length > 0 ? (new TextDecoder().decode(value) as TUploadErrorCode) : null;
-                uploadsByUrl.set(mediaUrl, createUpload(mediaUrl, refusalCode));
-            }
-        },
         getUpload: (mediaUrl) => uploadsByUrl.get(mediaUrl) ?? null,
         listUploads: () => [...uploadsByUrl.values()],
         async saveUpload(mediaUrl, refusalCode) {
@@ -48,6 +52,9 @@ export function createUploadQueue(clinicianStorage: IKeyValueStorage<Uint8Array>
             }
         },
         async removeUploads(mediaUrls) {
+            if (mediaUrls.length === 0) {
+                return;
+            }
             await storage.removeMany(mediaUrls);
             mediaUrls.forEach((mediaUrl) => uploadsByUrl.delete(mediaUrl));
             onChange();

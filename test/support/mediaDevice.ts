@@ -3,7 +3,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createHttpClient } from '@/services/api/httpClient';
-import { createMediaService } from '@/services/media/mediaService';
+import { createMediaService, loadMediaIndex } from '@/services/media/mediaService';
 import { Listeners } from '@/services/records/listeners';
 import { createTestPdf } from '@/test/support/mediaFiles';
 import { createPickedDocument, MemoryMediaFiles } from '@/test/support/memoryMediaFiles';
@@ -28,13 +28,19 @@ export async function openMediaDevice(server: TTestServer, email: string) {
         network: { isOnline: () => isOnline, subscribe: (listener) => networkListeners.subscribe(listener) },
         appState: { subscribe: () => () => {} },
     };
-    const createService = () => createMediaService({ context, records: syncDevice.store, files });
+    const createService = async () =>
+        createMediaService({
+            context,
+            records: syncDevice.store,
+            files,
+            index: await loadMediaIndex({ context, files }),
+        });
 
     const device = {
         syncDevice,
         http,
         files,
-        media: createService(),
+        media: await createService(),
         setOnline(isNowOnline: boolean) {
             isOnline = isNowOnline;
             networkListeners.emit(isOnline);
@@ -42,12 +48,13 @@ export async function openMediaDevice(server: TTestServer, email: string) {
         async restart() {
             await device.media.stop();
             await syncDevice.restart();
-            device.media = createService();
+            device.media = await createService();
             await device.media.start();
         },
         async signOut(scope) {
             await device.media.stop();
-            await createService().removeLocalData(scope);
+            const removalService = await createService();
+            await removalService.removeLocalData(scope);
         },
         /** Picks a PDF and saves a resource that refers to it. */
         async addDocument(content = createTestPdf()) {
