@@ -23,7 +23,7 @@ import type { TRecord } from '@/domain/tables';
 import { appointments } from '@/domain/tables/patientTables';
 import { calendarDateField } from '@/domain/validation/fields';
 import { useAppForm } from '@/hooks/forms/useAppForm';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 import { useToday } from '@/hooks/ui/useNow';
 
 const DEFAULT_DURATION_MINUTES = 30;
@@ -60,8 +60,8 @@ interface IAppointmentSheetProps {
 export function AppointmentSheet({ patientId, original, onClose }: IAppointmentSheetProps): ReactNode {
     const { t } = useTranslation('appointments');
     const today = useToday();
-    const book = useRecordMutation(buildBooking);
-    const update = useRecordMutation(buildAppointmentUpdate);
+    const bookAppointments = useRecordSave(buildBooking);
+    const updateAppointment = useRecordSave(buildAppointmentUpdate);
     const form = useAppForm({
         schema: appointmentSchema,
         defaultValues: {
@@ -82,7 +82,7 @@ export function AppointmentSheet({ patientId, original, onClose }: IAppointmentS
             title={original ? t('edit') : t('add')}
             form={form}
             onSubmit={(values) =>
-                original ? update.mutateAsync({ ...values, original }) : book.mutateAsync({ ...values, patientId })
+                original ? updateAppointment({ ...values, original }) : bookAppointments({ ...values, patientId })
             }
             onClose={onClose}
         >

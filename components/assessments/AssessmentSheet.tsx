@@ -19,7 +19,7 @@ import type { TRecord } from '@/domain/tables';
 import { assessments } from '@/domain/tables/outcomeTables';
 import { useMeasures, useTrends } from '@/hooks/assessments/useAssessments';
 import { useAppForm } from '@/hooks/forms/useAppForm';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useToday } from '@/hooks/ui/useNow';
 import { useClinicianServices } from '@/hooks/useClinicianServices';
@@ -55,7 +55,7 @@ export function AssessmentSheet({
     const { formatNumber } = useFormatters();
     const { store } = useClinicianServices();
     const today = useToday();
-    const save = useRecordMutation(buildAssessmentSave);
+    const saveAssessment = useRecordSave(buildAssessmentSave);
     const form = useAppForm({
         schema: assessmentSchema,
         defaultValues: original ?? { title: '', score: null, date: today, notes: '' },
@@ -78,7 +78,7 @@ export function AssessmentSheet({
         <FormSheet
             title={original ? t('edit') : t('add')}
             form={form}
-            onSubmit={(values) => save.mutateAsync({ patientId, original, values })}
+            onSubmit={(values) => saveAssessment({ patientId, original, values })}
             onClose={onClose}
         >
             {!original && (

@@ -16,7 +16,7 @@ import { buildResourceAssignments } from '@/domain/assignments/patientAssignment
 import { listActiveDisorderIds } from '@/domain/patients/patientDisorders';
 import { assignments } from '@/domain/tables/educationTables';
 import { useAppForm } from '@/hooks/forms/useAppForm';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 import { useRecordQuery } from '@/hooks/records/useRecordQuery';
 import { useToast } from '@/hooks/ui/useToast';
 
@@ -29,7 +29,7 @@ interface IAssignSheetProps {
 export function AssignSheet({ patientId, openResourceIds, onClose }: IAssignSheetProps): ReactNode {
     const { t } = useTranslation('assignments');
     const showToast = useToast();
-    const assign = useRecordMutation(buildResourceAssignments);
+    const saveAssignment = useRecordSave(buildResourceAssignments);
     const entries = useRecordQuery(
         ['assignableResources', patientId],
         (records) => listAssignableResources(listActiveDisorderIds(patientId, records), records),
@@ -45,7 +45,7 @@ export function AssignSheet({ patientId, openResourceIds, onClose }: IAssignShee
     const { field, fieldState } = useController({ control: form.control, name: 'resourceIds' });
 
     async function assignResources(values: { resourceIds: string[]; dueDate: string | null }): Promise<void> {
-        const assignedCount = (await assign.mutateAsync({ patientId, ...values })).length;
+        const assignedCount = (await saveAssignment({ patientId, ...values })).length;
         const skippedCount = values.resourceIds.length - assignedCount;
         const sentences = [
             assignedCount > 0 && t('assigned', { count: assignedCount }),

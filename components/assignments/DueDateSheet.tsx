@@ -9,7 +9,7 @@ import { FormSheet } from '@/components/ui/form/FormSheet';
 import { buildDueDateUpdate, type IAssignedResource } from '@/domain/assignments/patientAssignments';
 import { assignments } from '@/domain/tables/educationTables';
 import { useAppForm } from '@/hooks/forms/useAppForm';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 
 const dueDateSchema = z.object({ dueDate: assignments.fields.dueDate });
 
@@ -20,13 +20,13 @@ export function DueDateSheet({
 }: IAssignedResource & { onClose: () => void }): ReactNode {
     const { t } = useTranslation('assignments');
     const form = useAppForm({ schema: dueDateSchema, defaultValues: assignment });
-    const save = useRecordMutation(buildDueDateUpdate);
+    const saveDueDate = useRecordSave(buildDueDateUpdate);
     return (
         <FormSheet
             title={t('changeDueDate')}
             description={resource.title}
             form={form}
-            onSubmit={({ dueDate }) => save.mutateAsync({ original: assignment, dueDate })}
+            onSubmit={({ dueDate }) => saveDueDate({ original: assignment, dueDate })}
             onClose={onClose}
         >
             <FormDateField control={form.control} name="dueDate" label={t('dueDate')} isOptional />

@@ -27,7 +27,7 @@ import { useAssignedPatientCount, useUsedLabels } from '@/hooks/disorders/useLib
 import { useDeleteDisorder } from '@/hooks/disorders/useLibraryDeletion';
 import { useAppForm } from '@/hooks/forms/useAppForm';
 import { useFirstDefinedValue } from '@/hooks/forms/useFirstDefinedValue';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 import { useGoBack } from '@/hooks/ui/useGoBack';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 
@@ -96,7 +96,7 @@ function DisorderEditor({ original }: { original: TRecord<'disorders'> | null })
     const clinicianLanguage = useLanguage();
     const language = original?.language ?? clinicianLanguage;
     const usedTags = useUsedLabels('symptom');
-    const save = useRecordMutation(buildDisorderSave);
+    const saveDisorderRecord = useRecordSave(buildDisorderSave);
     const form = useAppForm({
         schema: disorderFormSchema,
         defaultValues: original ? toFormValues(original) : BLANK_VALUES,
@@ -104,7 +104,7 @@ function DisorderEditor({ original }: { original: TRecord<'disorders'> | null })
     const { control } = form;
 
     async function saveDisorder(values: TDisorderFormValues): Promise<void> {
-        const [change] = await save.mutateAsync({ original, values, language });
+        const [change] = await saveDisorderRecord({ original, values, language });
         if (original) {
             goBack();
         } else {

@@ -1,7 +1,7 @@
 // Today's appointments, appointments that need an outcome, and plans due for review. An empty group is left out.
 
 import { useRouter } from 'expo-router';
-import { useState, type ComponentProps, type ReactNode } from 'react';
+import { memo, useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,7 +26,7 @@ const INITIAL_ROW_COUNT = 3;
 
 type TAppointment = TRecord<'appointments'>;
 
-function AgendaRow({
+const AgendaRow = memo(function AgendaRow({
     patientId,
     ...rowProps
 }: Omit<ComponentProps<typeof ListRow>, 'title'> & { patientId: string }): ReactNode {
@@ -41,9 +41,14 @@ function AgendaRow({
             />
         )
     );
+});
+
+interface ITodayRowProps {
+    appointment: TAppointment;
+    onEdit: (appointment: TAppointment) => void;
 }
 
-function TodayRow({ appointment, onEdit }: { appointment: TAppointment; onEdit: () => void }): ReactNode {
+const TodayRow = memo(function TodayRow({ appointment, onEdit }: ITodayRowProps): ReactNode {
     const { formatTime } = useFormatters();
     const { startText, detailText } = useAppointmentText(appointment);
     const patient = usePatient(appointment.patientId);
@@ -53,12 +58,12 @@ function TodayRow({ appointment, onEdit }: { appointment: TAppointment; onEdit: 
             patientId={appointment.patientId}
             subtitle={`${formatTime(appointment.startsAt)} · ${detailText}`}
             status={appointment.status !== 'scheduled' && <AppointmentStatusBadge appointment={appointment} />}
-            actions={<AppointmentMenu title={menuTitle} appointment={appointment} onEdit={onEdit} />}
+            actions={<AppointmentMenu title={menuTitle} appointment={appointment} onEdit={() => onEdit(appointment)} />}
         />
     );
-}
+});
 
-function OutcomeRow({ appointment }: { appointment: TAppointment }): ReactNode {
+const OutcomeRow = memo(function OutcomeRow({ appointment }: { appointment: TAppointment }): ReactNode {
     const { t } = useTranslation('appointments');
     const { startText } = useAppointmentText(appointment);
     const setStatus = useSetAppointmentStatus(appointment);
@@ -76,7 +81,7 @@ function OutcomeRow({ appointment }: { appointment: TAppointment }): ReactNode {
             </View>
         </View>
     );
-}
+});
 
 interface IAgendaGroupProps<TItem> {
     title: string;
@@ -109,9 +114,7 @@ export function Agenda(): ReactNode {
             <AgendaGroup
                 title={t('agenda.today')}
                 items={agenda.todaysAppointments}
-                renderItem={(item) => (
-                    <TodayRow key={item.id} appointment={item} onEdit={() => setEditedAppointment(item)} />
-                )}
+                renderItem={(item) => <TodayRow key={item.id} appointment={item} onEdit={setEditedAppointment} />}
             />
             <AgendaGroup
                 title={t('appointments:outcomeDue')}

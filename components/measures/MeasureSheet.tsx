@@ -12,7 +12,7 @@ import { findScale } from '@/domain/assessments/scale';
 import type { TRecord } from '@/domain/tables';
 import { BETTER_DIRECTIONS, measures } from '@/domain/tables/outcomeTables';
 import { useAppForm } from '@/hooks/forms/useAppForm';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 import { useToday } from '@/hooks/ui/useNow';
 import { useClinicianServices } from '@/hooks/useClinicianServices';
 
@@ -26,7 +26,7 @@ export function MeasureSheet({
     const { t } = useTranslation('assessments');
     const { store } = useClinicianServices();
     const today = useToday();
-    const save = useRecordMutation(buildMeasureSave);
+    const saveMeasure = useRecordSave(buildMeasureSave);
 
     function isNameAvailable(title: string): boolean {
         const { instrument, measure } = findScale({ title }, store);
@@ -53,7 +53,7 @@ export function MeasureSheet({
         <FormSheet
             title={original ? t('measures.edit') : t('measures.add')}
             form={form}
-            onSubmit={(fields) => save.mutateAsync({ original, fields })}
+            onSubmit={(fields) => saveMeasure({ original, fields })}
             onClose={onClose}
         >
             <FormTextField control={control} name="name" label={t('measures.name')} />

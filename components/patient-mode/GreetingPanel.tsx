@@ -10,13 +10,13 @@ import { ProgressSprig } from '@/components/patient-mode/ProgressSprig';
 import { AppText, getTitleVariant } from '@/components/ui/AppText';
 import { buildVisitEnd } from '@/domain/teachBack/visits';
 import { usePatientSession } from '@/hooks/patientMode/usePatientSession';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 
 export function GreetingPanel({ openCount, completedCount }: { openCount: number; completedCount: number }): ReactNode {
     const { t } = useTranslation('patientMode');
     const { visitId, firstName } = usePatientSession();
-    const visitEnd = useRecordMutation(buildVisitEnd);
+    const endVisit = useRecordSave(buildVisitEnd);
     const isNarrow = useLayoutSize() === 'narrow';
     const hasLongName = getTitleVariant(firstName ?? '') === 'heading';
     return (
@@ -24,7 +24,7 @@ export function GreetingPanel({ openCount, completedCount }: { openCount: number
             <View className="w-full max-w-3xl gap-4 self-center px-4 pt-3">
                 <View className="flex-row flex-wrap justify-between gap-2">
                     <PreferencesButton />
-                    <ExitPatientModeButton onExit={() => visitEnd.mutateAsync(visitId)} />
+                    <ExitPatientModeButton onExit={() => endVisit(visitId)} />
                 </View>
                 <View className="flex-row items-end gap-2 pr-2">
                     <View className="flex-1 gap-1 py-6">

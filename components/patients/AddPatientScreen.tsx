@@ -19,7 +19,7 @@ import { FormPage } from '@/components/ui/form/FormPage';
 import { findDuplicatePatient } from '@/domain/patients/duplicates';
 import { buildPatientCreation } from '@/domain/patients/patientChanges';
 import type { TRecord } from '@/domain/tables';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 import { useClinicianServices } from '@/hooks/useClinicianServices';
 
 export function AddPatientScreen(): ReactNode {
@@ -27,7 +27,7 @@ export function AddPatientScreen(): ReactNode {
     const router = useRouter();
     const { store } = useClinicianServices();
     const form = usePatientDetailsForm();
-    const createPatient = useRecordMutation(buildPatientCreation);
+    const createPatient = useRecordSave(buildPatientCreation);
     const [duplicatePrompt, setDuplicatePrompt] = useState<IDuplicatePrompt | null>(null);
 
     async function promptForDuplicateChoice(patient: TRecord<'patients'>): Promise<TDuplicateChoice> {
@@ -42,8 +42,7 @@ export function AddPatientScreen(): ReactNode {
         if (choice === 'keepEditing') {
             return false;
         }
-        const { id } =
-            duplicate && choice === 'openExisting' ? duplicate : (await createPatient.mutateAsync(details))[0];
+        const { id } = duplicate && choice === 'openExisting' ? duplicate : (await createPatient(details))[0];
         router.replace(getPatientHref(id));
         return true;
     }

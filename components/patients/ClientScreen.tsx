@@ -24,12 +24,13 @@ import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
 function ClientToolbar({ patientCount }: { patientCount: number }): ReactNode {
     const { t } = useTranslation('patients');
     const router = useRouter();
+    const openNewPatient = useCallback(() => router.push('/patients/new'), [router]);
     return (
         <View className="flex-row flex-wrap items-center justify-between gap-2">
             <AppText variant="small" tone="muted" aria-live="polite">
                 {t('patientCount', { count: patientCount })}
             </AppText>
-            <Button size="sm" icon={Plus} label={t('addPatient')} onPress={() => router.push('/patients/new')} />
+            <Button size="sm" icon={Plus} label={t('addPatient')} onPress={openNewPatient} />
         </View>
     );
 }

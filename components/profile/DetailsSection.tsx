@@ -10,7 +10,7 @@ import { FormSheet } from '@/components/ui/form/FormSheet';
 import { LabeledValue } from '@/components/ui/LabeledValue';
 import { WrappingColumns } from '@/components/ui/layout/WrappingColumns';
 import { buildPatientUpdate } from '@/domain/patients/patientChanges';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 
 const MIN_VALUE_WIDTH = 128;
@@ -18,12 +18,12 @@ const MIN_VALUE_WIDTH = 128;
 function DetailsSheet({ original, onClose }: IPatientSheetProps): ReactNode {
     const { t } = useTranslation('patients');
     const form = usePatientDetailsForm(original);
-    const save = useRecordMutation(buildPatientUpdate);
+    const updatePatient = useRecordSave(buildPatientUpdate);
     return (
         <FormSheet
             title={t('details.edit')}
             form={form}
-            onSubmit={(fields) => save.mutateAsync({ original, fields })}
+            onSubmit={(fields) => updatePatient({ original, fields })}
             onClose={onClose}
         >
             <PatientDetailsFields control={form.control} />

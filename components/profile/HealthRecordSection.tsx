@@ -12,7 +12,7 @@ import { LabeledValue } from '@/components/ui/LabeledValue';
 import { buildPatientUpdate } from '@/domain/patients/patientChanges';
 import { patients } from '@/domain/tables/patientTables';
 import { useAppForm } from '@/hooks/forms/useAppForm';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 
 const healthRecordSchema = z.object(patients.fields).pick({ allergies: true, conditions: true, medications: true });
 const FIELD_NAMES = healthRecordSchema.keyof().options;
@@ -20,12 +20,12 @@ const FIELD_NAMES = healthRecordSchema.keyof().options;
 function HealthRecordSheet({ original, onClose }: IPatientSheetProps): ReactNode {
     const { t } = useTranslation('patients');
     const form = useAppForm({ schema: healthRecordSchema, defaultValues: original });
-    const save = useRecordMutation(buildPatientUpdate);
+    const updatePatient = useRecordSave(buildPatientUpdate);
     return (
         <FormSheet
             title={t('healthRecord.edit')}
             form={form}
-            onSubmit={(fields) => save.mutateAsync({ original, fields })}
+            onSubmit={(fields) => updatePatient({ original, fields })}
             onClose={onClose}
         >
             {FIELD_NAMES.map((name) => (

@@ -16,7 +16,7 @@ import { buildPlanUpdate, EMPTY_PLAN, getTreatmentPlan, isReviewDue } from '@/do
 import type { TRecord } from '@/domain/tables';
 import { treatmentPlans } from '@/domain/tables/patientTables';
 import { useAppForm } from '@/hooks/forms/useAppForm';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 import { useRecordQuery } from '@/hooks/records/useRecordQuery';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useToday } from '@/hooks/ui/useNow';
@@ -31,12 +31,12 @@ interface IPlanSheetProps extends IPatientIdProps {
 function PlanSheet({ patientId, original, onClose }: IPlanSheetProps): ReactNode {
     const { t } = useTranslation('patients');
     const form = useAppForm({ schema: planSchema, defaultValues: original ?? EMPTY_PLAN });
-    const save = useRecordMutation(buildPlanUpdate);
+    const savePlan = useRecordSave(buildPlanUpdate);
     return (
         <FormSheet
             title={t('plan.edit')}
             form={form}
-            onSubmit={(fields) => save.mutateAsync({ patientId, original, fields })}
+            onSubmit={(fields) => savePlan({ patientId, original, fields })}
             onClose={onClose}
         >
             <FormTextField control={form.control} name="goals" label={t('plan.goals')} multiline />

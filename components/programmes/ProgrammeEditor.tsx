@@ -24,14 +24,14 @@ import { buildProgrammeSave, type TProgramme } from '@/domain/programmes/program
 import { useAppForm } from '@/hooks/forms/useAppForm';
 import { useFirstDefinedValue } from '@/hooks/forms/useFirstDefinedValue';
 import { useLiveItems, useProgramme } from '@/hooks/programmes/useProgrammes';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 import { useGoBack } from '@/hooks/ui/useGoBack';
 
 function ProgrammeEditor({ original, disorderId }: { original?: TProgramme; disorderId: string | null }): ReactNode {
     const { t } = useTranslation('programmes');
     const router = useRouter();
     const goBack = useGoBack('/programmes');
-    const save = useRecordMutation(buildProgrammeSave);
+    const saveProgrammeRecord = useRecordSave(buildProgrammeSave);
     const [isAdding, setIsAdding] = useState(false);
     const form = useAppForm({
         schema: programmeDraftSchema,
@@ -42,7 +42,7 @@ function ProgrammeEditor({ original, disorderId }: { original?: TProgramme; diso
     const countError = itemsError?.message ?? itemsError?.root?.message;
 
     async function saveProgramme(fields: TProgrammeValues): Promise<void> {
-        const [{ id }] = await save.mutateAsync({ original, fields });
+        const [{ id }] = await saveProgrammeRecord({ original, fields });
         if (original) {
             goBack();
         } else {

@@ -20,6 +20,7 @@ import { calendarDateField, indexField } from '@/domain/validation/fields';
 import { useScoreText } from '@/hooks/assessments/useScoreText';
 import { useAppForm } from '@/hooks/forms/useAppForm';
 import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { useToday } from '@/hooks/ui/useNow';
 import { useErrorToast } from '@/hooks/useErrorToast';
@@ -39,7 +40,7 @@ export function QuestionnaireEntrySheet({ patientId, instrument, onClose }: IQue
     const questions = listQuestions(text);
     const [attemptId] = useState(useServices().createId);
     const attempt = { patientId, instrument, attemptId };
-    const save = useRecordMutation(buildQuestionnaireEntry);
+    const saveEntry = useRecordSave(buildQuestionnaireEntry);
     const raiseFlags = useRecordMutation(buildRiskFlags);
     const onError = useErrorToast();
     const form = useAppForm({
@@ -70,7 +71,7 @@ export function QuestionnaireEntrySheet({ patientId, instrument, onClose }: IQue
             title={instrument.shortName}
             description={t('entry.hint')}
             form={form}
-            onSubmit={(values) => save.mutateAsync({ ...attempt, ...values })}
+            onSubmit={(values) => saveEntry({ ...attempt, ...values })}
             onClose={onClose}
         >
             <FormDateField control={form.control} name="date" label={t('entry.date')} maxDate={today} />

@@ -12,7 +12,7 @@ import { formatPatientName } from '@/domain/patients/name';
 import { riskFlagActions } from '@/domain/tables/outcomeTables';
 import { useAppForm } from '@/hooks/forms/useAppForm';
 import { usePatient } from '@/hooks/patients/usePatient';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 
 const actionSchema = z.object({ note: riskFlagActions.fields.note });
 
@@ -21,13 +21,13 @@ export function RiskFlagActionSheet({ flags, onClose }: { flags: TRiskFlag[]; on
     const { t } = useTranslation('questionnaires');
     const patient = usePatient(flags[0].patientId);
     const form = useAppForm({ schema: actionSchema, defaultValues: { note: '' } });
-    const save = useRecordMutation(buildRiskFlagActions);
+    const saveAction = useRecordSave(buildRiskFlagActions);
     return (
         <FormSheet
             title={t('flags.record')}
             description={patient && formatPatientName(patient)}
             form={form}
-            onSubmit={({ note }) => save.mutateAsync({ flags, note })}
+            onSubmit={({ note }) => saveAction({ flags, note })}
             onClose={onClose}
         >
             {flags.map((flag) => (

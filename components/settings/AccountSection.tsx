@@ -18,7 +18,7 @@ import { buildSaveClinicSettings } from '@/domain/settings/clinicSettings';
 import { CLINIC_SETTINGS_ID, clinicSettings } from '@/domain/tables/accountTables';
 import { useAppForm } from '@/hooks/forms/useAppForm';
 import { useRecord } from '@/hooks/records/useRecord';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 import { useClinician } from '@/hooks/session/useClinician';
 import { useSessionState } from '@/hooks/session/useSessionState';
 import { useServices } from '@/hooks/useServices';
@@ -40,7 +40,7 @@ function NameSheet({ onClose }: { onClose: () => void }): ReactNode {
 function CrisisContactSheet({ onClose }: { onClose: () => void }): ReactNode {
     const { t } = useTranslation('settings');
     const [original] = useState(useRecord('clinicSettings', CLINIC_SETTINGS_ID));
-    const saveSettings = useRecordMutation(buildSaveClinicSettings);
+    const saveSettings = useRecordSave(buildSaveClinicSettings);
     const form = useAppForm({
         schema: clinicSettingsSchema,
         defaultValues: { crisisContact: original?.crisisContact ?? '' },
@@ -51,7 +51,7 @@ function CrisisContactSheet({ onClose }: { onClose: () => void }): ReactNode {
             title={t('crisisContact.title')}
             description={t('crisisContact.description')}
             form={form}
-            onSubmit={(fields) => saveSettings.mutateAsync({ original, fields })}
+            onSubmit={(fields) => saveSettings({ original, fields })}
             onClose={onClose}
         >
             <FormTextField

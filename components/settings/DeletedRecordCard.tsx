@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { scaleWidthWithText } from '@/components/ui/layout/scaleWidthWithText';
 import { buildErasePatient, buildRestoreRecord, type TDeletedRecord } from '@/domain/settings/deletedRecords';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 import { useConfirm } from '@/hooks/ui/useConfirm';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useToast } from '@/hooks/ui/useToast';
@@ -24,8 +24,8 @@ export const DeletedRecordCard = memo(function DeletedRecordCard({ item }: { ite
     const confirm = useConfirm();
     const showToast = useToast();
     const showErrorToast = useErrorToast();
-    const restoration = useRecordMutation(buildRestoreRecord);
-    const erasure = useRecordMutation(buildErasePatient);
+    const saveRestoration = useRecordSave(buildRestoreRecord);
+    const saveErasure = useRecordSave(buildErasePatient);
     const { name } = item;
 
     function reportOutcome(save: Promise<unknown>, successMessage: string): void {
@@ -40,7 +40,7 @@ export const DeletedRecordCard = memo(function DeletedRecordCard({ item }: { ite
             isDestructive: true,
         });
         if (isConfirmed) {
-            reportOutcome(erasure.mutateAsync(item.record.id), t('deleted.erased'));
+            reportOutcome(saveErasure(item.record.id), t('deleted.erased'));
         }
     }
 
@@ -63,7 +63,7 @@ export const DeletedRecordCard = memo(function DeletedRecordCard({ item }: { ite
                     size="sm"
                     label={t('deleted.restore')}
                     accessibilityLabel={t('deleted.restoreNamed', { name })}
-                    onPress={() => reportOutcome(restoration.mutateAsync(item), t('deleted.restored', { name }))}
+                    onPress={() => reportOutcome(saveRestoration(item), t('deleted.restored', { name }))}
                 />
                 {item.table === 'patients' && (
                     <Button

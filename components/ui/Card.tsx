@@ -25,8 +25,11 @@ export function Card({ onPress, className, ...viewProps }: ICardProps): ReactNod
     return <View className={cardClassName} {...viewProps} />;
 }
 
+/** One shared element, which React skips when a list renders its separators again. */
+const SEPARATOR_LINE = <View className="h-px bg-separator" />;
+
 export function Separator(): ReactNode {
-    return <View className="h-px bg-separator" />;
+    return SEPARATOR_LINE;
 }
 
 export function ListCard({ children, className, ...viewProps }: ViewProps): ReactNode {

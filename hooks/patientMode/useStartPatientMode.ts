@@ -4,17 +4,17 @@ import { useMutation } from '@tanstack/react-query';
 import useLatestCallback from 'use-latest-callback';
 
 import { buildVisitStart } from '@/domain/teachBack/visits';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 import { usePatientModeLock } from '@/hooks/session/usePatientModeLock';
 import { useErrorToast } from '@/hooks/useErrorToast';
 
 /** The returned function keeps its identity between renders, so a memoized list row can take it. */
 export function useStartPatientMode(): (patientId: string) => void {
     const { enterPatientMode } = usePatientModeLock();
-    const visitStart = useRecordMutation(buildVisitStart);
+    const startVisit = useRecordSave(buildVisitStart);
     const { mutate, isPending } = useMutation({
         mutationFn: async (patientId: string) => {
-            const [visit] = await visitStart.mutateAsync(patientId);
+            const [visit] = await startVisit(patientId);
             await enterPatientMode({ patientId, visitId: visit.id });
         },
         onError: useErrorToast(),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { buildDisorderAssignment, type IDisorderLink } from '@/domain/assignments/assign';
 import { formatPatientName } from '@/domain/patients/name';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 import { useToast } from '@/hooks/ui/useToast';
 import { useClinicianServices } from '@/hooks/useClinicianServices';
 import { useErrorToast } from '@/hooks/useErrorToast';
@@ -12,12 +12,12 @@ import { useErrorToast } from '@/hooks/useErrorToast';
 export function useAssignDisorder(): (link: IDisorderLink) => void {
     const { t } = useTranslation('patients');
     const { store } = useClinicianServices();
-    const assign = useRecordMutation(buildDisorderAssignment);
+    const saveAssignment = useRecordSave(buildDisorderAssignment);
     const showToast = useToast();
     const showError = useErrorToast();
 
     async function assignDisorder(link: IDisorderLink): Promise<void> {
-        const changes = await assign.mutateAsync(link);
+        const changes = await saveAssignment(link);
         const patient = store.getRecord('patients', link.patientId);
         const name = patient && formatPatientName(patient);
         showToast(

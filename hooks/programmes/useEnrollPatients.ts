@@ -3,18 +3,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { buildEnrollments, countEnrollmentOutcomes, type IEnrollmentInput } from '@/domain/programmes/enrollments';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 import { useToast } from '@/hooks/ui/useToast';
 import { useClinicianServices } from '@/hooks/useClinicianServices';
 
 export function useEnrollPatients(): (input: IEnrollmentInput) => Promise<void> {
     const { t } = useTranslation('programmes');
     const { store } = useClinicianServices();
-    const enroll = useRecordMutation(buildEnrollments);
+    const saveEnrollments = useRecordSave(buildEnrollments);
     const showToast = useToast();
 
     return async (input) => {
-        const changes = await enroll.mutateAsync(input);
+        const changes = await saveEnrollments(input);
         const { enrolledCount, skippedPatientCount, skippedAssignmentCount } = countEnrollmentOutcomes(
             input,
             changes,

@@ -2,7 +2,7 @@
 
 import type { TChangeBuilder } from '@/domain/records';
 import { buildUndo } from '@/domain/undo';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 import { useToast } from '@/hooks/ui/useToast';
 import { useErrorToast } from '@/hooks/useErrorToast';
 
@@ -10,15 +10,15 @@ import { useErrorToast } from '@/hooks/useErrorToast';
 export function useUndoableSave<TInput>(
     buildChanges: TChangeBuilder<TInput>,
 ): (input: TInput, message: string) => Promise<boolean> {
-    const save = useRecordMutation(buildChanges);
-    const undo = useRecordMutation(buildUndo);
+    const saveChanges = useRecordSave(buildChanges);
+    const undoChanges = useRecordSave(buildUndo);
     const showToast = useToast();
     const showError = useErrorToast();
 
     return async (input, message) => {
         try {
-            const changes = await save.mutateAsync(input);
-            showToast({ message, onUndo: () => void undo.mutateAsync(changes).catch(showError) });
+            const changes = await saveChanges(input);
+            showToast({ message, onUndo: () => void undoChanges(changes).catch(showError) });
             return true;
         } catch (error) {
             showError(error);

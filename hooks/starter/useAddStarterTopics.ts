@@ -4,7 +4,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { buildStarterCopy } from '@/domain/starter/starterCopy';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 import { useStarterErrorMessage } from '@/hooks/starter/useStarterErrorMessage';
 import { useClinicianLanguage } from '@/hooks/ui/useClinicianLanguage';
 import { useToast } from '@/hooks/ui/useToast';
@@ -16,7 +16,7 @@ export function useAddStarterTopics(): UseMutationResult<void, Error, string[]> 
     const { t } = useTranslation('starter');
     const { http } = useServices();
     const language = useClinicianLanguage();
-    const saveCopy = useRecordMutation(buildStarterCopy);
+    const saveCopy = useRecordSave(buildStarterCopy);
     const showToast = useToast();
     const getErrorMessage = useStarterErrorMessage();
 
@@ -25,7 +25,7 @@ export function useAddStarterTopics(): UseMutationResult<void, Error, string[]> 
             const topics = await Promise.all(slugs.map((slug) => fetchStarterTopic(http, slug)));
             const videos = topics.flatMap((topic) => topic.videos);
             await copyStarterVideos(http, videos);
-            await saveCopy.mutateAsync({ topics, language });
+            await saveCopy({ topics, language });
         },
         onSuccess: (_data, slugs) => showToast({ message: t('addedToast', { count: slugs.length }) }),
         onError: (error) => showToast({ tone: 'danger', message: getErrorMessage(error) }),

@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 
 import type { IChange, TChangeBuilder } from '@/domain/records';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 
 const BATCH_ITEM_COUNT = 100;
 
@@ -24,7 +24,7 @@ export function useBatchedSave<TItem>(
     buildChanges: TChangeBuilder<TItem[]>,
     onSettled: (savedChanges: IChange[], remainingItems: TItem[]) => void,
 ): IBatchedSave<TItem> {
-    const { mutateAsync: saveBatch } = useRecordMutation(buildChanges);
+    const saveBatch = useRecordSave(buildChanges);
     const [progress, setProgress] = useState({ processedCount: 0, totalCount: 0, changeCount: 0 });
     const isStopRequested = useRef(false);
 
