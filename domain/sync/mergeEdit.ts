@@ -32,13 +32,14 @@ function isConflictFree(table: TTableName, group: string[]): boolean {
     return table === 'conflicts' || group.every((field) => getTable(table).conflictFreeFields.includes(field));
 }
 
-/** After a restore the stamps do not tell what an author saw, so the digests decide where the edit has them. */
 function isKnowinglyReplaced(loser: ILosingValue, winner: IEditVersion, order: TVersionOrder): boolean {
-    const isOwnValue = order !== 'concurrent' && winner.deviceId === loser.version.deviceId;
-    if (isOwnValue || order === 'older') {
-        return true;
+    const { baseDigests, base, deviceId } = winner;
+    if (!baseDigests || order === 'older' || deviceId === loser.version.deviceId) {
+        return order !== 'concurrent';
     }
-    return winner.baseDigests ? matchesDigests(loser.fields, winner.baseDigests) : order === 'newer';
+    // After a restore, a stamp up to `base` does not prove that the author saw the value. The digests must agree too.
+    const firstStamp = loser.version.previousStamp ?? loser.version.stamp;
+    return base !== null && firstStamp <= base && matchesDigests(loser.fields, baseDigests);
 }
 
 export function mergeEdit(row: ISyncedRow, fields: TUntypedFields, incoming: IIncomingVersion): IMergeResult {

@@ -141,6 +141,27 @@ for (const replayOrder of ['in order', 'in reverse order']) {
     });
 }
 
+test('after a restore, an unseen value is kept although it equals the one that the winner replaced', async (context) => {
+    const [first, second] = await openDevices();
+    const id = await first.createRecord('patients');
+    await syncInOrder(first, second);
+    const dump = dumpDatabase();
+    await second.updateRecord('patients', id, { allergies: 'Latex' });
+    getServer().clock.advanceTime(DAY_MS);
+    for (const allergies of ['Latex', 'None']) {
+        await first.updateRecord('patients', id, { allergies });
+        await first.sync();
+    }
+
+    await restoreDatabase(context, dump, [first, second]);
+    await syncInOrder(first, second);
+
+    assert.deepEqual(
+        second.store.listRecords('conflicts').map(({ fields }) => fields),
+        [{ allergies: 'Latex' }],
+    );
+});
+
 test('edits made in turn between two restores cause no conflict', async (context) => {
     const [first, second] = await openDevices();
     const id = await first.createRecord('patients');
