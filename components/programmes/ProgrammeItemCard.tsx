@@ -61,7 +61,7 @@ export function ProgrammeItemCard({ control, itemArray, index }: IProgrammeItemC
                     ]}
                 />
             </View>
-            <WrappingColumns minColumnWidth={240} className="items-end gap-y-2">
+            <WrappingColumns minColumnWidth={240} className="items-end gap-x-8 gap-y-2">
                 <FormNumberField
                     control={control}
                     name={`items.${index}.dueAfterDays`}
@@ -71,7 +71,7 @@ export function ProgrammeItemCard({ control, itemArray, index }: IProgrammeItemC
                 <FormSwitch control={control} name={`items.${index}.isRepeating`} label={t('editor.isRepeating')} />
             </WrappingColumns>
             {isRepeating && (
-                <WrappingColumns minColumnWidth={128}>
+                <WrappingColumns minColumnWidth={128} className="gap-x-8">
                     {(['repeatEveryDays', 'occurrenceCount'] as const).map((name) => (
                         <FormNumberField
                             key={name}

@@ -1,6 +1,7 @@
 // Every programme in the clinician's library.
 
 import { useRouter } from 'expo-router';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
@@ -43,6 +44,7 @@ export function ProgrammesScreen(): ReactNode {
                     action={createAction}
                     secondaryAction={{
                         label: t('disorders:browseStarter'),
+                        icon: LibraryBig,
                         onPress: () => router.push('/library'),
                     }}
                 />

@@ -104,7 +104,7 @@ function TopicGroups({ topics }: { topics: IStarterTopicSummary[] }): ReactNode 
                     <View className="grow basis-48">
                         <SearchField label={t('search')} value={query} onChange={setQuery} />
                     </View>
-                    <AddAllButton topics={topics} />
+                    <AddAllButton topics={groups.flatMap(({ disorders }) => disorders)} />
                 </View>
             </View>
             {groups.length === 0 && <EmptyNote message={t('common:fields.noMatches')} />}

@@ -4,7 +4,13 @@ import type { TLanguage } from '@/domain/languages';
 import { html, SafeHtml, STATIC_PAGE_POLICY } from '@/services/printing/html';
 
 /** Paper is white in both themes, so these are the light theme's values. */
-export const PRINT_COLORS = { text: '#1b2a2a', muted: '#53615f', accent: '#0b615d', border: '#cfc7b8' };
+export const PRINT_COLORS = {
+    text: '#1b2a2a',
+    muted: '#53615f',
+    accent: '#0b615d',
+    border: '#cfc7b8',
+    fill: '#f7f3ec',
+};
 
 export const PAGE_MARGIN_POINTS = 45;
 

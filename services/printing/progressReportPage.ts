@@ -27,8 +27,7 @@ table { table-layout: fixed; }
 .title-cell { width: 62%; }
 tr:last-child td { border-bottom: 0; }
 .trend { align-items: center; padding-block: 0.2rem; }
-.trend + .trend { border-top: 1pt solid ${PRINT_COLORS.border}; }
-.trend svg { display: block; }
+.trend svg { display: block; border-radius: 4pt; background: ${PRINT_COLORS.fill}; }
 `;
 
 interface IReportContext {

@@ -38,6 +38,16 @@ test('a starter topic is added from the empty Disorder tab', async () => {
     expect(screen.getByText('GAD-7')).toBeOnTheScreen();
 });
 
+test('"Add all" adds only the topics that match the search', async () => {
+    const { phone, clinician } = await launchSignedInApp();
+    await phone.restartApp('/library');
+    await fillField('Search topics', 'migraine');
+
+    await pressButton('Add all');
+
+    await waitFor(async () => expect(await clinician.fetchRecords('disorders')).toMatchObject([{ name: 'Migraine' }]));
+});
+
 test('a reference summary is tagged as English for screen readers', async () => {
     const { phone, clinician } = await launchSignedInApp();
     const disorder = await clinician.seedRecords((seed) => seed.addDisorder({ code: 'F41.1' }));

@@ -64,7 +64,7 @@ export function PdfColumn({ pdf, title, language, reporter, onError }: IPdfColum
         previousPageWidthRef.current = layout.pageWidth;
     });
 
-    useLayoutEffect(() => restoreScrollPosition(), [restoreScrollPosition, layout.pageWidth]);
+    useLayoutEffect(() => restoreScrollPosition(), [restoreScrollPosition, layout.pageWidth, viewport.width]);
 
     useEffect(() => {
         if (highestRenderedPage > 0) {

@@ -15,6 +15,7 @@ import { getTranslationLanguage } from '@/domain/languages';
 import type { TTextVersion } from '@/domain/resources/draft/resourceDraft';
 import { FORMAT_FIELDS } from '@/domain/resources/format';
 import type { TFields } from '@/domain/tables';
+import { useIsPhoneLayout } from '@/hooks/ui/useIsPhoneLayout';
 
 interface IArticleFieldProps {
     version: TTextVersion;
@@ -24,6 +25,7 @@ interface IArticleFieldProps {
 export function ArticleField({ version, figures }: IArticleFieldProps): ReactNode {
     const { t } = useTranslation('resources');
     const { control } = useEditorContext();
+    const isPhone = useIsPhoneLayout();
     const [isPreviewOpen, setIsPreviewOpen] = useState(false);
     const {
         field: { value: articleMarkdown, onChange, onBlur, ref },
@@ -48,7 +50,7 @@ export function ArticleField({ version, figures }: IArticleFieldProps): ReactNod
                 value={articleMarkdown}
                 onChange={onChange}
                 onBlur={onBlur}
-                inputClassName="min-h-56!"
+                inputClassName={isPhone ? 'min-h-56!' : 'max-h-120 min-h-72!'}
                 isLabelHidden
                 multiline
             />
