@@ -11,7 +11,6 @@ import { ChoiceQuestion } from '@/components/activities/ChoiceQuestion';
 import { RunnerLayout } from '@/components/activities/RunnerLayout';
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
-import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { scoreAnswers } from '@/domain/activities/scoring';
 import type { TLanguage } from '@/domain/languages';

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { QuestionSequence } from '@/components/activities/QuestionSequence';
 import { RunnerLayout } from '@/components/activities/RunnerLayout';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { ScrollableState } from '@/components/feedback/ScrollableState';
 import { Page } from '@/components/ui/layout/Page';
 import { LanguageFallbackBadge } from '@/components/viewer/LanguageFallbackBadge';
 import { scoreAnswers } from '@/domain/activities/scoring';
@@ -42,11 +43,13 @@ function ReviewRunner(): ReactNode {
 
     if (questions.length === 0) {
         return (
-            <EmptyState
-                icon={CircleCheck}
-                title={t('review.emptyTitle')}
-                action={{ label: t('backToList'), onPress: goBack }}
-            />
+            <ScrollableState>
+                <EmptyState
+                    icon={CircleCheck}
+                    title={t('review.emptyTitle')}
+                    action={{ label: t('backToList'), onPress: goBack }}
+                />
+            </ScrollableState>
         );
     }
     if (isFinished) {

@@ -11,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Icon, IconTile, type TIcon } from '@/components/ui/Icon';
 import type { TLanguage } from '@/domain/languages';
+import { useIsPhoneLayout } from '@/hooks/ui/useIsPhoneLayout';
 import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 import type { TTone } from '@/styles/tones';
 
@@ -45,21 +46,26 @@ export function TaskCardFrame({
 }: ITaskCardFrameProps): ReactNode {
     const { t } = useTranslation();
     const isNarrow = useLayoutSize() === 'narrow';
+    const isPhone = useIsPhoneLayout();
+    const badgeRow = badges ? <View className="flex-row flex-wrap gap-1.5 pt-2.5">{badges}</View> : null;
     const summary = (
-        <View className="flex-row items-center gap-3">
-            {!isNarrow && (
-                <View className="self-start">
-                    <IconTile icon={icon} tone={tone} size="lg" />
+        <View>
+            <View className="flex-row items-center gap-3">
+                {!isNarrow && (
+                    <View className="self-start">
+                        <IconTile icon={icon} tone={tone} size="lg" />
+                    </View>
+                )}
+                <View className="flex-1">
+                    <AppText variant="heading" language={titleLanguage}>
+                        {title}
+                    </AppText>
+                    <AppText tone="muted">{detail}</AppText>
+                    {!isPhone && badgeRow}
                 </View>
-            )}
-            <View className="flex-1">
-                <AppText variant="heading" language={titleLanguage}>
-                    {title}
-                </AppText>
-                <AppText tone="muted">{detail}</AppText>
-                {badges ? <View className="flex-row flex-wrap gap-1.5 pt-2">{badges}</View> : null}
+                {!isNext && onPress && <Icon icon={ChevronRight} size={24} />}
             </View>
-            {!isNext && onPress && <Icon icon={ChevronRight} size={24} />}
+            {isPhone && badgeRow}
         </View>
     );
     if (!isNext || !onPress) {

@@ -47,6 +47,7 @@ function ScheduleRow({ resourceId, dueAfterDays, repeatEveryDays, occurrenceCoun
         resource && (
             <ListRow
                 title={resource.title}
+                titleLanguage={resource.language}
                 subtitle={repeatText ? `${dueText} · ${repeatText}` : dueText}
                 leading={<ResourceFormatIcon format={getResourceFormat(resource)} />}
             />

@@ -45,7 +45,7 @@ function Toast({ toast }: { toast: IToast }): ReactNode {
 
     return (
         <View
-            className={`min-h-13 w-full max-w-md flex-row flex-wrap items-center justify-end gap-x-3 rounded-2xl py-1 pr-1 pl-4 shadow-lg ${fill} ${toast.onUndo ? '' : 'pointer-events-none!'}`}
+            className={`min-h-13 w-full max-w-md flex-row flex-wrap content-center items-center justify-end gap-x-3 rounded-2xl py-1 pr-1 pl-4 shadow-lg ${fill} ${toast.onUndo ? '' : 'pointer-events-none!'}`}
         >
             <Icon icon={icon} color="background" />
             <AppText
