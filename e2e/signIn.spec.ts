@@ -11,9 +11,8 @@ import { openSettings, restorePatients, saveCrisisContact, seedDeletedPatients }
 import { enterPin, expectHome, submitSignIn } from '@/e2e/support/signIn';
 import { createTestClinician } from '@/test/support/testClinician';
 
-test.beforeEach(({ monitor }) => monitor.allowConsoleMessage(/status of (401|503)/));
-
-test('a first sign-in recovers from each failure, then sets a name and a PIN', async ({ page, server }) => {
+test('a first sign-in recovers from each failure, then sets a name and a PIN', async ({ page, server, monitor }) => {
+    monitor.allowConsoleMessage(/status of (401|503)/);
     const email = `${randomUUID().slice(0, 8)}@clinic.example`;
     const emailField = page.getByRole('textbox', { name: 'E-mail address' });
     await page.goto('/');
@@ -64,7 +63,13 @@ test('a first sign-in recovers from each failure, then sets a name and a PIN', a
     });
 });
 
-test('three pending edits survive a 401 and sync after the next sign-in', async ({ page, clinician, server }) => {
+test('three pending edits survive a 401 and sync after the next sign-in', async ({
+    page,
+    clinician,
+    server,
+    monitor,
+}) => {
+    monitor.allowConsoleMessage(/status of 401/);
     const lastNames = ['Abara', 'Brandt', 'Costa'];
     await seedDeletedPatients(clinician, lastNames);
     await clinician.signIn(page);
@@ -84,7 +89,9 @@ test('three pending edits survive a 401 and sync after the next sign-in', async 
         .toEqual([false, false, false]);
 });
 
-test("the next clinician neither sees nor sends the first one's data", async ({ page, clinician, server }) => {
+test("the next clinician neither sees nor sends the first one's data", async ({ page, clinician, server, monitor }) => {
+    // While it keeps a queue, the device sends the revoked token to detect the account's removal.
+    monitor.allowConsoleMessage(/status of 401/);
     const nextClinician = await createTestClinician(server);
     await seedDeletedPatients(clinician, ['Abara']);
     await seedDeletedPatients(nextClinician, ['Zhang']);
@@ -109,7 +116,13 @@ test("the next clinician neither sees nor sends the first one's data", async ({ 
     expect(await clinician.fetchRecords('clinicSettings')).toEqual([]);
 });
 
-test('a device takes a new name from another, which can also sign it out', async ({ page, clinician, openDevice }) => {
+test('a device takes a new name from another, which can also sign it out', async ({
+    page,
+    clinician,
+    openDevice,
+    monitor,
+}) => {
+    monitor.allowConsoleMessage(/status of 401/);
     const otherPage = await openDevice({ userAgent: devices['Pixel 7'].userAgent });
     await clinician.signIn(page);
     await clinician.signIn(otherPage);

@@ -18,7 +18,13 @@ import {
 } from '@/services/session/endedSessions';
 import { createRetainedChangesValue, createSessionWithChanges } from '@/services/session/retainedChanges';
 import { createSecureValue } from '@/services/session/secureValue';
-import { type ISession, mergeEndReasons, REMOVAL_SCOPES, type TSessionEndReason } from '@/services/session/session';
+import {
+    type ISession,
+    mergeEndReasons,
+    REMOVAL_SCOPES,
+    REVOKED_END_REASONS,
+    type TSessionEndReason,
+} from '@/services/session/session';
 import type { LockStore } from '@/stores/lockStore';
 
 export interface ISessionState {
@@ -232,7 +238,10 @@ export class SessionStore {
             const retainedChanges = createRetainedChangesValue(this.options.platform.secureStorage, clinician.id);
             await retainedChanges.write({ pendingChanges, serverValues });
         }
-        await this.endedSessions.add({ clinicianId: clinician.id, token, hasCopy: scope === null });
+        // A revoked token is needed only to detect the account's removal, which erases the remaining data.
+        if (!REVOKED_END_REASONS.includes(reason) || (await this.options.clinicianData.hasData(clinician.id))) {
+            await this.endedSessions.add({ clinicianId: clinician.id, token, hasCopy: scope === null });
+        }
         await this.storedSession.remove();
         this.state.setState({ status: 'ready', lastEndReason: reason });
     }

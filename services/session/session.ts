@@ -28,6 +28,9 @@ export const REMOVAL_SCOPES: Record<TSessionEndReason, TRemovalScope | null> = {
     account_removed: 'all',
 };
 
+/** The reasons that imply that the server has already revoked the session's token. */
+export const REVOKED_END_REASONS: TSessionEndReason[] = ['session_revoked', 'deletion_requested', 'account_removed'];
+
 const SCOPES_BY_SIZE = [null, 'synced', 'all'];
 
 /** Keeps the first reason, unless `next` removes more data. */
