@@ -44,6 +44,21 @@ test('a quiz result shows its score without scrolling', async ({ page, clinician
     await expect(getVisibleText(page, '75%')).toBeInViewport({ ratio: 1 });
 });
 
+test("the Assign sheet's fields scroll away with its list", async ({ page, clinician }) => {
+    const patient = await clinician.seedRecords((seed) => {
+        addStarterTopic(seed, 'depression');
+        return seed.addPatient();
+    });
+    await clinician.signIn(page);
+    await page.goto(`/patients/${patient.id}`);
+    await getButton(page, 'Assign activity/resource').click();
+
+    await page.getByRole('checkbox').first().hover();
+    await page.mouse.wheel(0, 600);
+
+    await expect(page.getByRole('searchbox', { name: 'Search resources' })).not.toBeInViewport();
+});
+
 test("a programme's patient list stays in view beside a validation error", async ({ page, clinician }) => {
     await clinician.seedRecords((seed) => {
         seed.addPatient();

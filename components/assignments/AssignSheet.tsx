@@ -3,12 +3,10 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { z } from 'zod';
 
 import { ResourceChecklist } from '@/components/assignments/ResourceChecklist';
 import { EmptyLibrarySheet } from '@/components/profile/EmptyLibrarySheet';
-import { FieldError } from '@/components/ui/fields/FieldFrame';
 import { FormDateField } from '@/components/ui/form/FormFields';
 import { FormSheet } from '@/components/ui/form/FormSheet';
 import { listAssignableResources } from '@/domain/assignments/assignableResources';
@@ -66,11 +64,9 @@ export function AssignSheet({ patientId, openResourceIds, onClose }: IAssignShee
             onSubmit={assignResources}
             onClose={onClose}
         >
-            <View className="gap-2 px-4 pb-3">
-                <FormDateField control={form.control} name="dueDate" label={t('dueDate')} isOptional />
-                {fieldState.error?.message ? <FieldError message={fieldState.error.message} /> : null}
-            </View>
             <ResourceChecklist
+                header={<FormDateField control={form.control} name="dueDate" label={t('dueDate')} isOptional />}
+                errorMessage={fieldState.error?.message}
                 entries={entries}
                 selectedIds={field.value}
                 assignedIds={openResourceIds}

@@ -3,15 +3,13 @@
 import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, TextInput, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { FOCUSABLE_SCROLL_PROPS } from '@/components/ui/layout/focusableScroll';
+import { measureFocusedField } from '@/components/ui/layout/measureFocusedField';
 import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
-
-/** Keeps a focused field's label in view above it. */
-const FOCUSED_FIELD_OFFSET = 48;
 
 export interface ISheetContentProps {
     title: string;
@@ -27,13 +25,8 @@ function ScrollingBody({ isPadded, children }: { isPadded: boolean; children: Re
     const scrollRef = useRef<ScrollView>(null);
     const contentRef = useRef<View>(null);
 
-    // The keyboard shortens the body, which can leave the focused field outside it.
     function scrollToFocusedField(): void {
-        if (Keyboard.isVisible() && contentRef.current) {
-            TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) => {
-                scrollRef.current?.scrollTo({ y: Math.max(0, top - FOCUSED_FIELD_OFFSET) });
-            });
-        }
+        measureFocusedField(contentRef.current, (scrollOffset) => scrollRef.current?.scrollTo({ y: scrollOffset }));
     }
 
     return (
