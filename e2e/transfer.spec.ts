@@ -42,6 +42,7 @@ test('a spreadsheet is mapped, fixed and imported, and adds no one the second ti
 
     await clickButton(page, 'Continue');
     await expect(page.getByText('Answer the question at the top first.')).toBeVisible();
+    await expect(page.getByText('Choose one to continue.')).toBeVisible();
     await page.getByRole('radio', { name: 'Day first' }).click();
     await clickButton(page, 'Reach on');
     await page.getByRole('radio', { name: 'Phone' }).click();

@@ -13,7 +13,13 @@ import { useToday } from '@/hooks/ui/useNow';
 const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 const LETTER_M_SEXES = ['male', 'female'] as const;
 
-export function ColumnQuestions({ settings }: { settings: IImportSettings }): ReactNode {
+interface IColumnQuestionsProps {
+    settings: IImportSettings;
+    /** Shown under each question that has no answer. */
+    error: string | undefined;
+}
+
+export function ColumnQuestions({ settings, error }: IColumnQuestionsProps): ReactNode {
     const { t } = useTranslation('transfer');
     const { formatLongDate } = useFormatters();
     const today = useToday();
@@ -36,6 +42,7 @@ export function ColumnQuestions({ settings }: { settings: IImportSettings }): Re
                         description: describeReading(dateText, order),
                     }))}
                     value={answers.dateOrder}
+                    error={answers.dateOrder === null ? error : undefined}
                     onChange={(dateOrder) => setAnswers({ dateOrder })}
                 />
             ) : null}
@@ -44,6 +51,7 @@ export function ColumnQuestions({ settings }: { settings: IImportSettings }): Re
                     label={t('questions.letterM')}
                     options={LETTER_M_SEXES.map((sex) => ({ value: sex, label: t(`questions.${sex}`) }))}
                     value={answers.sexOfLetterM}
+                    error={answers.sexOfLetterM === null ? error : undefined}
                     onChange={(sexOfLetterM) => setAnswers({ sexOfLetterM })}
                 />
             )}

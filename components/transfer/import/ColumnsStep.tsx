@@ -47,6 +47,7 @@ export function ColumnsStep({ file, settings, onContinue, onCloseFile }: IColumn
                 isBusy={settings.isParsing}
                 isDisabled={settings.isParsing}
                 onPress={isBlocked ? () => setHasTriedToContinue(true) : onContinue}
+                className="min-w-36"
             />
         </ActionBar>
     );
@@ -69,7 +70,7 @@ export function ColumnsStep({ file, settings, onContinue, onCloseFile }: IColumn
                     message={t('columns.unmappedMessage')}
                 />
             )}
-            <ColumnQuestions settings={settings} />
+            <ColumnQuestions settings={settings} error={hasTriedToContinue ? t('questions.required') : undefined} />
             <ColumnList table={table} mapping={mapping} onMapColumn={settings.mapColumn} />
             {table.titles.length > 0 && (
                 <Notice title={t('columns.titles', { count: table.titles.length })} message={table.titles.join('\n')} />

@@ -65,7 +65,7 @@ export function PreviewStep({
     const footer = (
         <ActionBar
             message={
-                <AppText variant="small" tone="muted" aria-live="polite">
+                <AppText variant="small" tone="muted" aria-live="polite" maxFontSizeMultiplier={1.5}>
                     {selectedRows.length > 0
                         ? t('preview.selected', { count: selectedRows.length })
                         : t('preview.noneSelected')}
@@ -77,6 +77,7 @@ export function PreviewStep({
                 label={t('preview.confirm')}
                 isDisabled={selectedRows.length === 0}
                 onPress={() => onConfirm(selectedRows, leftOutCount)}
+                className="min-w-36"
             />
         </ActionBar>
     );

@@ -64,9 +64,14 @@ export function ResultStep({
                     />
                 )}
             </ImportUndo>
-            <View className="flex-row flex-wrap justify-center gap-2">
-                <Button label={t('result.showRows')} variant="ghost" onPress={onShowRows} />
-                <Button label={t('file.chooseAnother')} variant="ghost" onPress={onCloseFile} />
+            <View className="flex-row flex-wrap gap-3">
+                <Button
+                    label={t('result.showRows')}
+                    variant={processedCount === 0 ? 'primary' : 'outline'}
+                    className="grow"
+                    onPress={onShowRows}
+                />
+                <Button label={t('file.chooseAnother')} variant="outline" className="grow" onPress={onCloseFile} />
             </View>
         </Page>
     );
