@@ -79,7 +79,7 @@ export function AppointmentSheet({ patientId, original, onClose }: IAppointmentS
 
     return (
         <FormSheet
-            title={original ? t('edit') : t('add')}
+            title={original ? t('editTitle') : t('add')}
             form={form}
             onSubmit={(values) =>
                 original ? updateAppointment({ ...values, original }) : bookAppointments({ ...values, patientId })

@@ -73,7 +73,7 @@ const OutcomeRow = memo(function OutcomeRow({ appointment }: { appointment: TApp
                 patientId={appointment.patientId}
                 subtitle={startText}
                 hasChevron={false}
-                className="shrink grow basis-40"
+                className="shrink grow basis-36"
             />
             <View className="max-w-full flex-row flex-wrap justify-end gap-2 py-3 pr-4">
                 <Button size="sm" variant="secondary" label={t('statuses.done')} onPress={() => setStatus('done')} />

@@ -56,11 +56,9 @@ function CaseloadLayout({ caseload }: { caseload: ICaseload }): ReactNode {
     );
 }
 
-function CaseloadPage({ title }: { title: string }): ReactNode {
+function CaseloadPage({ title, subtitle }: { title: string; subtitle: string }): ReactNode {
     const { t } = useTranslation('patients');
     const router = useRouter();
-    const { formatWeekdayDate } = useFormatters();
-    const subtitle = formatWeekdayDate(useToday());
     const caseload = useCaseload();
 
     if (caseload.patientCount === 0) {
@@ -97,14 +95,16 @@ function CaseloadPage({ title }: { title: string }): ReactNode {
 export function HomeScreen(): ReactNode {
     const { t } = useTranslation('shell');
     const title = t('destinations.home');
+    const { formatWeekdayDate } = useFormatters();
+    const subtitle = formatWeekdayDate(useToday());
     // Counts over a partly loaded caseload would be wrong.
     if (!useIsTierComplete('summary')) {
         return (
-            <TabPage title={title}>
+            <TabPage title={title} subtitle={subtitle}>
                 <AppUpdateNotice />
                 <PatientsLoadingState />
             </TabPage>
         );
     }
-    return <CaseloadPage title={title} />;
+    return <CaseloadPage title={title} subtitle={subtitle} />;
 }

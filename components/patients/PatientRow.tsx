@@ -21,7 +21,7 @@ export const PatientRow = memo(function PatientRow({ entry, isSelected, onSelect
         <ListRow
             title={name}
             subtitle={getBirthDateText(patient.dob)}
-            leading={<Avatar name={name} />}
+            leading={<Avatar name={name} variant={isSelected ? 'solid' : 'soft'} />}
             trailing={<SyncStateIcon rootId={patient.id} />}
             hasChevron={false}
             isSelected={isSelected}
