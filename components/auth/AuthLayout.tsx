@@ -10,6 +10,7 @@ import { BrandBand, BrandColumn } from '@/components/auth/BrandPanel';
 import { AppText } from '@/components/ui/AppText';
 import { useIsPhoneLayout } from '@/hooks/ui/useIsPhoneLayout';
 import { useIsWideLayout } from '@/hooks/ui/useIsWideLayout';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 
 /** Room between the focused field and the keyboard for an error and the submit button. */
 const KEYBOARD_CLEARANCE = 140;
@@ -19,6 +20,9 @@ const FormScrollView = withUniwind(KeyboardAwareScrollView);
 interface IAuthLayoutProps {
     title: string;
     description?: string;
+    /** Limits a description that holds a name, which could otherwise push a PIN pad off the screen. */
+    descriptionLineCount?: number;
+    /** A narrow layout omits the tagline, to leave the form room. */
     hasTagline?: boolean;
     /** Centres the title and description, above a PIN pad. */
     isCentered?: boolean;
@@ -28,12 +32,14 @@ interface IAuthLayoutProps {
 export function AuthLayout({
     title,
     description,
+    descriptionLineCount,
     hasTagline = false,
     isCentered = false,
     children,
 }: IAuthLayoutProps): ReactNode {
     const isWide = useIsWideLayout();
     const isPhone = useIsPhoneLayout();
+    const isNarrow = useLayoutSize() === 'narrow';
     const textClassName = isCentered ? 'text-center' : undefined;
 
     return (
@@ -52,7 +58,7 @@ export function AuthLayout({
                     keyboardShouldPersistTaps="handled"
                     contentContainerClassName="grow"
                 >
-                    {!isWide && <BrandBand hasTagline={hasTagline} />}
+                    {!isWide && <BrandBand hasTagline={hasTagline && !isNarrow} />}
                     <View
                         role="main"
                         className={`grow px-safe-offset-6 pt-7 pb-safe-offset-7 ${isPhone ? '' : 'justify-center'}`}
@@ -63,7 +69,11 @@ export function AuthLayout({
                                     {title}
                                 </AppText>
                                 {description ? (
-                                    <AppText tone="muted" className={textClassName}>
+                                    <AppText
+                                        tone="muted"
+                                        numberOfLines={descriptionLineCount}
+                                        className={textClassName}
+                                    >
                                         {description}
                                     </AppText>
                                 ) : null}

@@ -10,7 +10,7 @@ const MAX_PASTED_LENGTH = 32;
 // CodeField takes no class names. Mobile Safari zooms in on an input whose font is smaller than 16 pixels.
 const styles = StyleSheet.create({
     cells: { justifyContent: 'center', gap: 6 },
-    input: { fontSize: 16, color: 'transparent' },
+    input: { fontSize: 16, color: 'transparent', outlineColor: 'transparent' },
 });
 
 interface IDigitFieldProps extends Omit<TextInputProps, 'onChange' | 'style'> {

@@ -28,6 +28,8 @@ export function EmptyState({
     secondaryAction,
 }: IEmptyStateProps): ReactNode {
     const isNarrow = useLayoutSize() === 'narrow';
+    // In large text, an icon would make a button's label wrap off centre.
+    const getIcon = ({ icon: actionIcon }: IAction): TIcon | undefined => (isNarrow ? undefined : actionIcon);
     return (
         <View
             className={`w-full max-w-md grow items-center justify-center gap-5 self-center ${isNarrow ? 'p-2' : 'px-6 py-10'}`}
@@ -44,8 +46,8 @@ export function EmptyState({
                 ) : null}
             </View>
             <View className="max-w-full gap-2">
-                {action && <Button {...action} />}
-                {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
+                {action && <Button {...action} icon={getIcon(action)} />}
+                {secondaryAction && <Button variant="secondary" {...secondaryAction} icon={getIcon(secondaryAction)} />}
             </View>
         </View>
     );

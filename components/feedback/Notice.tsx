@@ -10,7 +10,8 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Icon, type TIcon } from '@/components/ui/Icon';
+import { FirstLineIcon } from '@/components/ui/FirstLineIcon';
+import { type TIcon } from '@/components/ui/Icon';
 import type { IAction } from '@/components/ui/types';
 import { mergeClassNames } from '@/styles/classNames';
 import { TONE_STYLES } from '@/styles/tones';
@@ -52,7 +53,7 @@ export function Notice({
             className={mergeClassNames('flex-row gap-3 rounded-2xl p-4', style.softFill, className)}
             testID={testID}
         >
-            <Icon icon={icon ?? style.icon} color={style.iconColor} />
+            <FirstLineIcon icon={icon ?? style.icon} color={style.iconColor} />
             <View className="flex-1 gap-1">
                 {title ? (
                     <AppText variant="label" className={style.text}>

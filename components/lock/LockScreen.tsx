@@ -17,7 +17,12 @@ export function LockScreen(): ReactNode {
 
     const content = (
         <OverlayProvider>
-            <AuthLayout isCentered title={t('idle.title')} description={t('idle.description', { name: displayName })}>
+            <AuthLayout
+                isCentered
+                title={t('idle.title')}
+                description={t('idle.description', { name: displayName })}
+                descriptionLineCount={2}
+            >
                 <View>
                     <PinChallenge label={t('challenge.label')} />
                     <SignOutButton variant="ghost" />

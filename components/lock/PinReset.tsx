@@ -34,7 +34,9 @@ export function PinReset({ onReset }: { onReset?: () => Promise<void> | void }):
     if (!codeRequest.isSuccess) {
         return (
             <View className="gap-5">
-                <AppText tone="muted">{t('reset.description', { email: maskEmail(email) })}</AppText>
+                <AppText tone="muted" className="text-center">
+                    {t('reset.description', { email: maskEmail(email) })}
+                </AppText>
                 <RequestButton
                     label={t('reset.sendCode')}
                     request={codeRequest}
@@ -48,7 +50,9 @@ export function PinReset({ onReset }: { onReset?: () => Promise<void> | void }):
     }
     return (
         <View className="gap-5">
-            <AppText tone="muted">{t('auth:code.description', { email: maskEmail(email) })}</AppText>
+            <AppText tone="muted" className="text-center">
+                {t('auth:code.description', { email: maskEmail(email) })}
+            </AppText>
             <SignInCodeForm email={email} submitLabel={t('reset.submit')} onSubmit={(code) => resetPin(code, newPin)} />
         </View>
     );

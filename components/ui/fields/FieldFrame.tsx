@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { FirstLineIcon } from '@/components/ui/FirstLineIcon';
 import type { IFieldProps } from '@/components/ui/types';
 import { mergeClassNames } from '@/styles/classNames';
 
@@ -22,9 +22,7 @@ export function FieldError({ message, id }: { message: string | undefined; id?: 
     }
     return (
         <View id={id} role="alert" className="flex-row gap-1.5">
-            <View className="pt-0.5">
-                <Icon icon={CircleAlert} color="danger" size={16} />
-            </View>
+            <FirstLineIcon icon={CircleAlert} color="danger" size={16} />
             <AppText variant="small" tone="danger" className="flex-1">
                 {message}
             </AppText>
