@@ -15,6 +15,7 @@ import {
     startPatientMode,
     THREE_OF_FOUR_CORRECT,
 } from '@/e2e/support/patientMode';
+import { failStorageWrites } from '@/e2e/support/storage';
 
 let seeded: ReturnType<typeof seedAssignedQuiz>;
 
@@ -37,20 +38,6 @@ async function chooseSpanish(page) {
     await getButton(page, 'Language and text').click();
     await page.getByRole('radio', { name: 'Español' }).click();
     await expect(getButton(page, 'Listo')).toBeVisible();
-}
-
-/** Makes every IndexedDB write fail as on a full device, and returns the function that undoes it. */
-async function failStorageWrites(page) {
-    const originalPut = await page.evaluateHandle(() => IDBObjectStore.prototype.put);
-    await page.evaluate(() => {
-        IDBObjectStore.prototype.put = () => {
-            throw new DOMException('The quota has been exceeded.', 'QuotaExceededError');
-        };
-    });
-    return () =>
-        originalPut.evaluate((put) => {
-            IDBObjectStore.prototype.put = put;
-        });
 }
 
 test('acceptance 4: three of four correct scores 75%, passes and earns the Silver badge', async ({

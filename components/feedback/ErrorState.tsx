@@ -7,15 +7,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
+import type { IAction } from '@/components/ui/types';
 
 interface IErrorStateProps {
     title?: string;
     message?: string;
     retryLabel?: string;
     onRetry?: () => void;
+    secondaryAction?: IAction;
 }
 
-export function ErrorState({ title, message, retryLabel, onRetry }: IErrorStateProps): ReactNode {
+export function ErrorState({ title, message, retryLabel, onRetry, secondaryAction }: IErrorStateProps): ReactNode {
     const { t } = useTranslation();
     return (
         <View role="alert" className="grow">
@@ -25,6 +27,7 @@ export function ErrorState({ title, message, retryLabel, onRetry }: IErrorStateP
                 title={title ?? t('feedback.errorTitle')}
                 message={message ?? t('feedback.errorMessage')}
                 action={onRetry && { label: retryLabel ?? t('actions.retry'), icon: RefreshCw, onPress: onRetry }}
+                secondaryAction={secondaryAction}
             />
         </View>
     );

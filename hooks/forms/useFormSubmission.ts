@@ -1,5 +1,6 @@
 // Submits a form, and reports why an attempt did not save.
 
+import { StorageError } from '@/services/records/encryptedValues';
 import { useEffect, useState } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +45,8 @@ export function useFormSubmission<TInput extends FieldValues, TOutput>(
                 onSaved();
             }
         } catch (error) {
-            setFailureMessage(describeError?.(error) ?? t('form.saveFailed'));
+            const generalMessage = error instanceof StorageError ? t('form.storageFailed') : t('form.saveFailed');
+            setFailureMessage(describeError?.(error) ?? generalMessage);
         }
     }
 
