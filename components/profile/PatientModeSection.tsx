@@ -1,7 +1,8 @@
 // How Patient mode looks for this patient. Each choice is saved as it is made.
 
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import type { IPatientProps } from '@/components/profile/profile.types';
 import { Card } from '@/components/ui/Card';
@@ -9,14 +10,23 @@ import { ChoiceGroup } from '@/components/ui/fields/ChoiceGroup';
 import { Switch } from '@/components/ui/fields/Switch';
 import { Section } from '@/components/ui/Section';
 import { buildPatientUpdate } from '@/domain/patients/patientChanges';
+import type { TRecord } from '@/domain/tables';
 import { TEXT_SIZES } from '@/domain/tables/patientTables';
-import { useRecordMutation } from '@/hooks/records/useRecordMutation';
+import { useRecordSave } from '@/hooks/records/useRecordSave';
 import { useErrorToast } from '@/hooks/useErrorToast';
 
-export function PatientModeSection({ patient }: IPatientProps): ReactNode {
+type TPreferences = Pick<TRecord<'patients'>, 'textSize' | 'isCalmMode'>;
+
+interface IPreferenceFieldsProps extends TPreferences {
+    onChange: (fields: Partial<TPreferences>) => void;
+}
+
+const PreferenceFields = memo(function PreferenceFields({
+    textSize,
+    isCalmMode,
+    onChange,
+}: IPreferenceFieldsProps): ReactNode {
     const { t } = useTranslation('patients');
-    const save = useRecordMutation(buildPatientUpdate);
-    const onError = useErrorToast();
     return (
         <Section title={t('patientMode.title')}>
             <Card>
@@ -24,16 +34,25 @@ export function PatientModeSection({ patient }: IPatientProps): ReactNode {
                     label={t('fields.textSize')}
                     variant="segmented"
                     options={TEXT_SIZES.map((value) => ({ value, label: t(`textSizes.${value}`) }))}
-                    value={patient.textSize}
-                    onChange={(textSize) => save.mutate({ original: patient, fields: { textSize } }, { onError })}
+                    value={textSize}
+                    onChange={(value) => onChange({ textSize: value })}
                 />
                 <Switch
                     label={t('fields.isCalmMode')}
                     description={t('hints.isCalmMode')}
-                    value={patient.isCalmMode}
-                    onChange={(isCalmMode) => save.mutate({ original: patient, fields: { isCalmMode } }, { onError })}
+                    value={isCalmMode}
+                    onChange={(value) => onChange({ isCalmMode: value })}
                 />
             </Card>
         </Section>
     );
+});
+
+export function PatientModeSection({ patient }: IPatientProps): ReactNode {
+    const updatePatient = useRecordSave(buildPatientUpdate);
+    const showError = useErrorToast();
+    const savePreferences = useLatestCallback((fields: Partial<TPreferences>) => {
+        updatePatient({ original: patient, fields }).catch(showError);
+    });
+    return <PreferenceFields textSize={patient.textSize} isCalmMode={patient.isCalmMode} onChange={savePreferences} />;
 }

@@ -2,7 +2,7 @@
 
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,6 +26,7 @@ export function ProfileHeader({ patient }: IPatientProps): ReactNode {
     const { t } = useTranslation('patients');
     const getBirthDateText = useBirthDateText();
     const startPatientMode = useStartPatientMode();
+    const handleStart = useCallback(() => startPatientMode(patient.id), [startPatientMode, patient.id]);
     const isNarrow = useLayoutSize() === 'narrow';
     const name = formatPatientName(patient);
     const allergies = patient.allergies.trim();
@@ -55,12 +56,7 @@ export function ProfileHeader({ patient }: IPatientProps): ReactNode {
                     <SyncStateIcon rootId={patient.id} hasLabel />
                 </View>
             </View>
-            <Button
-                icon={TabletSmartphone}
-                label={t('startPatientMode')}
-                className="grow"
-                onPress={() => startPatientMode(patient.id)}
-            />
+            <Button icon={TabletSmartphone} label={t('startPatientMode')} className="grow" onPress={handleStart} />
         </Card>
     );
 }
