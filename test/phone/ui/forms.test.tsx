@@ -9,6 +9,7 @@ import { PatientUiProvider } from '@/components/shell/PatientUiProvider';
 import { UiProvider } from '@/components/shell/UiProvider';
 import { FormDateField, FormTagField, FormTextField, FormTimeField } from '@/components/ui/form/FormFields';
 import { FormSheet } from '@/components/ui/form/FormSheet';
+import { SheetFrame } from '@/components/ui/overlay/SheetFrame';
 import { calendarDateField, nameField } from '@/domain/validation/fields';
 import { useAppForm } from '@/hooks/forms/useAppForm';
 
@@ -106,6 +107,23 @@ test('a failed save is shown and leaves the sheet open', async () => {
 
     expect(screen.getByText(/This wasn't saved/)).toBeOnTheScreen();
     expect(onClose).not.toHaveBeenCalled();
+});
+
+test('a save does not render the fields again', async () => {
+    await renderSheet();
+    const previousProps = screen.getByLabelText('Name').props;
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Name').props).toBe(previousProps);
+});
+
+test("a save does not render the sheet's frame again", async () => {
+    await renderSheet();
+    await typeText('Name', 'Anabel');
+    const previousProps = screen.UNSAFE_getByType(SheetFrame).props;
+    await pressButton('Save');
+
+    expect(screen.UNSAFE_getByType(SheetFrame).props).toBe(previousProps);
 });
 
 test('the hardware Back button closes a changed form only after confirmation', async () => {

@@ -40,6 +40,23 @@ describe('media service', () => {
         return device.addDocument();
     }
 
+    it('starts without waiting for storage when it has nothing to remove', async (test) => {
+        const [device] = await openDevices(test);
+        await addUploadedDocument(device);
+        await device.media.stop();
+        const storageMocks = [
+            test.mock.method(device.files, 'loadFiles'),
+            test.mock.method(device.files, 'removeFiles'),
+            test.mock.method(device.syncDevice.storage, 'getByPrefix'),
+            test.mock.method(device.syncDevice.storage, 'removeMany'),
+        ];
+        await device.media.start();
+        assert.deepEqual(
+            storageMocks.flatMap(({ mock }) => mock.calls),
+            [],
+        );
+    });
+
     it('opens a file picked offline after a restart', async (test) => {
         const [device] = await openDevices(test);
         const document = await addDocumentOffline(device);
