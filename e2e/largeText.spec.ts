@@ -29,6 +29,12 @@ test('body text follows the font size setting', async ({ page }) => {
     await expect(page.getByText("We'll e-mail you a code.")).toHaveCSS('font-size', `${DOUBLED_FONT_SIZE_PX}px`);
 });
 
+test('Sign-in shows its button without scrolling', async ({ page }) => {
+    await page.goto('/sign-in');
+
+    await expect(getButton(page, 'Sign in with e-mail')).toBeInViewport({ ratio: 1 });
+});
+
 test('no screen overflows the viewport or clips its text', async ({ page, server }) => {
     await checkEveryRoute(page, server, expectNoLayoutFaults);
 });

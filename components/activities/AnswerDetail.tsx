@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
+import { FirstLineIcon } from '@/components/ui/FirstLineIcon';
 import { localizeRecord } from '@/domain/resources/content';
 import type { TQuestionSnapshot } from '@/domain/tables/libraryTables';
 import { useLanguage } from '@/hooks/ui/useLanguage';
@@ -15,7 +15,7 @@ import { useLanguage } from '@/hooks/ui/useLanguage';
 function AnswerLine({ text, isCorrect }: { text: string; isCorrect: boolean }): ReactNode {
     return (
         <View className="flex-row gap-2">
-            <Icon icon={isCorrect ? CircleCheck : CircleX} color={isCorrect ? 'success' : 'warning'} />
+            <FirstLineIcon icon={isCorrect ? CircleCheck : CircleX} color={isCorrect ? 'success' : 'warning'} />
             <AppText variant="small" className="flex-1">
                 {text}
             </AppText>

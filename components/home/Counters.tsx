@@ -21,7 +21,7 @@ export function Counters({ caseload }: { caseload: ICaseload }): ReactNode {
                     accessible
                     role="group"
                     aria-label={t(`counterDescriptions.${name}`, { count: caseload[name] })}
-                    className="min-w-1/4 grow"
+                    className="grow"
                 >
                     <AppText variant="display" className="text-brand-foreground">
                         {formatNumber(caseload[name])}

@@ -65,7 +65,7 @@ export function PreviewStep({
     const footer = (
         <ActionBar
             message={
-                <AppText variant="small" tone="muted" aria-live="polite" maxFontSizeMultiplier={1.5}>
+                <AppText variant="small" tone="muted" aria-live="polite">
                     {selectedRows.length > 0
                         ? t('preview.selected', { count: selectedRows.length })
                         : t('preview.noneSelected')}

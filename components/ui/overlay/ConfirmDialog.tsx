@@ -9,12 +9,15 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { FOCUSABLE_SCROLL_PROPS } from '@/components/ui/layout/focusableScroll';
 import { ModalLayer } from '@/components/ui/overlay/ModalLayer';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 import { useOverlayStore } from '@/hooks/ui/useOverlayStore';
 
 export function ConfirmDialog(): ReactNode {
     const { t } = useTranslation();
     const store = useOverlayStore();
     const options = useStore(store, (state) => state.confirmation?.options);
+    // In large text the message scrolls under the buttons.
+    const separatorClassName = useLayoutSize() === 'narrow' ? 'border-t border-separator' : '';
     if (!options) {
         return null;
     }
@@ -33,7 +36,7 @@ export function ConfirmDialog(): ReactNode {
                     </AppText>
                     {options.message ? <AppText tone="muted">{options.message}</AppText> : null}
                 </ScrollView>
-                <View className="flex-row flex-wrap gap-3 px-6 pt-3 pb-6">
+                <View className={`flex-row flex-wrap gap-3 px-6 pt-3 pb-6 ${separatorClassName}`}>
                     <Button
                         variant="outline"
                         label={options.cancelLabel ?? t('actions.cancel')}
