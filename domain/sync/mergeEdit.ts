@@ -2,6 +2,7 @@
 
 import isEqual from 'fast-deep-equal';
 
+import { MICROSECONDS_PER_MILLISECOND } from '@/domain/durations';
 import { partitionAssignmentFields } from '@/domain/sync/assignmentMerge';
 import { matchesDigests } from '@/domain/sync/fieldDigests';
 import { listFieldGroups, pickFields } from '@/domain/sync/fieldGroups';
@@ -37,9 +38,9 @@ function isKnowinglyReplaced(loser: ILosingValue, winner: IEditVersion, order: T
     if (!baseDigests || order === 'older' || deviceId === loser.version.deviceId) {
         return order !== 'concurrent';
     }
-    // After a restore, a stamp up to `base` does not prove that the author saw the value. The digests must agree too.
-    const firstStamp = loser.version.previousStamp ?? loser.version.stamp;
-    return base !== null && firstStamp <= base && matchesDigests(loser.fields, baseDigests);
+    // A restore reissues stamps. The author saw a value that predates `base` and matches the digests.
+    const predatesBase = base !== null && loser.version.timeMs * MICROSECONDS_PER_MILLISECOND <= base;
+    return (order === 'newer' || predatesBase) && matchesDigests(loser.fields, baseDigests);
 }
 
 export function mergeEdit(row: ISyncedRow, fields: TUntypedFields, incoming: IIncomingVersion): IMergeResult {

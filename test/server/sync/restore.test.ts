@@ -146,12 +146,12 @@ test('after a restore, an unseen value is kept although it equals the one that t
     const id = await first.createRecord('patients');
     await syncInOrder(first, second);
     const dump = dumpDatabase();
+    await first.updateRecord('patients', id, { allergies: 'Latex' });
+    await first.sync();
+    getServer().clock.advanceTime(DAY_MS);
     await second.updateRecord('patients', id, { allergies: 'Latex' });
     getServer().clock.advanceTime(DAY_MS);
-    for (const allergies of ['Latex', 'None']) {
-        await first.updateRecord('patients', id, { allergies });
-        await first.sync();
-    }
+    await first.updateRecord('patients', id, { allergies: 'None' });
 
     await restoreDatabase(context, dump, [first, second]);
     await syncInOrder(first, second);
