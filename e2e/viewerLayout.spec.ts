@@ -7,6 +7,8 @@ import { seedAssignedQuiz, startPatientMode } from '@/e2e/support/patientMode';
 import { openSheet } from '@/e2e/support/screens';
 import { createTestPdf } from '@/test/support/mediaFiles';
 
+/** A misplaced sheet starts at the expected position, so an assertion must wait for the animation to end. */
+const SHEET_ANIMATION_TIMEOUT_MS = 600;
 const GOLD = 'rgb(240, 183, 78)';
 
 test('"Zoom in" enlarges a PDF page by half', async ({ page, clinician }) => {
@@ -31,6 +33,30 @@ test("a sheet's Save button stays in view after the window shrinks", async ({ pa
     await page.setViewportSize({ width: 390, height: 420 });
 
     await expect(getButton(page, 'Save')).toBeInViewport({ ratio: 1 });
+});
+
+test("a full-height sheet's button stays in view through repeated resizes", async ({ page, clinician }) => {
+    await clinician.seedRecords(seedAssignedQuiz);
+    await clinician.signIn(page);
+    await page.goto('/programmes/new');
+    await openSheet(page, 'Add resources');
+
+    for (const height of [420, 844, 420, 844, 420]) {
+        await page.setViewportSize({ width: 390, height });
+        await page.waitForTimeout(SHEET_ANIMATION_TIMEOUT_MS);
+
+        await expect(getButton(page, 'Add')).toBeInViewport({ ratio: 1 });
+    }
+});
+
+test('a tap above a sheet closes it', async ({ page, clinician }) => {
+    await clinician.signIn(page);
+    await page.goto('/measures');
+    await openSheet(page, 'Add measure');
+
+    await page.mouse.click(200, 10);
+
+    await expect(page.getByRole('dialog')).toBeHidden();
 });
 
 test("the focus ring is gold on Patient mode's teal greeting", async ({ page, clinician }) => {

@@ -14,7 +14,7 @@ const CARET_CLEARANCE = 56;
 
 const WIDTH_CLASSES = {
     readable: 'w-full max-w-3xl self-center',
-    document: 'w-full max-w-232 self-center',
+    document: 'w-full max-w-[58rem] self-center',
     wide: 'w-full max-w-6xl self-center',
     full: 'w-full',
 };

@@ -2,7 +2,7 @@
 
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Dimensions, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +13,10 @@ const VERTICAL_MARGIN = 56;
 const MAX_DIALOG_HEIGHT = 760;
 const SLIDE_ANIMATION = { duration: 220 };
 
+const styles = StyleSheet.create({
+    container: { position: 'absolute', right: 0, left: 0, pointerEvents: 'box-none' },
+});
+
 interface ISheetFrameProps {
     isFullHeight: boolean;
     /** Makes the dialog narrower. */
@@ -20,6 +24,12 @@ interface ISheetFrameProps {
     isSwipeEnabled: boolean;
     onSwipeClose: () => void;
     children: ReactNode;
+}
+
+function getLongestScreenSide(): number {
+    const { width, height } = Dimensions.get('screen');
+    // A zoomed-out browser window is taller than its screen.
+    return Math.max(width, height, Dimensions.get('window').height);
 }
 
 function SheetHandle(): ReactNode {
@@ -39,6 +49,9 @@ export function SheetFrame({
 }: ISheetFrameProps): ReactNode {
     // Fixed at opening: switching frames on rotation would remount the content and lose its state.
     const [isDialog] = useState(!useIsPhoneLayout());
+    // BottomSheet can stop at a wrong position when its container and content resize together, as they would on
+    // rotation or for the keyboard. So the container has a constant height, and only moves.
+    const [containerHeight] = useState(getLongestScreenSide);
     const insets = useSafeAreaInsets();
     const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
     // In a browser, `useSafeAreaFrame` keeps its first value after a resize or rotation.
@@ -62,25 +75,27 @@ export function SheetFrame({
 
     const sheetStyle = { [heightProperty]: availableHeight, paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom };
     return (
-        <BottomSheet
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            animationConfigs={SLIDE_ANIMATION}
-            backgroundComponent={null}
-            handleComponent={SheetHandle}
-            bottomInset={keyboardHeight}
-            enableContentPanningGesture={false}
-            enableOverDrag={false}
-            overDragResistanceFactor={0}
-            enablePanDownToClose={isSwipeEnabled}
-            onClose={onSwipeClose}
-        >
-            <BottomSheetView>
-                <View className="bg-overlay px-safe" style={sheetStyle}>
-                    {children}
-                </View>
-            </BottomSheetView>
-        </BottomSheet>
+        <View style={[styles.container, { height: containerHeight, bottom: keyboardHeight }]}>
+            <BottomSheet
+                accessible={false}
+                accessibilityRole={null}
+                accessibilityLabel={null}
+                animationConfigs={SLIDE_ANIMATION}
+                backgroundComponent={null}
+                handleComponent={SheetHandle}
+
+                enableContentPanningGesture={false}
+                enableOverDrag={false}
+                overDragResistanceFactor={0}
+                enablePanDownToClose={isSwipeEnabled}
+                onClose={onSwipeClose}
+            >
+                <BottomSheetView>
+                    <View className="bg-overlay px-safe" style={sheetStyle}>
+                        {children}
+                    </View>
+                </BottomSheetView>
+            </BottomSheet>
+        </View>
     );
 }
