@@ -114,7 +114,7 @@ test('a save does not render the fields again', async () => {
     const previousProps = screen.getByLabelText('Name').props;
     await pressButton('Save');
 
-    expect(screen.getByLabelText('Name').props).toBe(previousProps);
+    expect(screen.getByLabelText('Name').props === previousProps).toBe(true);
 });
 
 test("a save does not render the sheet's frame again", async () => {
@@ -123,7 +123,7 @@ test("a save does not render the sheet's frame again", async () => {
     const previousProps = screen.UNSAFE_getByType(SheetFrame).props;
     await pressButton('Save');
 
-    expect(screen.UNSAFE_getByType(SheetFrame).props).toBe(previousProps);
+    expect(screen.UNSAFE_getByType(SheetFrame).props === previousProps).toBe(true);
 });
 
 test('the hardware Back button closes a changed form only after confirmation', async () => {
