@@ -1,6 +1,5 @@
 // Pulls pages of changed records, and applies them in order.
 
-import type { IPullQuery, IPullResponse } from '@/domain/api/sync';
 import { MAX_PAGE_RECORD_COUNT } from '@/domain/sync/requests';
 import type { ISyncApi } from '@/services/api/syncApi';
 import type { ILocalStore } from '@/services/records/localStore';
@@ -20,12 +19,27 @@ export class Puller {
     async pullPages(signal: AbortSignal): Promise<void> {
         const { inbox } = this.store;
         const limit = this.pageLimit.value;
-        const prefetcher = new PagePrefetcher((query) => this.fetchPage(query, limit, signal));
+        // Discarded pages must not keep using the connection. React Native has no `AbortSignal.any`.
+        const controller = new AbortController();
+        const abortRequests = (): void => controller.abort();
+        signal.addEventListener('abort', abortRequests);
+        if (signal.aborted) {
+            abortRequests();
+        }
+        const prefetcher = new PagePrefetcher((query) => this.api.pullPage({ ...query, limit }, controller.signal));
         prefetcher.requestPages(inbox.listNextQueries());
         try {
             await this.applyPages(prefetcher);
+            this.pageLimit.recordSuccess();
+        } catch (error) {
+            if (toSyncFailure(error) === 'timeout') {
+                this.pageLimit.recordFailure(limit);
+            }
+            throw error;
         } finally {
             prefetcher.stop();
+            abortRequests();
+            signal.removeEventListener('abort', abortRequests);
             await inbox.storePages();
         }
     }
@@ -43,18 +57,5 @@ export class Puller {
                 await inbox.storePages();
             }
         } while (outbox.listSendableEdits().length === 0);
-    }
-
-    private async fetchPage(query: IPullQuery, limit: number, signal: AbortSignal): Promise<IPullResponse> {
-        try {
-            const page = await this.api.pullPage({ ...query, limit }, signal);
-            this.pageLimit.recordSuccess();
-            return page;
-        } catch (error) {
-            if (toSyncFailure(error) === 'timeout') {
-                this.pageLimit.recordFailure(limit);
-            }
-            throw error;
-        }
     }
 }

@@ -3,6 +3,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { MAX_LOOKAHEAD_PAGE_COUNT, MAX_PAGE_RECORD_COUNT } from '@/domain/sync/requests';
 import { ApiError } from '@/services/api/apiError';
 import { openDevicePair } from '@/test/unit/sync/memoryDevices';
 
@@ -68,3 +69,72 @@ test('the stored cursor stays before a page that failed, although a later page a
     assert.equal(device.store.inbox.listNextQueries()[0].since, secondPageCursor);
     assert.equal(device.store.listRecords('patients').length, PAGE_SIZE);
 });
+
+test('a timeout halves the page size, although a concurrent page arrives after it', async (context) => {
+    const { device, secondPageCursor } = await prepareThreePages(context);
+    device.interceptor = async (request, send) => {
+        if (request.since === secondPageCursor) {
+            throw new ApiError('timeout');
+        }
+        return send({ ...request, limit: PAGE_SIZE });
+    };
+    await device.engine.syncNow();
+    await new Promise(setImmediate);
+    device.interceptor = null;
+
+    await device.sync();
+
+    assert.equal(device.requests.at(-1).limit, MAX_PAGE_RECORD_COUNT / 2);
+});
+
+test('a pull of several pages doubles the page size once', async (context) => {
+    const { device } = await prepareThreePages(context);
+    device.interceptor = () => Promise.reject(new ApiError('timeout'));
+    for (let timeoutCount = 0; timeoutCount < 3; timeoutCount += 1) {
+        await device.engine.syncNow();
+    }
+    device.interceptor = (request, send) => send({ ...request, limit: PAGE_SIZE });
+    await device.sync();
+    const reducedLimit = device.requests.at(-1).limit;
+
+    await device.sync();
+
+    assert.equal(device.requests.at(-1).limit, 2 * reducedLimit);
+});
+
+test('a save during a pull cancels the downloads that the pull discards', async (context) => {
+    const { device, secondPageCursor } = await prepareThreePages(context);
+    let sendThirdPageRequest;
+    device.interceptor = async (request, send) => {
+        if (request.since === secondPageCursor) {
+            await device.createRecord('patients');
+        } else if (request.since > secondPageCursor && !sendThirdPageRequest) {
+            sendThirdPageRequest = send;
+            return new Promise(() => {});
+        }
+        return send({ ...request, limit: PAGE_SIZE });
+    };
+
+    await device.sync();
+
+    await assert.rejects(sendThirdPageRequest(), { kind: 'cancelled' });
+});
+
+for (const [description, patientCount, queryOverrides] of [
+    ['more pages than one lookahead names', MAX_LOOKAHEAD_PAGE_COUNT + 2, {}],
+    ['a server that ignores lookahead', 3, { lookahead: undefined }],
+]) {
+    test(`a first pull requests the bulk tier once with ${description}`, async (context) => {
+        const { device, otherDevice } = await openDevicePair(context);
+        for (let index = 0; index < patientCount; index += 1) {
+            await otherDevice.createRecord('patients');
+        }
+        await otherDevice.sync();
+        device.interceptor = (request, send) => send({ ...request, limit: 1, ...queryOverrides });
+
+        await device.sync();
+
+        assert.deepEqual(device.getSnapshot(), otherDevice.getSnapshot());
+        assert.equal(device.requests.filter(({ tier }) => tier === 'bulk').length, 1);
+    });
+}
