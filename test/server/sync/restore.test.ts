@@ -141,6 +141,29 @@ for (const replayOrder of ['in order', 'in reverse order']) {
     });
 }
 
+test('a list of objects that was seen and replaced is no conflict, although jsonb reorders their keys', async (context) => {
+    const [first, second] = await openDevices();
+    const id = await first.createRecord('programmes');
+    await syncInOrder(first, second);
+    const [item] = first.getRecord('programmes', id).items;
+    const dump = dumpDatabase();
+    for (const fields of [{ items: [{ ...item, dueAfterDays: 1 }] }, { name: 'Gives the record another stamp' }]) {
+        await first.updateRecord('programmes', id, fields);
+        await syncInOrder(first, second);
+    }
+    await second.updateRecord('programmes', id, { items: [{ ...item, dueAfterDays: 2 }] });
+    await second.sync();
+
+    await restoreDatabase(context, dump, [first, second]);
+    await syncInOrder(second, first);
+
+    assert.equal(first.getRecord('programmes', id).items[0].dueAfterDays, 2);
+    assert.deepEqual(
+        first.store.listRecords('conflicts').filter(({ fields }) => fields.items[0].dueAfterDays === 1),
+        [],
+    );
+});
+
 test('after a restore, an unseen value is kept although it equals the one that the winner replaced', async (context) => {
     const [first, second] = await openDevices();
     const id = await first.createRecord('patients');
