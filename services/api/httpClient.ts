@@ -6,6 +6,7 @@ import {
     type AxiosInstance,
     type AxiosResponse,
     create as createAxios,
+    type InternalAxiosRequestConfig,
 } from 'axios';
 
 import type { TAuthErrorCode } from '@/domain/api/errors';
@@ -43,6 +44,16 @@ function rejectHtmlResponse(response: AxiosResponse): AxiosResponse {
 /** A request that sets its own `Authorization` header keeps it, and `Authorization: false` sends none. */
 export function createHttpClient({ baseUrl, adapter, getToken, onUnauthorized }: IHttpClientOptions): AxiosInstance {
     const http = createAxios({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, adapter });
+    const startTimesMs = new WeakMap<InternalAxiosRequestConfig, number>();
+
+    /** React Native on Android reports a request's timeout as a network error. */
+    function hasTimeoutElapsed({ config }: AxiosError): boolean {
+        if (!config?.timeout) {
+            return false;
+        }
+        const startTimeMs = startTimesMs.get(config);
+        return startTimeMs !== undefined && performance.now() - startTimeMs >= config.timeout;
+    }
 
     function hasCurrentToken(error: AxiosError): boolean {
         const token = getToken();
@@ -50,6 +61,7 @@ export function createHttpClient({ baseUrl, adapter, getToken, onUnauthorized }:
     }
 
     http.interceptors.request.use((config) => {
+        startTimesMs.set(config, performance.now());
         const token = getToken();
         if (token !== null) {
             config.headers.Authorization ??= formatBearerHeader(token);
@@ -63,7 +75,7 @@ export function createHttpClient({ baseUrl, adapter, getToken, onUnauthorized }:
         if (authErrorCode !== null && hasCurrentToken(error)) {
             onUnauthorized(authErrorCode);
         }
-        throw apiError;
+        throw apiError.kind === 'offline' && hasTimeoutElapsed(error) ? new ApiError('timeout') : apiError;
     });
 
     return http;

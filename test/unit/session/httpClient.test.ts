@@ -2,7 +2,10 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import { inspect } from 'node:util';
+
+import { AxiosError } from 'axios';
 
 import { exchangeSignInCode } from '@/services/api/authApi';
 import { createHttpClient } from '@/services/api/httpClient';
@@ -54,6 +57,22 @@ test('a missing response is a timeout error', async (context) => {
     const { http } = await createClient(context, () => {});
 
     await assert.rejects(http.get('/account', { timeout: 20 }), { kind: 'timeout' });
+});
+
+test('a network error after the timeout has elapsed, as Android reports it, is a timeout error', async (context) => {
+    const { http } = await createClient(context, () => {});
+    async function rejectAfterTimeout(config) {
+        await setTimeout(2 * config.timeout);
+        throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    }
+
+    await assert.rejects(http.get('/account', { timeout: 20, adapter: rejectAfterTimeout }), { kind: 'timeout' });
+});
+
+test('a dropped connection is an offline error for a request without a timeout', async (context) => {
+    const { http } = await createClient(context, (request) => request.socket.destroy());
+
+    await assert.rejects(http.get('/account', { timeout: 0 }), { kind: 'offline' });
 });
 
 test("a refusal carries the status and the server's error", async (context) => {
