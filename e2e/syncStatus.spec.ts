@@ -123,3 +123,13 @@ test('10 MB of records are readable after a restart with no network', async ({ p
     await page.getByRole('button', { name: 'Recently deleted' }).click();
     await expect(page.getByText('135 items')).toBeVisible();
 });
+
+test('the sync notice is hidden on Sync status', async ({ page, clinician }) => {
+    await clinician.signIn(page);
+    await goOffline(page);
+
+    await page.getByTestId('sync-notice').click();
+
+    await expect(page.getByRole('heading', { name: 'Sync status' })).toBeVisible();
+    await expect(page.getByTestId('sync-notice')).toBeHidden();
+});

@@ -1,6 +1,6 @@
-// A slim bar above every clinician page, shown while the device is offline or sync needs the clinician's attention.
+// A slim bar above the clinician's pages, shown while the device is offline or sync needs their attention.
 
-import { useRouter } from 'expo-router';
+import { usePathname, useRouter } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -16,6 +16,7 @@ import { useUnsyncedCount } from '@/hooks/session/useUnsyncedCount';
 import { useOpenConflicts } from '@/hooks/sync/useOpenConflicts';
 import { TONE_STYLES } from '@/styles/tones';
 
+const SYNC_STATUS_PATH = '/sync-status';
 const TONE_ICONS = { danger: CloudAlert, warning: GitCompareArrows, neutral: CloudOff };
 
 interface INoticeContent {
@@ -50,11 +51,10 @@ function useNoticeContent(): INoticeContent | null {
     return null;
 }
 
-export function SyncNotice(): ReactNode {
+/** Separate from `SyncNotice`, so that `usePathname` subscribes to navigation only while there is a notice. */
+function NoticeBar({ content }: { content: INoticeContent }): ReactNode {
     const router = useRouter();
-    const content = useNoticeContent();
-
-    if (content === null) {
+    if (usePathname() === SYNC_STATUS_PATH) {
         return null;
     }
     const { softFill, text, iconColor } = TONE_STYLES[content.tone];
@@ -62,7 +62,7 @@ export function SyncNotice(): ReactNode {
         <View role="status" aria-live="polite" testID="sync-notice">
             <Pressable
                 role="button"
-                onPress={() => router.navigate('/sync-status')}
+                onPress={() => router.navigate(SYNC_STATUS_PATH)}
                 className={`min-h-11 flex-row items-center gap-2.5 px-safe-offset-4 py-1.5 active:opacity-70 web:-outline-offset-2 ${softFill}`}
             >
                 <Icon icon={TONE_ICONS[content.tone]} color={iconColor} size={18} />
@@ -73,4 +73,9 @@ export function SyncNotice(): ReactNode {
             </Pressable>
         </View>
     );
+}
+
+export function SyncNotice(): ReactNode {
+    const content = useNoticeContent();
+    return content && <NoticeBar content={content} />;
 }
