@@ -18,7 +18,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 export function LibraryLoadingState(): ReactNode {
     const { t } = useTranslation('disorders');
     if (useIsOnline()) {
-        return <LoadingState />;
+        return <LoadingState message={t('loading')} />;
     }
     return <EmptyState icon={WifiOff} title={t('notSynced.title')} message={t('notSynced.message')} />;
 }

@@ -7,8 +7,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LibraryLoadingState } from '@/components/disorders/LibraryStates';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { LoadingState } from '@/components/feedback/LoadingState';
 import { MeasureSheet } from '@/components/measures/MeasureSheet';
 import { SyncStateIcon } from '@/components/sync/SyncStateIcon';
 import { AppText } from '@/components/ui/AppText';
@@ -77,7 +77,7 @@ export function MeasuresScreen(): ReactNode {
                 )
             }
         >
-            {!isLoaded && <LoadingState />}
+            {!isLoaded && <LibraryLoadingState />}
             {isLoaded && measures.length === 0 && (
                 <EmptyState
                     icon={Ruler}

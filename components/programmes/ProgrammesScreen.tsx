@@ -7,8 +7,8 @@ import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LibraryLoadingState } from '@/components/disorders/LibraryStates';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { LoadingState } from '@/components/feedback/LoadingState';
 import { ProgrammeList } from '@/components/programmes/ProgrammeList';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -35,7 +35,7 @@ export function ProgrammesScreen(): ReactNode {
                 )
             }
         >
-            {!isLoaded && <LoadingState />}
+            {!isLoaded && <LibraryLoadingState />}
             {isLoaded && programmes.length === 0 && (
                 <EmptyState
                     icon={Route}

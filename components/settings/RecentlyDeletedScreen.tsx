@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { LoadingState } from '@/components/feedback/LoadingState';
 import { DeletedRecordCard } from '@/components/settings/DeletedRecordCard';
+import { RecordsLoadingState } from '@/components/sync/RecordsLoadingState';
 import { Page } from '@/components/ui/layout/Page';
 import { listDeletedRecords, type TDeletedRecord } from '@/domain/settings/deletedRecords';
 import { useIsTierComplete } from '@/hooks/records/useIsTierComplete';
@@ -27,7 +27,7 @@ function DeletedRecordList({ items }: { items: TDeletedRecord[] }): ReactNode {
         );
     }
     if (!isComplete) {
-        return <LoadingState />;
+        return <RecordsLoadingState />;
     }
     return <EmptyState icon={ArchiveRestore} title={t('deleted.emptyTitle')} message={t('deleted.emptyMessage')} />;
 }

@@ -16,5 +16,8 @@ export function StarterRequestState({ error, onRetry }: { error: Error | null; o
     if (!useIsOnline()) {
         return <EmptyState icon={WifiOff} title={t('common:feedback.offlineTitle')} message={t('offline.message')} />;
     }
-    return error ? <ErrorState message={getErrorMessage(error)} onRetry={onRetry} /> : <LoadingState />;
+    if (error) {
+        return <ErrorState message={getErrorMessage(error)} onRetry={onRetry} />;
+    }
+    return <LoadingState message={t('loading')} />;
 }

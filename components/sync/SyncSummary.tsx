@@ -43,7 +43,8 @@ export function SyncSummary(): ReactNode {
             return { text: t('summary.unsynced', { count: unsyncedCount }), icon: CloudUpload, tone: 'warning' };
         }
         if (lastSyncedAt === null) {
-            return { text: t('summary.firstSync'), icon: CloudDownload, tone: 'accent' };
+            const text = failure === null ? t('summary.firstSync') : t('notSynced.title');
+            return { text, icon: CloudDownload, tone: 'accent' };
         }
         return { text: t('summary.synced'), icon: CloudCheck, tone: 'accent' };
     }

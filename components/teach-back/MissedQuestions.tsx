@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EmptyNote } from '@/components/feedback/EmptyNote';
-import { LoadingState } from '@/components/feedback/LoadingState';
+import { RecordsLoadingState } from '@/components/sync/RecordsLoadingState';
 import { AppText } from '@/components/ui/AppText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { localizeRecord } from '@/domain/resources/content';
@@ -26,7 +26,7 @@ export function MissedQuestions({ resourceId }: { resourceId: string }): ReactNo
         },
     );
     if (!areResultsLoaded) {
-        return <LoadingState />;
+        return <RecordsLoadingState />;
     }
     if (missedQuestions.length === 0) {
         return <EmptyNote message={t('missed.empty')} />;

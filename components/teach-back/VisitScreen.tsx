@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EmptyNote } from '@/components/feedback/EmptyNote';
-import { LoadingState } from '@/components/feedback/LoadingState';
 import { NotFoundPage } from '@/components/feedback/NotFoundPage';
 import { Notice } from '@/components/feedback/Notice';
 import { RiskFlagList } from '@/components/questionnaires/RiskFlagList';
+import { RecordsLoadingState } from '@/components/sync/RecordsLoadingState';
 import { FinishedSection } from '@/components/teach-back/FinishedSection';
 import { PointCard } from '@/components/teach-back/PointCard';
 import { AppText } from '@/components/ui/AppText';
@@ -106,7 +106,7 @@ export function VisitScreen(): ReactNode {
     }
     return (
         <Page title={t('visit.title')}>
-            <LoadingState />
+            <RecordsLoadingState />
         </Page>
     );
 }

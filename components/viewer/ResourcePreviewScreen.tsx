@@ -7,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { LoadingState } from '@/components/feedback/LoadingState';
+import { LibraryLoadingState } from '@/components/disorders/LibraryStates';
 import { NotFoundPage } from '@/components/feedback/NotFoundPage';
 import { MissedQuestions } from '@/components/teach-back/MissedQuestions';
 import { Badge } from '@/components/ui/Badge';
@@ -122,7 +122,7 @@ export function ResourcePreviewScreen(): ReactNode {
     }
     return (
         <Page title={t('preview.title')}>
-            <LoadingState />
+            <LibraryLoadingState />
         </Page>
     );
 }
