@@ -68,3 +68,16 @@ test("the focus ring is gold on Patient mode's teal greeting", async ({ page, cl
 
     await expect(getButton(page, 'Exit Patient mode')).toHaveCSS('outline-color', GOLD);
 });
+
+test("on an upright tablet, a quiz's button follows its last option", async ({ page, clinician }) => {
+    await page.setViewportSize({ width: 820, height: 1180 });
+    await clinician.seedRecords(seedAssignedQuiz);
+    await clinician.signIn(page);
+    await startPatientMode(page);
+
+    await getButton(page, 'Start: Anxiety basics').click();
+
+    const buttonBox = (await getButton(page, 'Check answer').boundingBox())!;
+    const optionBox = (await page.getByRole('radio', { name: 'Wrong answer' }).boundingBox())!;
+    expect(buttonBox.y - (optionBox.y + optionBox.height)).toBeLessThan(buttonBox.height);
+});

@@ -12,7 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { FOCUSABLE_SCROLL_PROPS } from '@/components/ui/layout/focusableScroll';
 import type { IAction } from '@/components/ui/types';
 import type { ISaveState } from '@/hooks/activities/saveState';
-import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
+import { useLayoutSize, useWindowLayoutSize } from '@/hooks/ui/useLayoutSize';
 import { useScrollOverflow } from '@/hooks/ui/useScrollOverflow';
 
 interface IRunnerLayoutProps {
@@ -30,10 +30,12 @@ interface IRunnerLayoutProps {
 interface IRunnerBodyProps extends Pick<IRunnerLayoutProps, 'feedback' | 'children'> {
     /** Follows the feedback. */
     trailing: ReactNode;
+    /** When false, the body is only as high as its content, up to the available height. */
+    isFullHeight: boolean;
 }
 
 /** Offers "More below" while it overflows, since large text pushes some answer options out of view. */
-function RunnerBody({ feedback, trailing, children }: IRunnerBodyProps): ReactNode {
+function RunnerBody({ feedback, trailing, isFullHeight, children }: IRunnerBodyProps): ReactNode {
     const { t } = useTranslation('activities');
     const scrollRef = useRef<ScrollView>(null);
     const isMotionReduced = useReducedMotion();
@@ -44,7 +46,7 @@ function RunnerBody({ feedback, trailing, children }: IRunnerBodyProps): ReactNo
     }
 
     return (
-        <View className="flex-1">
+        <View className={isFullHeight ? 'flex-1' : 'shrink'}>
             <ScrollView
                 ref={scrollRef}
                 contentContainerClassName="grow gap-5 px-4 pt-2 pb-5"
@@ -77,12 +79,21 @@ function RunnerBody({ feedback, trailing, children }: IRunnerBodyProps): ReactNo
 export function RunnerLayout(props: IRunnerLayoutProps): ReactNode {
     const { header, feedback, primaryAction, secondaryAction, scrollKey, save, children } = props;
     const isNarrow = useLayoutSize() === 'narrow';
+    // Ignores the patient's text size, which makes an upright tablet's layout `compact`.
+    const isLargeWindow = ['medium', 'wide'].includes(useWindowLayoutSize());
+    // A step with a header starts at the top, so pinned buttons would be far below a short one on a tablet.
+    const areButtonsInline = isLargeWindow && Boolean(header);
     const secondaryButton = secondaryAction && <Button size="lg" variant="secondary" {...secondaryAction} />;
     const hasFooter = Boolean(primaryAction) || save.isFailed;
     return (
         <View className="flex-1">
             {header && !isNarrow ? <View className="gap-2 px-4 pb-3">{header}</View> : null}
-            <RunnerBody key={scrollKey} feedback={feedback} trailing={isNarrow && secondaryButton}>
+            <RunnerBody
+                key={scrollKey}
+                feedback={feedback}
+                trailing={isNarrow && secondaryButton}
+                isFullHeight={!areButtonsInline}
+            >
                 {header && isNarrow ? <View className="gap-2">{header}</View> : null}
                 {children}
             </RunnerBody>

@@ -1,5 +1,6 @@
 // Asks a questionnaire one question at a time. It has no points or right answers, and shows the patient no score.
 
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,7 @@ import { ChoiceQuestion } from '@/components/activities/ChoiceQuestion';
 import type { IRunnerProps } from '@/components/activities/runner.types';
 import { RunnerLayout } from '@/components/activities/RunnerLayout';
 import { EmptyState } from '@/components/feedback/EmptyState';
-import { ErrorState } from '@/components/feedback/ErrorState';
+import { ScrollableState } from '@/components/feedback/ScrollableState';
 import { CrisisMessage } from '@/components/questionnaires/CrisisMessage';
 import { listQuestions } from '@/components/questionnaires/questions';
 import { AppText } from '@/components/ui/AppText';
@@ -69,9 +70,14 @@ function InstrumentRunner({ instrument, target, onClose }: IRunnerProps & { inst
         >
             {isScored && <AppText tone="muted">{text.instructions}</AppText>}
             <ChoiceQuestion prompt={prompt} options={options} selectedIndex={answer} onSelect={attempt.selectAnswer} />
-            {answer === null && (
-                <Button variant="ghost" label={t('skip')} className="self-center" onPress={attempt.goToNext} />
-            )}
+            {/* Stays mounted after an answer, so that the buttons below it do not move. */}
+            <Button
+                variant="ghost"
+                label={t('skip')}
+                isDisabled={answer !== null}
+                className="self-center"
+                onPress={attempt.goToNext}
+            />
             {questionIndex === 0 && credit}
         </RunnerLayout>
     );
@@ -80,5 +86,12 @@ function InstrumentRunner({ instrument, target, onClose }: IRunnerProps & { inst
 export function QuestionnaireRunner(props: IRunnerProps): ReactNode {
     const { t } = useTranslation('questionnaires');
     const instrument = findInstrument(props.content.resource.instrumentId ?? '');
-    return instrument ? <InstrumentRunner instrument={instrument} {...props} /> : <ErrorState message={t('unknown')} />;
+    if (instrument) {
+        return <InstrumentRunner instrument={instrument} {...props} />;
+    }
+    return (
+        <ScrollableState>
+            <EmptyState icon={CircleArrowUp} title={t('unknownTitle')} message={t('unknown')} />
+        </ScrollableState>
+    );
 }
