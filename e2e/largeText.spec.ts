@@ -80,3 +80,18 @@ test("a programme's patient list stays in view beside a validation error", async
     await expect(page.getByText('Tick at least one patient below.')).toBeVisible();
     await expect(page.getByRole('checkbox', { name: /Maya Okafor/ })).toBeInViewport();
 });
+
+test("a PIN reset shows its whole keypad at the patient's largest text size", async ({ page, clinician }) => {
+    await clinician.seedRecords((seed) => {
+        seed.assignResource(seed.addPatient({ textSize: 'largest' }), seed.addQuiz(seed.addDisorder()));
+    });
+    await clinician.signIn(page);
+    await startPatientMode(page);
+    await getButton(page, 'Exit Patient mode').click();
+    await getButton(page, 'Forgot your PIN?').click();
+
+    await getButton(page, 'Send code').click();
+
+    await expect(getVisibleText(page, 'Choose a 4-digit PIN')).toBeInViewport();
+    await expect(getButton(page, '0')).toBeInViewport({ ratio: 1 });
+});

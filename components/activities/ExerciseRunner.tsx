@@ -20,6 +20,7 @@ import type { TLanguage } from '@/domain/languages';
 import { getTextLanguage, localizeRecord } from '@/domain/resources/content';
 import { useExerciseAttempt } from '@/hooks/activities/useExerciseAttempt';
 import { useLanguage } from '@/hooks/ui/useLanguage';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface IStepCardProps {
@@ -37,6 +38,8 @@ const getStepStyles = tv({
         box: 'size-8 items-center justify-center rounded-lg border-2',
     },
     variants: {
+        // Large text can make a card taller than the viewport, which would hide a centred checkbox.
+        isNarrow: { true: { card: 'items-start', box: 'mt-2' } },
         isChecked: {
             true: { card: 'border-success bg-success-soft', box: 'border-success bg-success' },
             false: { card: 'border-border bg-surface hover:border-field-border', box: 'border-field-border' },
@@ -47,7 +50,8 @@ const getStepStyles = tv({
 function StepCard({ stepNumber, text, textLanguage, isChecked, isDisabled, onPress }: IStepCardProps): ReactNode {
     const { t } = useTranslation('activities');
     const interfaceLanguage = useLanguage();
-    const styles = getStepStyles({ isChecked });
+    const isNarrow = useLayoutSize() === 'narrow';
+    const styles = getStepStyles({ isChecked, isNarrow });
     return (
         <Checkable
             role="checkbox"

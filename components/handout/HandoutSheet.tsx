@@ -17,11 +17,13 @@ import { useHandoutPrint } from '@/hooks/printing/useHandoutPrint';
 import { useRecordQuery } from '@/hooks/records/useRecordQuery';
 import { useFormatters } from '@/hooks/ui/useFormatters';
 import { useLanguage } from '@/hooks/ui/useLanguage';
+import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 import { useNow } from '@/hooks/ui/useNow';
 
 function HandoutChooser({ fullHandout, onClose }: { fullHandout: IHandout; onClose: () => void }): ReactNode {
     const { t } = useTranslation(['print', 'activities', 'common']);
     const language = useLanguage();
+    const isNarrow = useLayoutSize() === 'narrow';
     const { formatDateTime } = useFormatters();
     const { isPrinting, printHandout } = useHandoutPrint();
     const [choiceByResourceId, setChoiceByResourceId] = useState<Record<string, boolean>>({});
@@ -67,7 +69,7 @@ function HandoutChooser({ fullHandout, onClose }: { fullHandout: IHandout; onClo
                 !isHandoutEmpty(fullHandout) && (
                     <ActionBar>
                         <Button
-                            icon={Printer}
+                            icon={isNarrow ? undefined : Printer}
                             label={t('handout.print')}
                             isBusy={isPrinting}
                             isDisabled={isHandoutEmpty(chosenHandout)}

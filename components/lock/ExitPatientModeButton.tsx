@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { PinChallenge } from '@/components/lock/PinChallenge';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/overlay/Sheet';
+import { TextSizeProvider } from '@/components/ui/TextSizeProvider';
 import { useServices } from '@/hooks/useServices';
 
 interface IExitPatientModeButtonProps {
@@ -14,8 +15,30 @@ interface IExitPatientModeButtonProps {
     onExit?: () => Promise<unknown> | void;
 }
 
-export function ExitPatientModeButton({ onExit }: IExitPatientModeButtonProps): ReactNode {
+function ExitSheet({ onUnlocked, onClose }: { onUnlocked: () => Promise<void>; onClose: () => void }): ReactNode {
     const { t } = useTranslation(['lock', 'patientMode']);
+    const [isResettingPin, setIsResettingPin] = useState(false);
+    return (
+        <Sheet
+            title={t('exit.title')}
+            description={isResettingPin ? undefined : t('patientMode:handBack')}
+            onClose={onClose}
+        >
+            {/* The clinician enters the PIN, so the patient's text size does not apply. */}
+            <TextSizeProvider textSize="standard">
+                <PinChallenge
+                    label={t('challenge.label')}
+                    onAccepted={onUnlocked}
+                    onReset={onUnlocked}
+                    onResettingChange={setIsResettingPin}
+                />
+            </TextSizeProvider>
+        </Sheet>
+    );
+}
+
+export function ExitPatientModeButton({ onExit }: IExitPatientModeButtonProps): ReactNode {
+    const { t } = useTranslation('lock');
     const { sessionStore } = useServices();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
 
@@ -38,15 +61,7 @@ export function ExitPatientModeButton({ onExit }: IExitPatientModeButtonProps): 
                 onPress={() => setIsSheetOpen(true)}
                 className="web:outline-gold"
             />
-            {isSheetOpen && (
-                <Sheet
-                    title={t('exit.title')}
-                    description={t('patientMode:handBack')}
-                    onClose={() => setIsSheetOpen(false)}
-                >
-                    <PinChallenge label={t('challenge.label')} onAccepted={exitPatientMode} onReset={exitPatientMode} />
-                </Sheet>
-            )}
+            {isSheetOpen && <ExitSheet onUnlocked={exitPatientMode} onClose={() => setIsSheetOpen(false)} />}
         </>
     );
 }

@@ -16,6 +16,7 @@ interface IPinChallengeProps {
     label: string;
     onAccepted?: () => Promise<void> | void;
     onReset?: () => Promise<void> | void;
+    onResettingChange?: (isResetting: boolean) => void;
 }
 
 function useWrongPinMessage(): string | undefined {
@@ -30,7 +31,7 @@ function useWrongPinMessage(): string | undefined {
     return t(isSignOutNext ? 'challenge.wrongBeforeSignOut' : 'challenge.wrong', { count });
 }
 
-export function PinChallenge({ label, onAccepted, onReset }: IPinChallengeProps): ReactNode {
+export function PinChallenge({ label, onAccepted, onReset, onResettingChange }: IPinChallengeProps): ReactNode {
     const { t } = useTranslation('lock');
     const { account } = useServices();
     const isLockedOut = useLockState((state) => state.lockoutSecondsLeft > 0);
@@ -41,6 +42,11 @@ export function PinChallenge({ label, onAccepted, onReset }: IPinChallengeProps)
         if ((await account.checkPin(pin)) === 'accepted') {
             await onAccepted?.();
         }
+    }
+
+    function toggleReset(): void {
+        setIsResetting(!isResetting);
+        onResettingChange?.(!isResetting);
     }
 
     if (isLockedOut) {
@@ -56,7 +62,7 @@ export function PinChallenge({ label, onAccepted, onReset }: IPinChallengeProps)
             <Button
                 variant="ghost"
                 label={isResetting ? t('reset.cancel') : t('challenge.forgotten')}
-                onPress={() => setIsResetting(!isResetting)}
+                onPress={toggleReset}
             />
         </View>
     );

@@ -13,6 +13,8 @@ import { usePatientSession } from '@/hooks/patientMode/usePatientSession';
 import { useRecordSave } from '@/hooks/records/useRecordSave';
 import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
 
+const MAX_GREETING_LINE_COUNT = 4;
+
 export function GreetingPanel({ openCount, completedCount }: { openCount: number; completedCount: number }): ReactNode {
     const { t } = useTranslation('patientMode');
     const { visitId, firstName } = usePatientSession();
@@ -31,6 +33,7 @@ export function GreetingPanel({ openCount, completedCount }: { openCount: number
                         <AppText
                             variant={hasLongName ? 'title' : 'display'}
                             headingLevel={1}
+                            numberOfLines={MAX_GREETING_LINE_COUNT}
                             className="text-brand-foreground"
                         >
                             {firstName ? t('greeting', { name: firstName }) : t('greetingWithoutName')}

@@ -21,9 +21,8 @@ import { useInitialProgress } from '@/hooks/activities/useInitialProgress';
 import { useRecord } from '@/hooks/records/useRecord';
 import { useRecordMutation } from '@/hooks/records/useRecordMutation';
 import { useLanguage } from '@/hooks/ui/useLanguage';
+import { useMaxPinnedFontScale } from '@/hooks/ui/useMaxPinnedFontScale';
 
-/** The footer is pinned, so its text grows less than the content. */
-const MAX_FOOTER_FONT_SCALE = 1.4;
 const VIEWERS = { video: VideoViewer, pdf: PdfViewer, article: ArticleViewer };
 
 export function MediaRunner({
@@ -34,6 +33,7 @@ export function MediaRunner({
 }: IRunnerProps & { format: keyof typeof VIEWERS }): ReactNode {
     const { t } = useTranslation(['activities', 'common']);
     const language = useLanguage();
+    const maxFontScale = useMaxPinnedFontScale();
     const resource = localizeRecord(content.resource, language);
     const contentField = format === 'article' ? 'articleMarkdown' : 'mediaUrl';
     const contentLanguage = getTextLanguage(resource, contentField, { language, sourceLanguage: resource.language });
@@ -70,7 +70,7 @@ export function MediaRunner({
                             <AppText
                                 variant="strong"
                                 tone="success"
-                                maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE}
+                                maxFontSizeMultiplier={maxFontScale}
                                 className="flex-1"
                             >
                                 {t('viewer.finished')}
@@ -80,7 +80,7 @@ export function MediaRunner({
                     )}
                     {hasHint && (
                         <View className="min-h-12 justify-center">
-                            <AppText tone="muted" maxFontSizeMultiplier={MAX_FOOTER_FONT_SCALE} className="text-center">
+                            <AppText tone="muted" maxFontSizeMultiplier={maxFontScale} className="text-center">
                                 {t('viewer.documentHint')}
                             </AppText>
                         </View>

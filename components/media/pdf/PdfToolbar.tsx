@@ -13,6 +13,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLayoutSize } from '@/hooks/ui/useLayoutSize';
+import { useMaxPinnedFontScale } from '@/hooks/ui/useMaxPinnedFontScale';
 
 const ZOOM_STEP = 1.5;
 
@@ -29,6 +30,7 @@ interface IPdfToolbarProps {
 export function PdfToolbar({ pageNumber, pageCount, zoom, onPrevious, onNext, onZoom }: IPdfToolbarProps): ReactNode {
     const { t } = useTranslation('media');
     const isNarrow = useLayoutSize() === 'narrow';
+    const maxFontScale = useMaxPinnedFontScale();
     const zoomInAction = {
         icon: ZoomIn,
         label: t('pdf.zoomIn'),
@@ -47,7 +49,7 @@ export function PdfToolbar({ pageNumber, pageCount, zoom, onPrevious, onNext, on
                 <AppText
                     variant="label"
                     aria-live="polite"
-                    maxFontSizeMultiplier={1.4}
+                    maxFontSizeMultiplier={maxFontScale}
                     className="shrink text-center tabular-nums"
                 >
                     {t('pdf.page', { pageNumber, pageCount })}
