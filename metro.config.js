@@ -8,6 +8,7 @@ const config = getDefaultConfig(__dirname);
 config.cacheVersion = process.env.EXPO_PUBLIC_API_URL ?? '';
 // On a machine with two cores, Metro's default is one worker.
 config.maxWorkers = Math.max(2, config.maxWorkers);
+config.transformer.assetPlugins = [require.resolve('./scripts/omitUnusedFonts')];
 
 module.exports = withUniwindConfig(config, {
     cssEntryFile: './global.css',
