@@ -22,11 +22,10 @@ export class PagePrefetcher {
 
     /** Requests the pages that start at the first of `queries`, and then those of the others in turn. */
     requestPages([query, ...laterQueries]: IPullQuery[]): void {
-        this.requestPage(query, MAX_LOOKAHEAD_PAGE_COUNT, ({ more, upcoming = [], lastStamp: lastSeen }) => {
+        this.requestPage(query, MAX_LOOKAHEAD_PAGE_COUNT, ({ upcoming = [], lastStamp: lastSeen }) => {
             upcoming.forEach((since) => this.requestPage({ ...query, since, lastSeen }));
-            // An older server omits `upcoming`. At its maximum length, `upcoming` may end before the tier does.
-            const isLastPageRequested = !more || (upcoming.length > 0 && upcoming.length < MAX_LOOKAHEAD_PAGE_COUNT);
-            if (isLastPageRequested && laterQueries.length > 0) {
+            // At its maximum length, `upcoming` may end before the tier does.
+            if (upcoming.length < MAX_LOOKAHEAD_PAGE_COUNT && laterQueries.length > 0) {
                 this.requestPages(laterQueries.map((laterQuery) => ({ ...laterQuery, lastSeen })));
             }
         });
