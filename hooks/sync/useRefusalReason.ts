@@ -6,7 +6,7 @@ import type { IApiError } from '@/domain/api/errors';
 import { useIssueMessage } from '@/hooks/forms/useIssueMessage';
 import { useRecordLabels } from '@/hooks/sync/useRecordLabels';
 
-const EXPLAINED_CODES = ['record_missing', 'reference_missing', 'payload_too_large'] as const;
+const EXPLAINED_CODES = ['record_missing', 'reference_missing', 'payload_too_large', 'blocked'] as const;
 
 export function useRefusalReason(error: IApiError | null): string {
     const { t } = useTranslation(['sync', 'common']);

@@ -1,5 +1,6 @@
 // Sends queued edits in batches that are bounded in count and in bytes.
 
+import type { IApiError } from '@/domain/api/errors';
 import type { IEdit, IPushResponse } from '@/domain/api/sync';
 import { MAX_PUSH_BYTES, MAX_PUSH_EDIT_COUNT } from '@/domain/limits';
 import { ApiError } from '@/services/api/apiError';
@@ -12,7 +13,13 @@ import { toSyncFailure } from '@/services/sync/syncFailure';
 
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8, so the body stays within its limit. */
 const MAX_BATCH_LENGTH = MAX_PUSH_BYTES / 4;
-const BODY_REFUSAL_STATUSES = [400, 413, 422];
+/** The statuses that can refuse a request for its body, each with the code for a response that has none. */
+const BODY_REFUSAL_CODES = new Map<number | null, string>([
+    [400, 'invalid_edit'],
+    [403, 'blocked'],
+    [413, 'payload_too_large'],
+    [422, 'invalid_edit'],
+]);
 
 function toSentEdit(queuedEdit: IQueuedEdit, restoreSequence: number): IEdit {
     const { editId, table, id, updatedAt, base, fields, ifAbsent, origin, receipt } = queuedEdit;
@@ -58,15 +65,13 @@ export class Pusher {
             if (['timeout', 'server'].includes(toSyncFailure(error))) {
                 this.batchLimit.recordFailure(edits.length);
             }
-            if (!(error instanceof ApiError && (await this.isBodyRefusal(error, signal)))) {
+            const refusal = await this.findBodyRefusal(error, signal);
+            if (!refusal) {
                 throw error;
             }
             // A refused batch is halved until the edit at fault is alone.
             if (edits.length === 1) {
-                await outbox.refuseEdit(
-                    edits[0].editId,
-                    error.detail ?? { code: 'invalid_edit', message: error.message },
-                );
+                await outbox.refuseEdit(edits[0].editId, refusal);
             }
         }
         return true;
@@ -78,12 +83,15 @@ export class Pusher {
         return this.api.pushEdits({ sentAt, edits, lastSeen }, signal);
     }
 
-    private async isBodyRefusal({ status }: ApiError, signal: AbortSignal): Promise<boolean> {
-        if (status === 403) {
+    private async findBodyRefusal(error: unknown, signal: AbortSignal): Promise<IApiError | null> {
+        if (!(error instanceof ApiError)) {
+            return null;
+        }
+        if (error.status === 403) {
             // A firewall objects either to a text in the body or to every request. In the second case this rejects.
             await this.sendEdits([], signal);
-            return true;
         }
-        return status !== null && BODY_REFUSAL_STATUSES.includes(status);
+        const code = BODY_REFUSAL_CODES.get(error.status);
+        return code ? (error.detail ?? { code, message: error.message }) : null;
     }
 }

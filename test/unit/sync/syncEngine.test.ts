@@ -116,6 +116,7 @@ test("a firewall's 403 for one text refuses that edit, and the others sync", asy
         ids.map((id) => device.store.getSyncState('patients', id).state),
         ['synced', 'error', 'synced'],
     );
+    assert.equal(device.store.getSyncState('patients', ids[1]).lastError.code, 'blocked');
 });
 
 test("a firewall's 403 for every request leaves the edits pending", async (context) => {

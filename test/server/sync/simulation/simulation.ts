@@ -259,7 +259,7 @@ export class Simulation {
             Object.assign(storage, { isFull: false, remainingWriteCount: Infinity });
             await this.syncs[deviceIndex].abort();
             for (const { editId, error } of engine.getStatus().refusedEdits) {
-                if (error.code === 'invalid_edit') {
+                if (error.code === 'payload_too_large') {
                     await store.outbox.retryEdit(editId);
                 }
             }
