@@ -15,7 +15,7 @@ export class StorageError extends Error {
 
 type TStoredEntry = [string, Uint8Array];
 
-interface IReadResult<TValue> {
+export interface IReadResult<TValue> {
     entries: [string, TValue][];
     unreadableKeys: string[];
 }

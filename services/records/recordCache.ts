@@ -3,11 +3,10 @@
 
 import type { TRecordsByTable } from '@/domain/api/sync';
 import { RecordMap } from '@/domain/sync/recordMap';
-import { ERASABLE_TABLES, listDistinctKeys, type IRecordKey } from '@/domain/sync/tableGraph';
+import { ERASABLE_TABLES, listDistinctKeys, listTablesOfTier, type IRecordKey } from '@/domain/sync/tableGraph';
 import { getTable, isTableName, TABLE_NAMES, type TTableName, type TUntypedRecord } from '@/domain/tables';
-import type { TStorageTier } from '@/domain/tables/defineTable';
 import type { EditQueue } from '@/services/records/editQueue';
-import type { EncryptedValues } from '@/services/records/encryptedValues';
+import type { EncryptedValues, IReadResult } from '@/services/records/encryptedValues';
 import { overlayEdits } from '@/services/records/overlayEdits';
 import type { RecordIndex } from '@/services/records/recordIndex';
 import { runInBatches } from '@/services/records/runInBatches';
@@ -15,9 +14,14 @@ import { decodeShard, encodeShard, type IEncodedShard } from '@/services/records
 import { getShard } from '@/services/records/storageFormat';
 import type { IQueuedEdit } from '@/services/records/types';
 
-/** In shards. Home waits for the summary tier, whereas the bulk tier loads while the clinician taps. */
-const READ_BATCHING = { summary: { batchSize: 16, concurrency: 8 }, bulk: { batchSize: 8, concurrency: 1 } };
+/** In shards. */
+const BULK_READ_BATCHING = { batchSize: 8, concurrency: 1 };
 const WRITE_BATCHING = { batchSize: 16, concurrency: 3 };
+
+interface ILoadCounts {
+    valueCount: number;
+    unreadableCount: number;
+}
 
 function parseKey(key: string): { table: string; shard: number } {
     const [, table, shard] = key.split('/');
@@ -45,19 +49,30 @@ export class RecordCache {
         private readonly ownerId: string,
     ) {}
 
-    async loadTier(tier: TStorageTier): Promise<{ valueCount: number; unreadableCount: number }> {
+    /** Home waits for this tier, so its tables are read at once. The index must be empty. */
+    async loadSummaryTier(): Promise<ILoadCounts> {
         const counts = { valueCount: 0, unreadableCount: 0 };
-        await runInBatches(await this.values.listKeys(`${tier}/`), READ_BATCHING[tier], async (keys) => {
-            const { entries, unreadableKeys } = await this.values.readMany<IEncodedShard>(keys);
-            for (const [key, shard] of entries) {
+        const loads = listTablesOfTier('summary').map(async (table) => {
+            const result = await this.values.readByPrefix<IEncodedShard>(`summary/${table}/`);
+            result.entries.forEach(([, shard]) => this.index.addRecords(table, decodeShard(shard)));
+            this.countValues(result, counts);
+        });
+        await Promise.all(loads);
+        return counts;
+    }
+
+    /** This tier loads while the clinician taps, so it is read in small batches. */
+    async loadBulkTier(): Promise<ILoadCounts> {
+        const counts = { valueCount: 0, unreadableCount: 0 };
+        await runInBatches(await this.values.listKeys('bulk/'), BULK_READ_BATCHING, async (keys) => {
+            const result = await this.values.readMany<IEncodedShard>(keys);
+            for (const [key, shard] of result.entries) {
                 const { table } = parseKey(key);
                 if (isTableName(table)) {
                     decodeShard(shard).forEach((record) => this.setServerRecord(table, record));
                 }
             }
-            unreadableKeys.forEach((key) => this.dirtyKeys.add(key));
-            counts.valueCount += entries.length;
-            counts.unreadableCount += unreadableKeys.length;
+            this.countValues(result, counts);
         });
         return counts;
     }
@@ -118,6 +133,12 @@ export class RecordCache {
             );
         });
         this.dirtyKeys.clear();
+    }
+
+    private countValues({ entries, unreadableKeys }: IReadResult<IEncodedShard>, counts: ILoadCounts): void {
+        unreadableKeys.forEach((key) => this.dirtyKeys.add(key));
+        counts.valueCount += entries.length;
+        counts.unreadableCount += unreadableKeys.length;
     }
 
     private listShardRecords(key: string): TUntypedRecord[] {

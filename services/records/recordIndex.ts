@@ -10,6 +10,8 @@ import type { IRecordScope, IStoreEvent } from '@/services/records/types';
 interface ITableEntry {
     version: number;
     records: Map<string, TUntypedRecord>;
+    /** Loaded records that enter `records` at the first lookup by id, which Home makes in few tables. */
+    unmappedRecords: TUntypedRecord[];
     /** Listing a table tests each record's root against this set, which is much smaller than `records`. */
     deletedIds: Set<string>;
 }
@@ -29,7 +31,7 @@ interface IRootEntry {
 let latestVersion = 0;
 
 function createTableEntry(): ITableEntry {
-    return { version: 0, records: new Map(), deletedIds: new Set() };
+    return { version: 0, records: new Map(), unmappedRecords: [], deletedIds: new Set() };
 }
 
 export class RecordIndex implements IRecordReader {
@@ -45,11 +47,11 @@ export class RecordIndex implements IRecordReader {
     private event = { tables: new Set<TTableName>(), rootIds: new Set<string>() };
 
     getRecord<TName extends TTableName>(table: TName, id: string): TRecord<TName> | undefined {
-        return this.tables[table].records.get(id) as TRecord<TName> | undefined;
+        return this.getTableEntry(table).records.get(id) as TRecord<TName> | undefined;
     }
 
     listRecords<TName extends TTableName>(table: TName, options?: IListOptions): TRecord<TName>[] {
-        const records = [...this.tables[table].records.values()];
+        const records = [...this.tables[table].records.values()].concat(this.tables[table].unmappedRecords);
         if (options?.includeDeleted) {
             return records as TRecord<TName>[];
         }
@@ -77,8 +79,24 @@ export class RecordIndex implements IRecordReader {
         return Math.max(0, ...tables.map((table) => groups?.[table]?.version ?? 0));
     }
 
+    /** Adds `records`, none of which the index holds yet. */
+    addRecords(table: TTableName, records: TUntypedRecord[]): void {
+        const { unmappedRecords, deletedIds } = this.tables[table];
+        let group: IRecordGroup | undefined;
+        for (const record of records) {
+            if (group?.records[0].rootId !== record.rootId) {
+                group = this.markChanged(table, record.rootId);
+            }
+            group.records.push(record);
+            unmappedRecords.push(record);
+            if (record.deleted) {
+                deletedIds.add(record.id);
+            }
+        }
+    }
+
     setRecord(table: TTableName, record: TUntypedRecord): void {
-        const { records, deletedIds } = this.tables[table];
+        const { records, deletedIds } = this.getTableEntry(table);
         const previousRecord = records.get(record.id);
         if (previousRecord && previousRecord.rootId !== record.rootId) {
             this.removeRecord(table, record.id);
@@ -98,7 +116,7 @@ export class RecordIndex implements IRecordReader {
     }
 
     removeRecord(table: TTableName, id: string): void {
-        const record = this.tables[table].records.get(id);
+        const record = this.getRecord(table, id);
         if (record) {
             this.tables[table].records.delete(id);
             this.tables[table].deletedIds.delete(id);
@@ -131,6 +149,15 @@ export class RecordIndex implements IRecordReader {
         const { event } = this;
         this.event = { tables: new Set(), rootIds: new Set() };
         return event;
+    }
+
+    /** Returns the entry of `table` with every record in `records`. */
+    private getTableEntry(table: TTableName): ITableEntry {
+        const entry = this.tables[table];
+        if (entry.unmappedRecords.length > 0) {
+            entry.unmappedRecords.splice(0).forEach((record) => entry.records.set(record.id, record));
+        }
+        return entry;
     }
 
     private isRootDeleted(rootTable: TTableName, record: TUntypedRecord): boolean {

@@ -46,17 +46,16 @@ export function encodeShard(records: TUntypedRecord[]): IEncodedShard {
 }
 
 export function decodeShard({ values, columns }: IEncodedShard): TUntypedRecord[] {
-    return columns.id.map((_idIndex, recordIndex) => {
-        // Copying `columns` allocates every field at once, which is faster than adding them one by one.
-        const record: Record<string, unknown> = { ...columns };
-        for (const field in columns) {
-            const valueIndex = columns[field][recordIndex];
-            if (valueIndex === ABSENT_INDEX) {
-                delete record[field];
+    // Copying `columns` allocates every field at once, which is faster than adding them one by one.
+    const records = columns.id.map((): Record<string, unknown> => ({ ...columns }));
+    for (const [field, column] of Object.entries(columns)) {
+        for (let index = 0; index < records.length; index += 1) {
+            if (column[index] === ABSENT_INDEX) {
+                delete records[index][field];
             } else {
-                record[field] = values[valueIndex];
+                records[index][field] = values[column[index]];
             }
         }
-        return record as TUntypedRecord;
-    });
+    }
+    return records as TUntypedRecord[];
 }

@@ -54,7 +54,7 @@ export class StoreCore {
         const [checkpointStatus, , { valueCount, unreadableCount }] = await Promise.all([
             this.checkpoint.load(),
             this.queue.load(),
-            this.cache.loadTier('summary'),
+            this.cache.loadSummaryTier(),
         ]);
         const { isResyncing, schemaSignature, nextSequence } = this.checkpoint.value;
         this.isCheckpointNew = checkpointStatus !== 'loaded';
@@ -190,7 +190,7 @@ export class StoreCore {
     }
 
     private async loadBulk(): Promise<void> {
-        const { valueCount, unreadableCount } = await this.cache.loadTier('bulk');
+        const { valueCount, unreadableCount } = await this.cache.loadBulkTier();
         this.checkLoadedTier(valueCount, unreadableCount);
         if (this.needsResync) {
             this.beginResync();
