@@ -2,6 +2,7 @@
 
 import type { IApiError } from '@/domain/api/errors';
 import type { TFieldDigests } from '@/domain/sync/fieldDigests';
+import type { TRecordColumns } from '@/domain/sync/recordColumns';
 import type { TTableName, TUntypedFields, TUntypedRecord } from '@/domain/tables';
 import type { TStorageTier } from '@/domain/tables/defineTable';
 
@@ -73,12 +74,15 @@ export interface IPullQuery {
     limit?: number;
     /** The maximum length of the response's `upcoming`. */
     lookahead?: number;
+    /** Asks for the records in `columns`, which is smaller and faster to parse than `changes`. */
+    layout?: 'columns';
 }
 
 export type TRecordsByTable = Partial<Record<TTableName, TUntypedRecord[]>>;
 
 export interface IPullResponse {
     changes: TRecordsByTable;
+    columns?: Partial<Record<TTableName, TRecordColumns>>;
     next: number;
     more: boolean;
     lastStamp: number;

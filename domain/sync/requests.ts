@@ -48,6 +48,7 @@ export const pullQuerySchema = z.object({
     lastSeen: integerParameter.pipe(stampField).default(0),
     tier: z.enum(['summary', 'bulk']).optional(),
     limit: integerParameter.pipe(z.int().min(1).max(MAX_PAGE_RECORD_COUNT)).default(MAX_PAGE_RECORD_COUNT),
+    layout: z.literal('columns').optional(),
     lookahead: integerParameter.pipe(z.int().max(MAX_LOOKAHEAD_PAGE_COUNT)).default(0),
 });
 

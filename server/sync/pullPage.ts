@@ -37,26 +37,40 @@ async function readChangeSizes(
     return rows[0];
 }
 
-/** Returns the comma-separated JSON objects of each table, or null for a table without any. */
-async function readRecordsJson(
+/** Returns the JSON of each table that has records in the page: an array of them, or their columns. */
+async function readTablesJson(
     transaction: TTransaction,
     { ownerId, tables, since }: IChangeScope,
     endStamp: number,
-): Promise<Map<TTableName, string | null>> {
+    layout: TParsedPullQuery['layout'],
+): Promise<Map<TTableName, string>> {
     if (tables.length === 0) {
         return new Map();
     }
     const selects = tables.map((table) => {
-        const { name, label, recordFields } = TABLE_SQL[table];
-        return sql`
-            select ${label} as "table", string_agg(row_to_json(record)::text, ',') as "json"
-            from (
-                select ${recordFields} from ${name}
-                where owner_id = ${ownerId} and stamp > ${since} and stamp <= ${endStamp} order by stamp
-            ) as record`;
+        const { name, label, recordFields, fieldArrays } = TABLE_SQL[table];
+        const records = sql`(
+            select ${recordFields} from ${name}
+            where owner_id = ${ownerId} and stamp > ${since} and stamp <= ${endStamp} order by stamp
+        ) as record having count(*) > 0`;
+        return layout === 'columns'
+            ? sql`select ${label} as "table", row_to_json(arrays)::text as "json"
+                from (select ${fieldArrays} from ${records}) as arrays`
+            : sql`select ${label} as "table", '[' || string_agg(row_to_json(record)::text, ',') || ']' as "json"
+                from ${records}`;
     });
-    const { rows } = await transaction.execute<{ table: TTableName; json: string | null }>(buildUnion(selects));
+    const { rows } = await transaction.execute<{ table: TTableName; json: string }>(buildUnion(selects));
     return new Map(rows.map(({ table, json }) => [table, json]));
+}
+
+function formatObject(entries: Iterable<[key: string, json: string]>): string {
+    return `{${Array.from(entries, ([key, json]) => `"${key}":${json}`).join()}}`;
+}
+
+function formatRecords(tablesJson: Map<TTableName, string>, { layout, tier }: TParsedPullQuery): string {
+    return layout === 'columns'
+        ? `"changes":{},"columns":${formatObject(tablesJson)}`
+        : `"changes":${formatObject(listTablesOfTier(tier).map((table) => [table, tablesJson.get(table) ?? '[]']))}`;
 }
 
 /** Returns the JSON of an IPullResponse. */
@@ -75,10 +89,8 @@ export function pullPage(database: IDatabase, ownerId: string, query: TParsedPul
             // One more record than the pages hold shows whether another page follows.
             const sizes = await readChangeSizes(transaction, scope, limit * Math.max(1, lookahead) + 1);
             const cursors = findPageCursors(sizes, query, lastStamp);
-            const recordsJson = await readRecordsJson(transaction, scope, cursors.next);
-
-            const changes = listTablesOfTier(tier).map((table) => `"${table}":[${recordsJson.get(table) ?? ''}]`);
-            return `{"changes":{${changes.join()}},${JSON.stringify(cursors).slice(1)}`;
+            const tablesJson = await readTablesJson(transaction, scope, cursors.next, query.layout);
+            return `{${formatRecords(tablesJson, query)},${JSON.stringify(cursors).slice(1)}`;
         },
         { isolationLevel: 'repeatable read', accessMode: 'read only' },
     );

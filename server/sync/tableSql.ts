@@ -17,6 +17,8 @@ interface ITableSql {
     columns: Record<string, SQL>;
     /** A select list that yields a record as the API sends it. */
     recordFields: SQL;
+    /** A select list that aggregates each of `recordFields` into a JSON array. */
+    fieldArrays: SQL;
     /** Inserts or replaces the rows of a JSON array, whose keys are field names. */
     buildUpsert(rowsJson: string): SQL;
 }
@@ -39,6 +41,7 @@ function buildTableSql(table: TTableName): ITableSql {
         alias: pg.escapeIdentifier(field),
         identifier: pg.escapeIdentifier(column.name),
     }));
+    const recordColumns = columns.filter(({ field }) => !SERVER_ONLY_FIELDS.includes(field));
     const identifiers = joinRaw(columns.map(({ identifier }) => identifier));
     const definitions = joinRaw(columns.map(({ alias, column }) => `${alias} ${column.getSQLType()}`));
     const assignments = joinRaw(
@@ -51,11 +54,8 @@ function buildTableSql(table: TTableName): ITableSql {
         name,
         label: sql.raw(pg.escapeLiteral(table)),
         columns: Object.fromEntries(columns.map(({ field, identifier }) => [field, sql.raw(identifier)])),
-        recordFields: joinRaw(
-            columns
-                .filter(({ field }) => !SERVER_ONLY_FIELDS.includes(field))
-                .map(({ alias, column }) => `${formatValue(column)} as ${alias}`),
-        ),
+        recordFields: joinRaw(recordColumns.map(({ alias, column }) => `${formatValue(column)} as ${alias}`)),
+        fieldArrays: joinRaw(recordColumns.map(({ alias }) => `json_agg(${alias}) as ${alias}`)),
         buildUpsert: (rowsJson) => sql`
             insert into ${name} (${identifiers})
             select * from json_to_recordset(${rowsJson}::json) as input (${definitions})

@@ -3,6 +3,7 @@
 import type { AxiosInstance, AxiosResponse } from 'axios';
 
 import type { IPullQuery, IPullResponse, IPushRequest, IPushResponse } from '@/domain/api/sync';
+import { buildRecords } from '@/domain/sync/recordColumns';
 import { ApiError } from '@/services/api/apiError';
 
 export interface ISyncApi {
@@ -18,9 +19,17 @@ function readBody<TBody extends { lastStamp: number }>({ data }: AxiosResponse<T
     return data;
 }
 
+function moveColumnsToChanges({ columns = {}, ...page }: IPullResponse): IPullResponse {
+    const tables = Object.entries(columns).map(([table, tableColumns]) => [table, buildRecords(tableColumns)] as const);
+    return { ...page, changes: { ...page.changes, ...Object.fromEntries(tables) } };
+}
+
 export function createSyncApi(http: AxiosInstance): ISyncApi {
     return {
-        pullPage: async (params, signal) => readBody(await http.get<IPullResponse>('/sync', { params, signal })),
+        async pullPage(query, signal) {
+            const params: IPullQuery = { ...query, layout: 'columns' };
+            return moveColumnsToChanges(readBody(await http.get<IPullResponse>('/sync', { params, signal })));
+        },
         pushEdits: async (request, signal) => readBody(await http.post<IPushResponse>('/sync', request, { signal })),
     };
 }

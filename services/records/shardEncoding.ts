@@ -1,6 +1,7 @@
 // The stored form of a shard's records. Each field name and each distinct value is written once, which leaves less to
 // decrypt and parse, and lets the loaded records share their repeated strings.
 
+import { buildRecords, type TRecordColumns } from '@/domain/sync/recordColumns';
 import type { TUntypedRecord } from '@/domain/tables';
 
 /** The value index of a field that a record lacks. Records pulled before the server gained a field lack it. */
@@ -46,16 +47,9 @@ export function encodeShard(records: TUntypedRecord[]): IEncodedShard {
 }
 
 export function decodeShard({ values, columns }: IEncodedShard): TUntypedRecord[] {
-    // Copying `columns` allocates every field at once, which is faster than adding them one by one.
-    const records = columns.id.map((): Record<string, unknown> => ({ ...columns }));
-    for (const [field, column] of Object.entries(columns)) {
-        for (let index = 0; index < records.length; index += 1) {
-            if (column[index] === ABSENT_INDEX) {
-                delete records[index][field];
-            } else {
-                records[index][field] = values[column[index]];
-            }
-        }
+    const valueColumns: TRecordColumns = { ...columns };
+    for (const [field, indexes] of Object.entries(columns)) {
+        valueColumns[field] = indexes.map((index) => (index === ABSENT_INDEX ? undefined : values[index]));
     }
-    return records as TUntypedRecord[];
+    return buildRecords(valueColumns);
 }

@@ -6,7 +6,7 @@ import pLimit from 'p-limit';
 import type { IPullQuery, IPullResponse } from '@/domain/api/sync';
 import { MAX_LOOKAHEAD_PAGE_COUNT } from '@/domain/sync/requests';
 
-const MAX_CONCURRENT_REQUEST_COUNT = 3;
+const MAX_CONCURRENT_REQUEST_COUNT = 5;
 
 interface IPageRequest {
     query: IPullQuery;

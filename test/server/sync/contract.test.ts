@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { MAX_PUSH_EDIT_COUNT } from '@/domain/limits';
+import { buildRecords } from '@/domain/sync/recordColumns';
 import { MAX_PAGE_BYTES } from '@/domain/sync/requests';
 import { buildCreateEdit, buildUpdateEdit, formatInstant, setUpSyncServer } from '@/test/support/syncServer';
 
@@ -157,6 +158,20 @@ test('`lookahead` lists the cursors of up to that many following pages', async (
     assert.deepEqual(await fetchUpcoming('limit=2&lookahead=2'), [stamps[1], stamps[3]]);
     assert.deepEqual(await fetchUpcoming('limit=8&lookahead=2'), []);
     assert.equal(await fetchUpcoming('limit=2'), undefined);
+});
+
+test('`layout=columns` returns the same records as columns', async () => {
+    const [client] = await createClients();
+    const patients = [
+        await client.createRecord('patients', { lastName: "D'Arcy-Núñez", notes: '"Quoted"\n司马' }),
+        await client.createRecord('patients', { phone: '555 0100' }),
+    ];
+
+    const { body: page } = await client.request('GET', '/sync?since=0&layout=columns');
+
+    assert.deepEqual(Object.keys(page.columns), ['patients']);
+    assert.deepEqual(page.columns.patients.phone, [null, '555 0100']);
+    assert.deepEqual(buildRecords(page.columns.patients), patients);
 });
 
 test('a `lookahead` above 20 gets a 400', async () => {
