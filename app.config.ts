@@ -23,7 +23,7 @@ export default withAsyncStorageSize({
     name: 'Kenwell',
     slug: 'kenwell',
     scheme: 'kenwell',
-    version: '1.0.0',
+    version: '1.1.0',
     icon: './assets/icon.png',
     userInterfaceStyle: 'automatic',
     ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
