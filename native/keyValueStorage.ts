@@ -5,8 +5,19 @@ import { fromByteArray, toByteArray } from 'base64-js';
 
 import type { IKeyValueStorage } from '@/services/platform/types';
 
+let scheduledKeyListing: Promise<readonly string[]> | null = null;
+
+/** AsyncStorage cannot list by prefix. Calls made in one tick, as for each table at start, share one native call. */
+function listAllKeys(): Promise<readonly string[]> {
+    scheduledKeyListing ??= Promise.resolve().then(() => {
+        scheduledKeyListing = null;
+        return AsyncStorage.getAllKeys();
+    });
+    return scheduledKeyListing;
+}
+
 async function listKeys(prefix: string): Promise<string[]> {
-    const keys = await AsyncStorage.getAllKeys();
+    const keys = await listAllKeys();
     return keys.filter((key) => key.startsWith(prefix)).sort();
 }
 

@@ -1,5 +1,6 @@
 // The phone implementations of storage, encryption, network state and app switcher protection.
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
@@ -33,6 +34,15 @@ describe('keyValueStorage', () => {
         await keyValueStorage.removeMany(['a/1']);
 
         expect(await keyValueStorage.getByPrefix('a/')).toEqual([['a/2', bytes]]);
+    });
+
+    test('calls `getAllKeys` once for concurrent reads of several prefixes', async () => {
+        const getAllKeys = jest.spyOn(AsyncStorage, 'getAllKeys').mockClear();
+
+        const keyLists = await Promise.all([keyValueStorage.listKeys('a/'), keyValueStorage.listKeys('b/')]);
+
+        expect(keyLists).toEqual([['a/1', 'a/2'], ['b/1']]);
+        expect(getAllKeys).toHaveBeenCalledTimes(1);
     });
 });
 
