@@ -2,9 +2,9 @@
 
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
-import { Dimensions, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Dimensions, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsPhoneLayout } from '@/hooks/ui/useIsPhoneLayout';
 
@@ -32,6 +32,16 @@ function getLongestScreenSide(): number {
     return Math.max(width, height, Dimensions.get('window').height);
 }
 
+/**
+ * Before Android 15, the window's height excludes the system bars, under which the root view extends.
+ * In a browser, `useSafeAreaFrame` keeps its first value after a resize or rotation.
+ */
+function useRootViewHeight(): number {
+    const windowHeight = useWindowDimensions().height;
+    const frameHeight = useSafeAreaFrame().height;
+    return Platform.OS === 'web' ? windowHeight : frameHeight;
+}
+
 function SheetHandle(): ReactNode {
     return (
         <View className="-mb-px items-center rounded-t-3xl bg-overlay pt-2.5 pb-2.5">
@@ -54,8 +64,7 @@ export function SheetFrame({
     const [containerHeight] = useState(getLongestScreenSide);
     const insets = useSafeAreaInsets();
     const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-    // In a browser, `useSafeAreaFrame` keeps its first value after a resize or rotation.
-    const availableHeight = useWindowDimensions().height - insets.top - keyboardHeight - VERTICAL_MARGIN;
+    const availableHeight = useRootViewHeight() - insets.top - keyboardHeight - VERTICAL_MARGIN;
     const heightProperty = isFullHeight ? 'height' : 'maxHeight';
 
     if (isDialog) {
@@ -83,7 +92,6 @@ export function SheetFrame({
                 animationConfigs={SLIDE_ANIMATION}
                 backgroundComponent={null}
                 handleComponent={SheetHandle}
-
                 enableContentPanningGesture={false}
                 enableOverDrag={false}
                 overDragResistanceFactor={0}
