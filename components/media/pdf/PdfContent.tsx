@@ -17,6 +17,8 @@ import { useThemeColors } from '@/hooks/ui/useThemeColors';
 const FIT_WIDTH_POLICY = 0;
 /** Shorter than the long press with which iOS starts a text selection. */
 const SELECTION_BLOCK_DELAY_MS = 250;
+/** Too small to see, but enough to change the `scale` prop. */
+const SCALE_EPSILON = 0.001;
 
 export function PdfContent({ uri, reporter, onFailure }: IMediaContentProps): ReactNode {
     const colors = useThemeColors();
@@ -52,8 +54,10 @@ export function PdfContent({ uri, reporter, onFailure }: IMediaContentProps): Re
     }
 
     function applyZoom(newZoom: number): void {
+        // A pinch leaves `scale` as it was, and the native view gets no update if `newZoom` equals that value.
+        const isScaleUnchanged = newZoom === requestedView.zoom;
         setZoom(newZoom);
-        setRequestedView({ pageNumber, zoom: newZoom });
+        setRequestedView({ pageNumber, zoom: isScaleUnchanged ? newZoom - SCALE_EPSILON : newZoom });
     }
 
     return (

@@ -71,6 +71,18 @@ describe('PdfViewer', () => {
         expect(nativeView.props.scale).toBe(2);
     });
 
+    it('changes `scale` when Zoom out undoes a pinch', async () => {
+        const { nativeView, sendMessage } = await openPdf();
+        await sendMessage('loadComplete|3|612.0|792.0|[]');
+        const initialScale = nativeView.props.scale;
+        await sendMessage('scaleChanged|1.4');
+
+        await fireEventAsync.press(screen.getByRole('button', { name: 'Zoom out' }));
+
+        expect(nativeView.props.scale).not.toBe(initialScale);
+        expect(nativeView.props.scale).toBeCloseTo(initialScale);
+    });
+
     it('changes no native prop on a swipe or a pinch, which would reload the document', async () => {
         const { nativeView, sendMessage } = await openPdf();
         await sendMessage('loadComplete|3|612.0|792.0|[]');
