@@ -77,7 +77,6 @@ function CaseloadPage({ title, subtitle }: { title: string; subtitle: string }):
             title={title}
             subtitle={subtitle}
             layout="fill"
-
             actions={
                 <IconButton
                     variant="secondary"

@@ -1,11 +1,12 @@
 // Submits a form, and reports why an attempt did not save.
 
-import { StorageError } from '@/services/records/encryptedValues';
 import { useEffect, useState } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+
+import { StorageError } from '@/services/records/encryptedValues';
 
 export interface IFormSubmissionOptions<TInput extends FieldValues, TOutput> {
     form: UseFormReturn<TInput, unknown, TOutput>;
