@@ -2,20 +2,25 @@
 
 import type { TUntypedRecord } from '@/domain/tables';
 
-/** For each field, its value in every record. Undefined means that the record lacks the field. */
-export type TRecordColumns = Record<string, unknown[]>;
+/** For each field, one cell for every record. */
+export type TRecordColumns<TCell = unknown> = Record<string, TCell[]>;
 
-export function buildRecords(columns: TRecordColumns): TUntypedRecord[] {
-    // Copying `columns` allocates every field at once, which is faster than adding them one by one.
-    const records = columns.id.map((): Record<string, unknown> => ({ ...columns }));
-    for (const [field, values] of Object.entries(columns)) {
-        for (let index = 0; index < records.length; index += 1) {
-            if (values[index] === undefined) {
-                delete records[index][field];
+/** A record lacks the fields for whose cell `getValue` returns undefined. */
+export function buildRecords<TCell>(
+    columns: TRecordColumns<TCell>,
+    getValue: (cell: TCell) => unknown = (cell) => cell,
+): TUntypedRecord[] {
+    return columns.id.map((_idCell, recordIndex) => {
+        // Copying `columns` allocates every field at once, which is faster than adding them one by one.
+        const record: Record<string, unknown> = { ...columns };
+        for (const field in columns) {
+            const value = getValue(columns[field][recordIndex]);
+            if (value === undefined) {
+                delete record[field];
             } else {
-                records[index][field] = values[index];
+                record[field] = value;
             }
         }
-    }
-    return records as TUntypedRecord[];
+        return record as TUntypedRecord;
+    });
 }

@@ -1,7 +1,7 @@
 // The stored form of a shard's records. Each field name and each distinct value is written once, which leaves less to
 // decrypt and parse, and lets the loaded records share their repeated strings.
 
-import { buildRecords, type TRecordColumns } from '@/domain/sync/recordColumns';
+import { buildRecords } from '@/domain/sync/recordColumns';
 import type { TUntypedRecord } from '@/domain/tables';
 
 /** The value index of a field that a record lacks. Records pulled before the server gained a field lack it. */
@@ -47,9 +47,5 @@ export function encodeShard(records: TUntypedRecord[]): IEncodedShard {
 }
 
 export function decodeShard({ values, columns }: IEncodedShard): TUntypedRecord[] {
-    const valueColumns: TRecordColumns = { ...columns };
-    for (const [field, indexes] of Object.entries(columns)) {
-        valueColumns[field] = indexes.map((index) => (index === ABSENT_INDEX ? undefined : values[index]));
-    }
-    return buildRecords(valueColumns);
+    return buildRecords(columns, (index) => (index === ABSENT_INDEX ? undefined : values[index]));
 }
